@@ -1,0 +1,54 @@
+import type { LatLon } from "./entities";
+import { parseTypedNumber } from "./typed-number";
+
+export type Axis = keyof LatLon;
+export type CoordinateFormat = "decimal" | "dms";
+
+const HEMISPHERES = { lat: ["N", "S"], lon: ["E", "W"] } as const;
+const LONGEST_COORDINATE = 60;
+const SIGNED = /^([NSEW+\-−]?)(.*?)([NSEW]?)$/;
+const PART_MARKS = /[\s°º˚:'′’"″”]+/;
+
+/** Degrees, minutes and seconds, of which only the last given may have a fraction. */
+function parseSexagesimal(text: string): number {
+  const parts = text.split(PART_MARKS).filter(Boolean);
+  if (parts.length === 0 || parts.length > 3) return NaN;
+  let degrees = 0;
+  for (const [place, part] of parts.entries()) {
+    const value = /^[\d.,]/.test(part) ? (parseTypedNumber(part) ?? NaN) : NaN;
+    const isLast = place === parts.length - 1;
+    if ((place > 0 && value >= 60) || (!isLast && !Number.isInteger(value))) return NaN;
+    degrees += value / 60 ** place;
+  }
+  return degrees;
+}
+
+/**
+ * Reads `-33.9`, `33,9 S`, `S 33 54` or `33°54′00″S`. Like `parseTypedNumber` it gives `undefined`
+ * for blank and `NaN` for anything unreadable, and leaves the range to the record's rules.
+ */
+export function parseCoordinate(text: string, axis: Axis): number | undefined {
+  const decimal = parseTypedNumber(text);
+  if (!Number.isNaN(decimal) || text.length > LONGEST_COORDINATE) return decimal;
+  const [, before = "", body = "", after = ""] = SIGNED.exec(text.trim().toUpperCase()) ?? [];
+  const [positive, negative] = HEMISPHERES[axis];
+  const sign = before + after;
+  if (["", "+", positive].includes(sign)) return parseSexagesimal(body);
+  return ["-", "−", negative].includes(sign) ? 0 - parseSexagesimal(body) : NaN;
+}
+
+function formatSexagesimal(degrees: number, axis: Axis): string {
+  const hundredths = Math.round(Math.abs(degrees) * 360_000);
+  const minutes = String(Math.floor(hundredths / 6000) % 60).padStart(2, "0");
+  const seconds = ((hundredths % 6000) / 100).toFixed(2).padStart(5, "0");
+  const hemisphere = HEMISPHERES[axis][degrees < 0 ? 1 : 0];
+  return `${Math.floor(hundredths / 360_000)}°${minutes}′${seconds}″${hemisphere}`;
+}
+
+export function formatCoordinate(degrees: number, axis: Axis, format: CoordinateFormat): string {
+  return format === "dms" ? formatSexagesimal(degrees, axis) : degrees.toFixed(6).replace("-", "−");
+}
+
+export function formatLatLon({ lat, lon }: LatLon, format: CoordinateFormat): string {
+  return `${formatCoordinate(lat, "lat", format)}, ${formatCoordinate(lon, "lon", format)}`;
+}

@@ -1,0 +1,10 @@
+export const LIMITS = {
+  areaNameLength: 80,
+  formationNameLength: 60,
+  recordNameLength: 80,
+  typeNameLength: 40,
+  fieldLabelLength: 40,
+  customTypes: 5,
+  fieldsPerType: 5,
+  photosPerRecord: 10,
+} as const;
