@@ -1,0 +1,2 @@
+export { claimStorage } from "./claim-storage";
+export { openDeviceFiles } from "./device-files";
