@@ -1,0 +1,93 @@
+import type { LatLon, OutcropRecord } from "@outcrop/geology";
+import { Canvas, Picture, type SkPicture } from "@shopify/react-native-skia";
+import { memo, useEffect, useMemo, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import type { SharedValue } from "react-native-reanimated";
+import { latLonOf, worldPointOf, type Camera, type Viewport } from "../camera/camera-math";
+import type { MapCamera } from "../camera/use-map-camera";
+import { useMapGestures } from "../camera/use-map-gestures";
+import { useWheelZoom } from "../camera/use-wheel-zoom";
+import type { MapFrame } from "./draw-map";
+import { createMapPaints, type MapColors } from "./paints";
+import { hidesSymbols, rowsUnder } from "./symbols-in-view";
+import { useMapPicture } from "./use-map-picture";
+import { useSymbolScene, type MapSymbols } from "./use-symbol-scene";
+
+export interface MapCanvasProps extends MapSymbols {
+  readonly camera: MapCamera;
+  readonly restingCamera: Camera;
+  /** The part in view, from the top left. The canvas fills its parent, so a panel never resizes it. */
+  readonly viewport: Viewport;
+  readonly tiles: SharedValue<MapFrame["tiles"]>;
+  readonly colors: MapColors;
+  readonly fix?: LatLon & { readonly accuracyM?: number };
+  /** Gets the records under the finger, nearest first; none for a tap on bare ground. */
+  readonly onTap: (records: OutcropRecord[]) => void;
+  readonly onLongPress: (place: LatLon) => void;
+  readonly onThinningChange: (hidesSome: boolean) => void;
+}
+
+const Surface = memo(function Surface({ picture }: { readonly picture: SharedValue<SkPicture> }) {
+  return (
+    <View style={styles.surface}>
+      <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
+        <Picture picture={picture} />
+      </Canvas>
+    </View>
+  );
+});
+
+export function MapCanvas(props: MapCanvasProps) {
+  const {
+    camera,
+    restingCamera,
+    viewport,
+    records,
+    colors,
+    fix,
+    onTap,
+    onLongPress,
+    onThinningChange,
+  } = props;
+  const { scene, highlight } = useSymbolScene(props, viewport);
+  const { table } = scene;
+  const paints = useMemo(() => createMapPaints(colors), [colors]);
+  const ownPosition = useMemo(
+    () => fix && { ...worldPointOf(fix), accuracyM: fix.accuracyM },
+    [fix],
+  );
+  const picture = useMapPicture(camera, props.tiles, { scene, highlight, paints, ownPosition });
+
+  const touchArea = useRef<View>(null);
+  useWheelZoom(touchArea, camera, viewport);
+  const gestures = useMapGestures(camera, viewport, {
+    onTap: (touch) => onTap(rowsUnder(table, touch).map((row) => records[row]!)),
+    onLongPress: (touch) => onLongPress(latLonOf(touch)),
+  });
+
+  useEffect(() => {
+    onThinningChange(hidesSymbols(table, restingCamera, viewport));
+  }, [onThinningChange, table, restingCamera, viewport]);
+
+  return (
+    <>
+      <Surface picture={picture} />
+      <GestureDetector gesture={gestures}>
+        <View
+          ref={touchArea}
+          accessible
+          role="img"
+          aria-label="Map"
+          collapsable={false}
+          style={[styles.touchArea, viewport]}
+        />
+      </GestureDetector>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { position: "absolute", inset: 0, pointerEvents: "none" },
+  touchArea: { position: "absolute", left: 0, top: 0 },
+});

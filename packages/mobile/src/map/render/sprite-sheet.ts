@@ -1,0 +1,127 @@
+import {
+  ALL_GLYPHS,
+  DARK_HALO,
+  HALO_DP,
+  LABEL_BASELINE_DP,
+  LABEL_FONT_DP,
+  LABEL_HALO_DP,
+  LIGHT_HALO,
+  type Glyph,
+} from "@outcrop/geology";
+import {
+  Skia,
+  type SkCanvas,
+  type SkImage,
+  type SkRect,
+  type SkTypeface,
+} from "@shopify/react-native-skia";
+import { fillPaint, strokePaint } from "./paints";
+
+export interface Sprite {
+  readonly rect: SkRect;
+  /** The sprite's origin, in pixels from its top left corner. */
+  readonly originX: number;
+  readonly originY: number;
+}
+
+/** Every glyph and label, drawn once into one image. Glyphs are white, to be tinted. */
+export interface SpriteSheet {
+  readonly image: SkImage;
+  readonly pixelsPerDp: number;
+  readonly screenPixelsPerDp: number;
+  /** By index in `ALL_GLYPHS`. A glyph's ink and halo have the same size and origin. */
+  readonly inks: readonly Sprite[];
+  readonly halos: readonly Sprite[];
+  readonly labels: readonly Sprite[];
+}
+
+interface Drawing {
+  /** In dp about the origin. */
+  readonly bounds: SkRect;
+  draw(canvas: SkCanvas): void;
+}
+
+const SHEET_WIDTH_PX = 1024;
+/** Clear pixels round each sprite, so that a turned edge is smooth and picks up no neighbour. */
+const GUTTER_PX = 2;
+const WHITE = "#FFFFFF";
+
+function glyphDrawing({ strokePath, fillPath, strokeDp }: Glyph, haloDp: number): Drawing {
+  const [stroked, filled, both] = [strokePath, fillPath, strokePath + fillPath].map((path) =>
+    path ? Skia.Path.MakeFromSVGString(path) : null,
+  );
+  const { x, y, width, height } = both!.computeTightBounds();
+  const pad = strokeDp / 2 + HALO_DP;
+  return {
+    bounds: { x: x - pad, y: y - pad, width: width + 2 * pad, height: height + 2 * pad },
+    draw(canvas) {
+      if (stroked) canvas.drawPath(stroked, strokePaint(WHITE, strokeDp + 2 * haloDp));
+      if (filled) canvas.drawPath(filled, fillPaint(WHITE));
+      if (filled && haloDp > 0) canvas.drawPath(filled, strokePaint(WHITE, 2 * haloDp));
+    },
+  };
+}
+
+function labelDrawings(texts: readonly string[], typeface: SkTypeface): Drawing[] {
+  const font = Skia.Font(typeface, LABEL_FONT_DP);
+  const paints = [strokePaint(LIGHT_HALO, 2 * LABEL_HALO_DP), fillPaint(DARK_HALO)];
+  return texts.map((text) => {
+    const textWidth = font.getTextWidth(text);
+    const width = textWidth + 2 * LABEL_HALO_DP;
+    // Letters may have accents and tails; digits have neither.
+    const height = 2 * (LABEL_HALO_DP + LABEL_BASELINE_DP * (/^\d*$/.test(text) ? 1 : 2));
+    return {
+      bounds: { x: -width / 2, y: -height / 2, width, height },
+      draw: (canvas) =>
+        paints.forEach((paint) =>
+          canvas.drawText(text, -textWidth / 2, LABEL_BASELINE_DP, paint, font),
+        ),
+    };
+  });
+}
+
+export function createSpriteSheet(
+  labels: readonly string[],
+  typeface: SkTypeface,
+  screenPixelsPerDp: number,
+): SpriteSheet {
+  // On a coarse screen, a sprite drawn at twice the density stays sharp when it is turned.
+  const pixelsPerDp = screenPixelsPerDp < 2 ? 2 * screenPixelsPerDp : screenPixelsPerDp;
+  const shelved: { sprite: Sprite; drawing: Drawing }[] = [];
+  let [left, top, bottom] = [0, 0, 0];
+
+  function shelve(drawing: Drawing): Sprite {
+    const pixels = (lengthDp: number) => Math.ceil(lengthDp * pixelsPerDp) + GUTTER_PX;
+    const { x, y, width, height } = drawing.bounds;
+    const [originX, originY] = [pixels(-x), pixels(-y)];
+    const [widthPx, heightPx] = [originX + pixels(x + width), originY + pixels(y + height)];
+    if (left + widthPx > SHEET_WIDTH_PX) [left, top] = [0, bottom];
+    const sprite = { rect: Skia.XYWHRect(left, top, widthPx, heightPx), originX, originY };
+    left += widthPx;
+    bottom = Math.max(bottom, top + heightPx);
+    shelved.push({ sprite, drawing });
+    return sprite;
+  }
+
+  const sprites = {
+    inks: ALL_GLYPHS.map((glyph) => shelve(glyphDrawing(glyph, 0))),
+    halos: ALL_GLYPHS.map((glyph) => shelve(glyphDrawing(glyph, HALO_DP))),
+    labels: labelDrawings(labels, typeface).map(shelve),
+  };
+
+  // Not `MakeOffscreen`: an image on this thread's GPU context cannot be drawn on the UI thread.
+  const surface = Skia.Surface.Make(SHEET_WIDTH_PX, bottom);
+  if (!surface) throw new Error("There is not enough memory to draw the map's symbols");
+  const canvas = surface.getCanvas();
+  canvas.clear(Skia.Color("transparent"));
+  for (const { sprite, drawing } of shelved) {
+    canvas.save();
+    canvas.translate(sprite.rect.x + sprite.originX, sprite.rect.y + sprite.originY);
+    canvas.scale(pixelsPerDp, pixelsPerDp);
+    drawing.draw(canvas);
+    canvas.restore();
+  }
+  const image = surface.makeImageSnapshot();
+  surface.dispose();
+  return { image, pixelsPerDp, screenPixelsPerDp, ...sprites };
+}
