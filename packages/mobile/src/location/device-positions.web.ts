@@ -1,0 +1,15 @@
+import { fixOf, type PositionSource } from "./position-source";
+
+export const devicePositions: PositionSource = {
+  // A browser reports only changes, so a running watch's last fix is where the user still is.
+  freshForMs: Infinity,
+
+  watch({ onFix, onLost }) {
+    const watchId = navigator.geolocation.watchPosition(
+      (position) => onFix(fixOf(position)),
+      (error) => onLost(error.code === error.PERMISSION_DENIED ? "denied" : undefined),
+      { enableHighAccuracy: true, maximumAge: 0 },
+    );
+    return () => navigator.geolocation.clearWatch(watchId);
+  },
+};

@@ -1,0 +1,2 @@
+export { isCameraDenied, openAppSettings } from "./camera-permission";
+export { choosePhotos, recoverPhotos, takePhoto, type PickedPhoto } from "./photo-picker";
