@@ -1,0 +1,58 @@
+import { autoColors, formationsByName, LIMITS, nameKey, type Formation } from "@outcrop/geology";
+import { cutToFit, type ImportContext } from "./import-plan";
+
+/** A name that was cut to fit is kept whole on the first line of the description. */
+function fullNameOf({ name, description = "" }: Formation): string {
+  const [firstLine = ""] = description.split("\n");
+  const cut = name.lastIndexOf("…");
+  return cut > 0 && firstLine.startsWith(name.slice(0, cut)) ? firstLine : name;
+}
+
+/** The formation's description with the text from a file in place of the old. */
+export function describedAs(formation: Formation, text: string): string | undefined {
+  const fullName = fullNameOf(formation);
+  if (text === "") return formation.description;
+  return fullName === formation.name || text.startsWith(fullName) ? text : `${fullName}\n${text}`;
+}
+
+/** Finds an area's formations by the names that a file gives them, and makes those it lacks. */
+export function createFormationFinder({ area, formations, newId }: ImportContext) {
+  const byName = formationsByName(formations);
+  for (const formation of formations) byName.set(nameKey(fullNameOf(formation)), formation);
+  const nextColor = autoColors(formations.map(({ colorHex }) => colorHex));
+  const timesCut = new Map<string, number>();
+  const created: Formation[] = [];
+  let sortOrder = formations.reduce((last, formation) => Math.max(last, formation.sortOrder), -1);
+
+  /** Two long names that begin alike stay two formations. */
+  function freeName(fullName: string): string {
+    let name = cutToFit(fullName, LIMITS.formationNameLength);
+    const stem = nameKey(name);
+    while (byName.has(nameKey(name))) {
+      const copy = (timesCut.get(stem) ?? 1) + 1;
+      timesCut.set(stem, copy);
+      name = `${cutToFit(fullName, LIMITS.formationNameLength - ` ${copy}`.length)} ${copy}`;
+    }
+    return name;
+  }
+
+  function create(text: string): Formation {
+    const fullName = text.replace(/\s+/g, " ");
+    const name = freeName(fullName);
+    const description = name === fullName ? undefined : fullName;
+    const formation = {
+      id: newId(),
+      areaId: area.id,
+      name,
+      colorHex: nextColor(),
+      description,
+      sortOrder: ++sortOrder,
+    };
+    byName.set(nameKey(name), formation).set(nameKey(fullName), formation);
+    created.push(formation);
+    return formation;
+  }
+
+  const find = (name: string) => byName.get(nameKey(name));
+  return { find, findOrCreate: (name: string) => find(name) ?? create(name), created };
+}

@@ -1,0 +1,19 @@
+/*
+ * A spreadsheet runs a cell that begins with = + - or @, so such text is written behind an
+ * apostrophe. Text that already begins with apostrophes and then one of those gets one more,
+ * which lets reading take exactly one off.
+ */
+const LOOKS_LIKE_FORMULA = /^['\s]*[=+\-@]/;
+const NEEDS_QUOTES = /[",;\t\r\n]/;
+
+export function writeTextCell(text: string | undefined): string {
+  if (!text) return "";
+  const inert = LOOKS_LIKE_FORMULA.test(text) ? `'${text}` : text;
+  return NEEDS_QUOTES.test(inert) ? `"${inert.replaceAll('"', '""')}"` : inert;
+}
+
+export function readTextCell(cell: string | undefined): string {
+  if (!cell) return "";
+  const text = cell.trim();
+  return text[0] === "'" && LOOKS_LIKE_FORMULA.test(text) ? text.slice(1) : text;
+}
