@@ -1,0 +1,2 @@
+export { CompassRose } from "./compass-rose";
+export { SymbolIcon } from "./symbol-icon";

@@ -1,0 +1,2 @@
+export { Wheel } from "./wheel";
+export type { WheelOption, WheelProps } from "./wheel-props";

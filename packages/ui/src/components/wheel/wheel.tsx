@@ -1,0 +1,98 @@
+import { useEffect, useRef, useState } from "react";
+import { ScrollView, View } from "react-native";
+import { Pressable } from "../pressable";
+import { Swatch } from "../swatch";
+import { Text } from "../text";
+import { WHEEL_HEIGHT_DP, type WheelProps } from "./wheel-props";
+
+const ROW_DP = 48;
+const END_DP = (WHEEL_HEIGHT_DP - ROW_DP) / 2;
+const SETTLE_MS = 150;
+/** Only the rows this near the chosen one are rendered, so a list of hundreds opens at once. */
+const NEAR_ROWS = 20;
+
+/**
+ * A snapping wheel, for the platforms where the system's picker is a drop-down. The value follows
+ * the middle row while the wheel turns, so that what shows is always what a Save would store.
+ */
+export function Wheel({ label, options, value, onChange }: WheelProps) {
+  const scroller = useRef<ScrollView>(null);
+  const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const isHeld = useRef(false);
+  const shownIndex = useRef(0);
+  const [contentDp, setContentDp] = useState(0);
+  const index = Math.max(
+    0,
+    options.findIndex((option) => option.value === value),
+  );
+  const first = Math.max(0, index - NEAR_ROWS);
+
+  useEffect(() => {
+    if (contentDp === 0) shownIndex.current = 0;
+    else if (shownIndex.current !== index)
+      scroller.current?.scrollTo({ y: index * ROW_DP, animated: false });
+  }, [index, contentDp]);
+  useEffect(() => () => clearTimeout(settling.current), []);
+
+  function follow(offsetDp: number): void {
+    const middle = Math.max(0, Math.min(options.length - 1, Math.round(offsetDp / ROW_DP)));
+    if (middle !== shownIndex.current && middle !== index) onChange(options[middle]!.value);
+    shownIndex.current = middle;
+    clearTimeout(settling.current);
+    // A browser has no `snapToInterval`.
+    settling.current = setTimeout(() => {
+      if (!isHeld.current && Math.abs(offsetDp - middle * ROW_DP) > 1)
+        scroller.current?.scrollTo({ y: middle * ROW_DP });
+    }, SETTLE_MS);
+  }
+
+  return (
+    <View style={{ height: WHEEL_HEIGHT_DP }}>
+      <View
+        className="absolute inset-x-2 rounded-[12px] border border-line bg-raised"
+        style={{ top: END_DP + 2, height: ROW_DP - 4 }}
+      />
+      <ScrollView
+        ref={scroller}
+        role="radiogroup"
+        aria-label={label}
+        nestedScrollEnabled
+        snapToInterval={ROW_DP}
+        showsVerticalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onContentSizeChange={(_, height) => setContentDp(height)}
+        onScrollBeginDrag={() => (isHeld.current = true)}
+        onScrollEndDrag={() => (isHeld.current = false)}
+        onScroll={(event) => follow(event.nativeEvent.contentOffset.y)}
+        contentContainerStyle={{ height: options.length * ROW_DP + 2 * END_DP }}
+      >
+        {options.slice(first, index + NEAR_ROWS).map((option, offset) => {
+          const isOn = first + offset === index;
+          return (
+            <Pressable
+              key={option.value}
+              role="radio"
+              aria-label={option.label}
+              aria-checked={isOn}
+              // Tabbing through the other rows would scroll them to the middle, and choose them.
+              tabIndex={isOn ? 0 : -1}
+              onPress={() => onChange(option.value)}
+              className="absolute inset-x-0 flex-row items-center justify-center gap-2 px-4"
+              style={{ top: END_DP + (first + offset) * ROW_DP, height: ROW_DP }}
+            >
+              <Swatch color={option.color} className="size-3.5" />
+              <Text
+                variant={isOn ? "strong" : "small"}
+                tone={isOn ? "ink" : "muted"}
+                numberOfLines={isOn ? 2 : 1}
+                className="shrink"
+              >
+                {option.label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
