@@ -1,0 +1,5 @@
+@import "tailwindcss";
+@import "uniwind";
+@import "../../packages/ui/src/theme/theme.css";
+
+@source "../../packages/ui/src";

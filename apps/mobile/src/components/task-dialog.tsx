@@ -1,0 +1,65 @@
+import { Button } from "@outcrop/ui/button";
+import { Dialog } from "@outcrop/ui/dialog";
+import { Notice } from "@outcrop/ui/notice";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { useTask } from "../lib/use-task";
+
+interface TaskDialogProps {
+  readonly title: string;
+  readonly actionLabel: string;
+  readonly isDestructive?: boolean;
+  /** While true, the action only brings up the inputs' errors. */
+  readonly hasProblems?: boolean;
+  /** The dialog closes once this is done. If it throws, the dialog stays and says why. */
+  readonly action: () => Promise<unknown>;
+  readonly onClose: () => void;
+  readonly children: (form: {
+    readonly showsProblems: boolean;
+    readonly submit: () => void;
+  }) => ReactNode;
+}
+
+export function TaskDialog({
+  title,
+  actionLabel,
+  isDestructive,
+  hasProblems,
+  action,
+  onClose,
+  children,
+}: TaskDialogProps) {
+  const [showsProblems, setShowsProblems] = useState(false);
+  const task = useTask();
+
+  function submit(): void {
+    setShowsProblems(true);
+    if (!hasProblems) void task.run(() => action().then(onClose));
+  }
+
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      actions={
+        <>
+          {task.error !== undefined && (
+            <View className="w-full">
+              <Notice tone="danger" text={task.error} />
+            </View>
+          )}
+          <Button label="Cancel" onPress={onClose} />
+          <Button
+            label={actionLabel}
+            variant={isDestructive ? "danger" : "primary"}
+            disabled={task.isBusy}
+            onPress={submit}
+            className="min-w-28"
+          />
+        </>
+      }
+    >
+      {children({ showsProblems, submit })}
+    </Dialog>
+  );
+}

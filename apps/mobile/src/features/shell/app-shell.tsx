@@ -1,0 +1,70 @@
+import { useSpriteSheet } from "@outcrop/mobile/map";
+import { EmptyState } from "@outcrop/ui/empty-state";
+import { SplashScreen, Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useCallback, useEffect, useState } from "react";
+import { View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { useLoaded } from "../../lib/use-loaded";
+import { useRecordTypes } from "../../state/record-types";
+import { SpriteSheetContext } from "../../state/sprite-sheet-context";
+import { launch } from "./launch";
+import { useStackOptions } from "./use-stack-options";
+
+void SplashScreen.preventAutoHideAsync();
+
+function Routes() {
+  const sheet = useSpriteSheet(useRecordTypes().types);
+  return (
+    <SpriteSheetContext value={sheet}>
+      <Stack screenOptions={useStackOptions()}>
+        <Stack.Screen name="index" />
+        {/* A swipe from the edge pans the map. */}
+        <Stack.Screen name="areas/[areaId]" options={{ gestureEnabled: false }} />
+      </Stack>
+    </SpriteSheetContext>
+  );
+}
+
+function Launcher() {
+  const [isInOtherTab, setIsInOtherTab] = useState(false);
+  const { value: isReady, error } = useLoaded(
+    useCallback(() => launch(() => setIsInOtherTab(true)), []),
+  );
+
+  useEffect(() => {
+    if (isReady || error) void SplashScreen.hideAsync();
+  }, [isReady, error]);
+
+  if (isReady) return <Routes />;
+  if (error)
+    return (
+      <EmptyState
+        icon="alert-circle"
+        title="The notebook could not start"
+        advice={`${error} Close the app and open it again.`}
+      />
+    );
+  if (!isInOtherTab) return null;
+  return (
+    <EmptyState
+      icon="copy"
+      title="The notebook is open in another tab"
+      advice="Close that tab, and it will open here by itself."
+    />
+  );
+}
+
+export function AppShell() {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <View role="main" className="flex-1 bg-ground">
+          <Launcher />
+        </View>
+        <StatusBar style="auto" />
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

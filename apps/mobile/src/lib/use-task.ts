@@ -1,0 +1,52 @@
+import type { Pace } from "@outcrop/geology";
+import { useEffect, useState } from "react";
+import { createStore, useStore } from "zustand";
+import { messageOf } from "./error-message";
+import { Cancelled, politePace } from "./polite-pace";
+
+export interface TaskState {
+  readonly isBusy: boolean;
+  readonly progress?: { readonly label: string; readonly fraction: number };
+  readonly error?: string;
+}
+
+/** `stage` names a stage of long work, and gives the pace by which it reports and is cancelled. */
+type Work = (stage: (label: string) => Pace) => Promise<unknown>;
+
+function createTask() {
+  const state = createStore<TaskState>(() => ({ isBusy: false }));
+  let running = new AbortController();
+
+  function stage(label: string): Pace {
+    const report = (fraction: number) => state.setState({ progress: { label, fraction } });
+    report(0);
+    return politePace(running.signal, report);
+  }
+
+  return {
+    state,
+    /** Does nothing while other work is running, so a double tap acts once. */
+    async run(work: Work): Promise<void> {
+      if (state.getState().isBusy) return;
+      running = new AbortController();
+      state.setState({ isBusy: true }, true);
+      try {
+        await work(stage);
+        state.setState({ isBusy: false }, true);
+      } catch (error) {
+        state.setState(
+          { isBusy: false, error: error instanceof Cancelled ? undefined : messageOf(error) },
+          true,
+        );
+      }
+    },
+    cancel: () => running.abort(),
+  };
+}
+
+/** Runs a screen's asynchronous work, one piece at a time. Leaving the screen cancels it. */
+export function useTask() {
+  const [{ state, run, cancel }] = useState(createTask);
+  useEffect(() => cancel, [cancel]);
+  return { ...useStore(state), run, cancel };
+}
