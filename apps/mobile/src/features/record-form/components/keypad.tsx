@@ -1,0 +1,78 @@
+import { Icon } from "@outcrop/ui/icon";
+import { Pressable } from "@outcrop/ui/pressable";
+import { Text } from "@outcrop/ui/text";
+import { selectionAsync } from "expo-haptics";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { BACKSPACE } from "../keypad-entry";
+
+interface KeyProps {
+  readonly label: string;
+  readonly onPress: () => void;
+  readonly className?: string;
+  readonly children: ReactNode;
+}
+
+/** Tab skips the keys: whoever has a Tab key has digits too. */
+function Key({ label, onPress, className = "flex-1 bg-surface", children }: KeyProps) {
+  function press(): void {
+    void selectionAsync();
+    onPress();
+  }
+  return (
+    <Pressable
+      aria-label={label}
+      tabIndex={-1}
+      onPress={press}
+      className={`items-center justify-center rounded-large ${className}`}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+const DIGIT_ROWS = ["123", "456", "789", "0."];
+
+interface KeypadProps {
+  readonly onKey: (key: string) => void;
+  readonly onHorizontal: () => void;
+  readonly onNext: () => void;
+}
+
+export function Keypad({ onKey, onHorizontal, onNext }: KeypadProps) {
+  return (
+    <View role="group" aria-label="Keypad" className="min-h-[210px] grow flex-row gap-1.5">
+      <View className="grow-[3] basis-3 gap-1.5">
+        {DIGIT_ROWS.map((row) => (
+          <View key={row} className="flex-1 flex-row gap-1.5">
+            {[...row].map((key) => (
+              <Key
+                key={key}
+                label={key === "." ? "Decimal point" : key}
+                onPress={() => onKey(key)}
+                className={key === "0" ? "grow-[2] basis-1.5 bg-surface" : undefined}
+              >
+                <Text variant="key">{key}</Text>
+              </Key>
+            ))}
+          </View>
+        ))}
+      </View>
+      <View className="flex-1 gap-1.5">
+        <Key label="Backspace" onPress={() => onKey(BACKSPACE)}>
+          <Icon name="delete" size={22} />
+        </Key>
+        <Key label="Horizontal" onPress={onHorizontal}>
+          <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+            Horiz.
+          </Text>
+        </Key>
+        <Key label="Next" onPress={onNext} className="grow-[2] basis-1.5 bg-accent-wash">
+          <Text variant="strong" tone="accent" numberOfLines={1} adjustsFontSizeToFit>
+            Next
+          </Text>
+        </Key>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { firstProblem, type OutcropRecord, type RecordType } from "@outcrop/geology";
+import { messageOf } from "../../../lib/error-message";
+import type { OpenArea } from "../../../state/open-area";
+import { isChanged } from "../draft";
+import { draftProblems, recordOf } from "../draft-values";
+import type { FormLocator } from "./form-locator";
+import type { FormPhotos } from "./form-photos";
+import type { AfterSave, FormStore } from "./form-state";
+
+/** The second tap of a double tap on "Save and add another" must not save the blank form. */
+const DOUBLE_TAP_MS = 700;
+
+interface SaverParts {
+  readonly form: FormStore;
+  readonly locator: FormLocator;
+  readonly photos: FormPhotos;
+  readonly opened: OpenArea;
+  readonly typeOf: (typeId: string) => RecordType;
+  readonly onSaved: (record: OutcropRecord, after: AfterSave) => void;
+}
+
+export function createFormSaver({ form, locator, photos, opened, typeOf, onSaved }: SaverParts) {
+  let savedAtMs = -Infinity;
+
+  async function store(after: AfterSave): Promise<void> {
+    form.setState({ isSaving: true, waitingSave: undefined, error: undefined });
+    await photos.settled();
+    const draft = form.draft();
+    if (!draft) return;
+    const type = typeOf(draft.typeId);
+    if (firstProblem(draftProblems(draft, type)))
+      return form.setState({ isSaving: false, hasTriedSaving: true });
+    try {
+      const saved = await opened.saveRecord(recordOf(draft, type, opened.area.id, new Date()));
+      savedAtMs = Date.now();
+      onSaved(saved, after);
+    } catch (error) {
+      form.setState({ isSaving: false, error: `Not saved. ${messageOf(error)}` });
+    }
+  }
+
+  function saveNow(): void {
+    const { waitingSave } = form.getState();
+    if (waitingSave) void store(waitingSave);
+  }
+
+  return {
+    /** Ends a Save's wait for a better position. */
+    saveNow,
+
+    save(after: AfterSave): void {
+      const { entry, isSaving, savedName } = form.getState();
+      if (!entry || isSaving) return;
+      if (savedName !== undefined && !isChanged(entry) && Date.now() - savedAtMs < DOUBLE_TAP_MS)
+        return;
+      const problems = draftProblems(entry.draft, typeOf(entry.draft.typeId));
+      const isOtherwiseValid = !firstProblem({ ...problems, lat: undefined, lon: undefined });
+      if (isOtherwiseValid) locator.checkBeforeSaving();
+      if (isOtherwiseValid && locator.isWorthWaitingFor()) form.setState({ waitingSave: after });
+      else void store(after);
+    },
+
+    /** Call on every change of the form or the GPS. */
+    saveIfWaitIsOver(): void {
+      if (!locator.isWorthWaitingFor()) saveNow();
+    },
+  };
+}
