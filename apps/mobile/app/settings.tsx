@@ -1,0 +1,2 @@
+export { SettingsScreen as default } from "../src/features/settings/settings-screen";
+export { CrashScreen as ErrorBoundary } from "../src/features/shell/crash-screen";
