@@ -83,6 +83,7 @@ export async function readSheet(bytes: Uint8Array, pace?: Pace): Promise<Sheet> 
   const read = createRowReader(text, separator);
   const rows: Row[] = [];
   for (let row = read(), count = 1; row; row = read(), count++) {
+    refusePastLimit(row.cells.length, "columns");
     if (row.line >= line && row.cells.some(isFilled)) refusePastLimit(rows.push(row) - 1, "rows");
     if (count % ROWS_PER_STEP === 0) await pace?.(row.offset / text.length);
   }

@@ -1,4 +1,4 @@
-import { CSV_LIMITS, refusePastLimit } from "../limits";
+import { CSV_LIMITS } from "../limits";
 
 export interface Row {
   readonly cells: readonly string[];
@@ -27,6 +27,7 @@ function searchFor(text: string, character: string): (from: number) => number {
 /**
  * Reads RFC 4180, with CR, LF or CRLF line ends. Each call gives the next row, or `undefined` at
  * the end. A quote inside a cell that does not begin with one is just a character: `6" bed`.
+ * A row is abandoned once it has more cells than the limit, for the caller to refuse.
  */
 export function createRowReader(text: string, separator: string): () => Row | undefined {
   const [nextQuote, nextFeed, nextReturn] = [
@@ -89,7 +90,6 @@ export function createRowReader(text: string, separator: string): () => Row | un
   return () => {
     if (at >= text.length) return undefined;
     const row = { line, offset: at, cells: readCells() };
-    refusePastLimit(row.cells.length, "columns");
     at += text[at] === "\r" && text[at + 1] === "\n" ? 2 : 1;
     line++;
     return row;
