@@ -1,4 +1,6 @@
-const STORAGE_FULL = /quota|ENOSPC|no space|out of space|enough space/i;
+/** How browsers, Android and iOS say it. */
+const STORAGE_FULL =
+  /^QuotaExceededError|No space left on device|” is out of space|there isn’t enough space/;
 
 export function messageOf(error: unknown): string {
   if (STORAGE_FULL.test(String(error)))
