@@ -20,9 +20,10 @@ function stepBack({ store, form, closeSheet, closePanel }: MapSession): boolean 
 /** No way of going back drops a changed form without asking. */
 export function useBackGuard(): void {
   const session = useMapSession();
-  const navigation = useNavigation();
+  // The map is the first screen of its area, so it is the stack above that removes it.
+  const areaStack = useNavigation().getParent();
   usePreventRemove(useIsFormOpen(), ({ data }) =>
-    session.form.cancel(() => navigation.dispatch(data.action)),
+    session.form.cancel(() => areaStack?.dispatch(data.action)),
   );
 
   useFocusEffect(
