@@ -19,16 +19,7 @@ export function loadFonts(): Promise<void> {
   });
 }
 
-type ThemeColor =
-  | "ground"
-  | "surface"
-  | "line"
-  | "ink"
-  | "muted-ink"
-  | "accent"
-  | "accent-ink"
-  | "map-ground"
-  | "map-grid";
+type ThemeColor = "ground" | "paper" | "ink" | "accent" | "map-ground" | "map-grid";
 
 /** A colour of theme.css, for what cannot take a class name: Skia, SVG and native controls. */
 export function useThemeColor(name: ThemeColor): string {

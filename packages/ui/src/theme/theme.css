@@ -1,4 +1,7 @@
-/* The `-ink` colours are for text and icons: each keeps 4.5:1 on every ground of its theme. */
+/*
+ * The `-ink` colours are for text and icons: each keeps 4.5:1 on every ground of its theme.
+ * `paper` lies behind symbols. It is light in both themes, so a formation's colour reads the same.
+ */
 @layer theme {
   :root {
     @variant light {
@@ -14,6 +17,7 @@
       --color-danger-wash: #fbe9e9;
       --color-caution-ink: #6b4700;
       --color-caution-wash: #fff1cf;
+      --color-paper: #f3f3f3;
       --color-map-ground: #e9e5dc;
       --color-map-grid: #d5d0c4;
     }
@@ -31,6 +35,7 @@
       --color-danger-wash: #3d1c1c;
       --color-caution-ink: #f5d488;
       --color-caution-wash: #382c10;
+      --color-paper: #dcdcdc;
       --color-map-ground: #34363a;
       --color-map-grid: #45484d;
     }

@@ -87,7 +87,7 @@ function valuesOf(draft: Draft, type: RecordType) {
     ? {
         dipAmount: parseTypedNumber(draft.dipAmount),
         dipDirection: parseTypedNumber(draft.dipDirection),
-        overturned: draft.overturned,
+        overturned: draft.overturned || undefined,
       }
     : {};
   const links: FormationLinks = {

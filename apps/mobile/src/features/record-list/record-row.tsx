@@ -34,24 +34,16 @@ export function RecordRow({ record, isSelected, onPress }: RecordRowProps) {
     .filter(Boolean)
     .join(" · ");
   const photoCount = record.photos?.length ?? 0;
-  const label = [
-    record.name,
-    kind,
-    reading,
-    photoCount > 0 && countOf(photoCount, "photo"),
-    isSelected && "selected",
-  ]
-    .filter(Boolean)
-    .join(", ");
 
   return (
     <Pressable
-      aria-label={label}
+      aria-current={isSelected}
+      accessibilityState={{ selected: isSelected }}
       onPress={() => onPress(record)}
       style={{ minHeight: ROW_HEIGHT_DP }}
       className={`flex-row items-center gap-3 border-l-4 py-2 pl-3 pr-4 ${isSelected ? "border-accent bg-accent-wash" : "border-transparent"}`}
     >
-      <View className="rounded-[12px] bg-surface">
+      <View className="rounded-[12px] bg-paper">
         <SymbolIcon symbol={symbolFor(record)} color={symbolColorOf(record, formationsById)} />
       </View>
       <View className="flex-1">
@@ -65,7 +57,11 @@ export function RecordRow({ record, isSelected, onPress }: RecordRowProps) {
           <Text variant="small" tone="muted" numberOfLines={1} className="flex-1">
             {kind}
           </Text>
-          {photoCount > 0 && <Icon name="camera" tone="muted" size={14} />}
+          {photoCount > 0 && (
+            <View role="img" aria-label={countOf(photoCount, "photo")}>
+              <Icon name="camera" tone="muted" size={14} />
+            </View>
+          )}
           <Text variant="small" tone="muted">
             {formatTimeOfDay(record)}
           </Text>

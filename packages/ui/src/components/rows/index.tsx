@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from "react";
-import { View } from "react-native";
+import { Pressable as NativePressable, View } from "react-native";
 import { Pressable } from "../pressable";
 import { Text } from "../text";
 
@@ -58,24 +58,33 @@ interface RowProps {
   readonly children?: ReactNode;
 }
 
+/** The whole row takes a tap, but the button that a screen reader finds is the title alone. */
 export function Row({ title, detail, picture, onPress, children }: RowProps) {
-  const Body = onPress ? Pressable : View;
+  const heading = <Text variant="strong">{title}</Text>;
   return (
     <View className="min-h-16 grow flex-row items-center pr-2">
-      <Body
-        {...(onPress && { onPress, "aria-label": title, accessibilityHint: detail })}
-        className="flex-1 flex-row items-center gap-3 self-stretch py-2 pl-4 pr-2"
+      <NativePressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onPress}
+        className={`flex-1 flex-row items-center gap-3 self-stretch py-2.5 pl-4 pr-2 ${onPress ? "active:opacity-60" : "cursor-auto"}`}
       >
         {picture}
         <View className="flex-1">
-          <Text variant="strong">{title}</Text>
+          {onPress ? (
+            <Pressable onPress={onPress} className="-my-3.5 py-3.5">
+              {heading}
+            </Pressable>
+          ) : (
+            heading
+          )}
           {detail ? (
             <Text variant="small" tone="muted" numberOfLines={2}>
               {detail}
             </Text>
           ) : null}
         </View>
-      </Body>
+      </NativePressable>
       {children}
     </View>
   );

@@ -49,7 +49,7 @@ export function Sheet({ label, heightDp, leftDp, onClose, children }: SheetProps
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      snapPoints={[Math.min(heightDp + bottom, height - top - 16)]}
+      snapPoints={[Math.round(Math.min(heightDp + bottom, height - top - 16))]}
       enableDynamicSizing={false}
       enableContentPanningGesture={false}
       enableOverDrag={false}

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from "@outcrop/geology";
+import { DARK_HALO, RADIANS_PER_DEGREE } from "@outcrop/geology";
 import { Circle, Path, Svg, Text } from "react-native-svg";
 import { LABEL_FONT_FAMILY, useThemeColor } from "../../theme";
 import { SymbolShape, type SymbolShapeProps } from "./symbol-shape";
@@ -20,15 +20,11 @@ const GRADUATIONS = Array.from(
 ).join("");
 
 function Dial() {
-  const [face, mark, ink] = [
-    useThemeColor("surface"),
-    useThemeColor("muted-ink"),
-    useThemeColor("ink"),
-  ];
+  const [face, ink] = [useThemeColor("paper"), useThemeColor("ink")];
   return (
     <>
       <Circle r={DIAL_DP} fill={face} />
-      <Path d={GRADUATIONS} stroke={mark} strokeWidth={0.5} />
+      <Path d={GRADUATIONS} stroke={DARK_HALO} strokeWidth={0.4} />
       {[..."NESW"].map((letter, quarter) => {
         const [x, y = 0] = pointAt(quarter * 90, LETTERS_DP);
         return (

@@ -20,7 +20,7 @@ const VARIANTS = {
   small: "font-plain text-[15px] leading-[20px]",
   label: "font-strong text-[14px] leading-[18px]",
   caption: "font-plain text-[13px] leading-[17px]",
-  credit: "font-plain text-[11px] leading-[15px]",
+  tiny: "font-plain text-[11px] leading-[15px]",
 } as const;
 
 export interface TextProps extends NativeTextProps {

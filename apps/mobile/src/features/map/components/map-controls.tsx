@@ -112,7 +112,7 @@ export function MapControls({ layout, controller, credit, ...messages }: MapCont
         pointerEvents="none"
         className="mt-1 max-w-full self-end rounded-small bg-raised/90 px-1.5"
       >
-        <Text variant="credit">{credit}</Text>
+        <Text variant="tiny">{credit}</Text>
       </View>
     </>
   );

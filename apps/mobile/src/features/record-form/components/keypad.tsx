@@ -1,6 +1,9 @@
+import { BUILT_IN, symbolOf } from "@outcrop/geology";
 import { Icon } from "@outcrop/ui/icon";
 import { Pressable } from "@outcrop/ui/pressable";
+import { SymbolIcon } from "@outcrop/ui/symbol";
 import { Text } from "@outcrop/ui/text";
+import { useThemeColor } from "@outcrop/ui/theme";
 import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -31,6 +34,7 @@ function Key({ label, onPress, className = "flex-1 bg-surface", children }: KeyP
   );
 }
 
+const HORIZONTAL_BED = symbolOf(BUILT_IN.bedding, { dipAmount: 0, dipDirection: 0 });
 const DIGIT_ROWS = ["123", "456", "789", "0."];
 
 interface KeypadProps {
@@ -63,8 +67,15 @@ export function Keypad({ onKey, onHorizontal, onNext }: KeypadProps) {
           <Icon name="delete" size={22} />
         </Key>
         <Key label="Horizontal" onPress={onHorizontal}>
-          <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
-            Horiz.
+          <SymbolIcon
+            symbol={HORIZONTAL_BED}
+            color={useThemeColor("ink")}
+            hasHalo={false}
+            width={48}
+            height={22}
+          />
+          <Text variant="tiny" numberOfLines={1} adjustsFontSizeToFit>
+            Horizontal
           </Text>
         </Key>
         <Key label="Next" onPress={onNext} className="grow-[2] basis-1.5 bg-accent-wash">
