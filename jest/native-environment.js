@@ -1,0 +1,3 @@
+module.exports = require("./with-canvaskit")(
+  require("@react-native/jest-preset/jest/react-native-env"),
+);

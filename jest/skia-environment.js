@@ -1,0 +1,1 @@
+module.exports = require("./with-canvaskit")(require("jest-environment-node").TestEnvironment);

@@ -1,0 +1,146 @@
+import { expect, test } from "@jest/globals";
+import { BUILT_IN_TYPES, nameKey, toTimeline } from "@outcrop/geology";
+import fc from "fast-check";
+import Papa from "papaparse";
+import { exportStem, formationsCsv, photoFileNames, recordsCsv } from "..";
+import { contextWith, importFormations, importRecords } from "./support/importing";
+
+const VEIN = {
+  id: "vein",
+  name: "=Vein",
+  kind: "custom",
+  planar: true,
+  fields: [{ slot: 1, label: "Offset", kind: "number" }],
+};
+const types = [...BUILT_IN_TYPES, VEIN];
+
+test("records are written as the manual states", async () => {
+  const formations = [{ id: "d", name: "Dakota, upper" }];
+  const records = [
+    {
+      id: "a",
+      typeId: "bedding",
+      name: "NR-001",
+      lat: 38.5,
+      lon: -1e-7,
+      accuracyM: 4,
+      observedAt: "2027-06-14T15:05:00.000Z",
+      utcOffsetMinutes: 720,
+      dipAmount: 30,
+      dipDirection: 120.1,
+      overturned: true,
+      formationId: "d",
+      notes: '=1+1\n6" bed',
+      photos: [{ localUri: "x/p.jpg" }, { localUri: "x/q.png" }],
+    },
+    { id: "b", typeId: "vein", name: "-2", lat: 0, lon: 0, custom1: "-5", custom2: "@home" },
+    {
+      id: "c",
+      typeId: "contact",
+      name: "Flat",
+      lat: 1,
+      lon: 2,
+      dipAmount: 0,
+      dipDirection: 0,
+      upperFormationId: "d",
+    },
+  ];
+  expect((await recordsCsv(contextWith({ formations, records, types }))).split("\r\n")).toEqual([
+    "\uFEFFid,area,type,name,latitude,longitude,accuracy_m,observed_at,dip,dip_direction,strike,formation,lower_formation,upper_formation,notes,custom1,custom2,custom3,custom4,custom5,photos",
+    `a,North Ridge,overturned bedding,NR-001,38.5,-0.0000001,4,2027-06-15T03:05:00+12:00,30,120.1,30.1,"Dakota, upper",,,"'=1+1\n6"" bed",,,,,,"a_1.jpg;a_2.png"`,
+    "b,North Ridge,'=Vein,'-2,0,0,,,,,,,,,,-5,'@home,,,,",
+    'c,North Ridge,contact,Flat,1,2,,,0,0,270,,,"Dakota, upper",,,,,,,',
+    "",
+  ]);
+});
+
+test("any id or area name makes a safe and distinct file name", () => {
+  const records = ["../a b", "A/B", "a-b", "..", "岩1"].map((id) => ({
+    id,
+    photos: [{ localUri: "p.jpg" }],
+  }));
+  expect([...photoFileNames(records).values()]).toEqual([
+    "a-b_1.jpg",
+    "A-B.2_1.jpg",
+    "a-b.3_1.jpg",
+    "record_1.jpg",
+    "岩1_1.jpg",
+  ]);
+  expect(exportStem('../Cauê: "north"', "2027-06-14")).toBe("Cauê-north_2027-06-14");
+});
+
+test("export, import into an empty area and export again gives the same bytes", async () => {
+  const textOf = (letters) =>
+    fc
+      .string({ unit: fc.constantFrom(...letters), maxLength: 8 })
+      .map((text) => text.trim())
+      .filter(Boolean);
+  const line = textOf(`='"+-@,;aB1é岩🪨`);
+  const text = textOf(`='"+-@,;a1 \t\r\nд岩`);
+  const maybe = (arbitrary) => fc.option(arbitrary, { nil: undefined });
+  const link = fc.constantFrom(undefined, "0", "1");
+  const tenths = (max) => fc.nat(max).map((count) => count / 10);
+  const record = fc
+    .tuple(
+      fc.record({
+        id: text,
+        typeId: fc.constantFrom(...types.map(({ id }) => id)),
+        name: text,
+        notes: maybe(text),
+        custom5: maybe(text),
+        formationId: link,
+        upperFormationId: link,
+        lowerFormationId: link,
+        lat: fc.double({ min: -90, max: 90, noNaN: true }),
+        lon: fc.double({ min: -180, max: 180, noNaN: true }),
+        accuracyM: maybe(fc.integer({ min: 1, max: 99 })),
+      }),
+      maybe(fc.record({ dipAmount: tenths(900), dipDirection: tenths(3599) })),
+      maybe(
+        fc.record({
+          observedAt: fc.nat().map((seconds) => new Date(seconds * 1000).toISOString()),
+          utcOffsetMinutes: maybe(fc.integer({ min: -720, max: 840 })),
+        }),
+      ),
+    )
+    .map((parts) => Object.assign({}, ...parts));
+  const formationList = fc
+    .uniqueArray(
+      fc.record({
+        name: line,
+        description: maybe(text),
+        colorHex: fc.constantFrom("#0A0B0C", "#FFEE00"),
+      }),
+      { minLength: 2, selector: ({ name }) => nameKey(name) },
+    )
+    .map((list) => list.map((formation, index) => ({ ...formation, id: String(index) })));
+  const filesOf = async (source) => [
+    await recordsCsv({ ...source, records: toTimeline(source.records) }),
+    formationsCsv(source.formations),
+  ];
+
+  await fc.assert(
+    fc.asyncProperty(
+      line,
+      formationList,
+      fc.uniqueArray(record, { minLength: 1, selector: ({ id }) => id }),
+      async (name, formations, records) => {
+        const empty = { area: { id: "ridge", name }, types };
+        const files = await filesOf({ ...empty, formations, records });
+        const withRecords = await importRecords(files[0], { into: empty });
+        const withColours = await importFormations(files[1], {
+          ...empty,
+          formations: withRecords.formations,
+        });
+        expect(
+          await filesOf({
+            ...empty,
+            formations: withColours.formations,
+            records: withRecords.records,
+          }),
+        ).toEqual(files);
+      },
+    ),
+    { seed: 5, numRuns: 200 },
+  );
+});

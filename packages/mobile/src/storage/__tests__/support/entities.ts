@@ -1,0 +1,80 @@
+const STAMPS = { createdAt: "2027-06-14T15:05:00.000Z", updatedAt: "2027-06-14T15:05:00.000Z" };
+
+export const area = (id = "ridge", more) => ({ id, name: id, ...STAMPS, ...more });
+
+export const formation = (name, more) => ({
+  id: name,
+  areaId: "ridge",
+  name,
+  colorHex: "#2E9E5B",
+  sortOrder: 0,
+  ...more,
+});
+
+export const record = (id, more) => ({
+  id,
+  areaId: "ridge",
+  typeId: "bedding",
+  name: id,
+  lat: 38.7,
+  lon: -109.5,
+  locationSource: "gps",
+  dipAmount: 30,
+  dipDirection: 120,
+  ...STAMPS,
+  ...more,
+});
+
+export const records = (count, prefix = "r") =>
+  Array.from({ length: count }, (_, index) => record(`${prefix}${index}`));
+
+export const field = (slot, more) => ({
+  id: `field${slot}`,
+  typeId: "Vein",
+  slot,
+  label: `Field ${slot}`,
+  kind: "text",
+  ...more,
+});
+
+export const customType = (name, fields = []) => ({
+  id: name,
+  name,
+  builtIn: false,
+  kind: "custom",
+  planar: true,
+  areaId: null,
+  fields,
+});
+
+/** Copies in a file whose content is `picture-<id>`. */
+export async function addPhoto(repository, recordId, id) {
+  const localUri = await repository.photoFiles.add("ridge", `data:,picture-${id}`, `${id}.jpg`);
+  return { id, recordId, localUri, takenAt: STAMPS.createdAt, width: 4, height: 3 };
+}
+
+/** All that a user could see of a notebook, with each photo's content in place of its row. */
+export async function everythingIn(repository, files) {
+  const picturesAt = (uris) => Promise.all(uris.map((uri) => files.readText(uri)));
+  const areas = {};
+  for (const { id, name, recordCount, photoCount } of await repository.areas.list()) {
+    const listed = await repository.records.list(id);
+    const draft = await repository.drafts.get(id);
+    areas[id] = {
+      name,
+      recordCount,
+      photoCount,
+      formations: (await repository.formations.list(id)).map((each) => each.name),
+      records: listed.map((each) => `${each.id}:${each.dipAmount}`).join(),
+      pictures: await picturesAt(
+        listed.flatMap(({ photos = [] }) => photos.map(({ localUri }) => localUri)),
+      ),
+      draft: draft && { form: draft.form, pictures: await picturesAt(draft.photoUris) },
+    };
+  }
+  return {
+    areas,
+    types: (await repository.recordTypes.list()).map(({ name }) => name),
+    faults: repository.faults(),
+  };
+}
