@@ -1,0 +1,82 @@
+import { expect, test } from "./support/fixtures";
+import { photoOf, rowsOf } from "./support/geologist";
+
+test("an export imported into an empty area gives every record, formation, colour and order", async ({
+  user,
+}) => {
+  const exportBoth = () => user.exportFiles(2, () => user.checkbox("Formations").click());
+  await user.press("Open sample area");
+  const files = await exportBoth();
+  expect(Object.keys(files).join()).toMatch(
+    /^Sample-Dome-made-up_[\d-]{10}_records.csv,.*_formations.csv$/,
+  );
+  const [records, formations] = Object.values(files);
+  await user.press("Back");
+  await user.createArea("Sample Dome (made up)");
+  await user.importCsv(records);
+  await user.importCsv(formations, "formations");
+  expect(await exportBoth()).toEqual(files);
+});
+
+test("photos are exported as files named by record id", async ({ user }) => {
+  const photo = photoOf("#AA5533");
+  await user.createArea();
+  await user.press("New record");
+  await user.pressAndPick("Take Photo", photo);
+  await user.seesPhoto("Photo 1", "#AA5533");
+  await user.save();
+  const files = await user.exportFiles(2, () => user.checkbox("Photos").click());
+  const [{ id, photos }] = rowsOf(Object.values(files)[0]);
+  expect(photos).toBe(`${id}_1.png`);
+  expect(files[photos]).toEqual(photo.buffer);
+});
+
+test("what a file leaves open is asked before anything is imported", async ({ user }) => {
+  await user.createArea();
+  await user.chooseCsv(
+    "Structure\tTrd/Strk\tPlg/Dip\tLongitude\tLatitude\tDate\nS0\t115\t59\t-52.6\t47.6\t03/06/2026",
+  );
+  await user.sees("Left out: Trd/Strk, Plg/Dip");
+  await user.select("Strike", "Trd/Strk");
+  await user.select("Dip", "Plg/Dip");
+  await user.select("S0", "Bedding");
+  await user.checkbox("Right-hand rule").click();
+  await expect(user.button("Import records")).toBeDisabled();
+  await user.radio("Date order", "Day first").click();
+  await user.press("Import records", "Done");
+  await user.sees("3 Jun 2026");
+  await expect(user.row("NR-001")).toContainText("115 / 59 SWBedding");
+});
+
+test("ids already in use are asked about once", async ({ user }) => {
+  await user.createArea();
+  await user.importCsv("id,name,lat,lon\n1,Mine,1,2");
+  for (const [choice, names] of [
+    ["Skip", "Mine"],
+    ["Overwrite", "Theirs"],
+    ["Keep both", "Theirs,Theirs"],
+  ]) {
+    await user.chooseCsv("id,name,lat,lon\n1,Theirs,3,4");
+    await user.press("Import records");
+    await user.sees("1 row with an id already in use");
+    await user.press(choice, "Done");
+    expect((await user.exportRows()).map(({ name }) => name).join()).toBe(names);
+  }
+});
+
+test("a bad file and a cancelled import change nothing", async ({ user, page }) => {
+  await user.createArea();
+  await user.chooseCsv('lat,lon,notes\n1,2,"open\n3,4,lost');
+  await user.sees(/^Line 2 opens a quotation mark/);
+  await user.press("Back");
+  await user.chooseCsv(`lat,lon,unit\n${"1,2,Mancos\n".repeat(100_000)}`);
+  await expect(user.button("Import records")).toBeEnabled();
+  const session = await page.context().newCDPSession(page);
+  await session.send("Emulation.setCPUThrottlingRate", { rate: 6 });
+  await user.press("Import records", "Cancel");
+  await session.send("Emulation.setCPUThrottlingRate", { rate: 1 });
+  await expect(user.button("Import records")).toBeVisible();
+  await user.restart();
+  await user.sees("0 records");
+  await expect(user.legend).toContainText("No formations yet");
+});
