@@ -1,4 +1,4 @@
-export { metresPerDp, type Camera, type Viewport } from "./camera/camera-math";
+export { clampZoom, metresPerDp, type Camera, type Viewport } from "./camera/camera-math";
 export { cameraOn, cameraOnAll, isFramed, WHOLE_WORLD } from "./camera/framing";
 export { scaleBarOf } from "./camera/scale-bar";
 export { useMapCamera, type MapCamera } from "./camera/use-map-camera";

@@ -21,6 +21,8 @@ interface RecordListProps {
 export function RecordList({ query, onQueryChange, selected, onPress, onClose }: RecordListProps) {
   const isAreaEmpty = useAreaData("records").length === 0;
   const settledQuery = useDeferredValue(query);
+  // The rows come a moment after the rest, so that the map shows a saved symbol first.
+  const areRowsDue = useDeferredValue(true, false);
   const found = searchRecords(useAreaData("shown"), settledQuery);
 
   return (
@@ -53,7 +55,7 @@ export function RecordList({ query, onQueryChange, selected, onPress, onClose }:
           />
         )}
       </View>
-      {found.length > 0 && (
+      {areRowsDue && found.length > 0 && (
         <RecordRows key={settledQuery} records={found} selected={selected} onPress={onPress} />
       )}
       {isAreaEmpty && (

@@ -32,8 +32,8 @@ test("up to 2,000 records, every one is drawn at any zoom", () => {
 test("above that, only a symbol with a newer one of its type close by is left out", () => {
   const records = scatter(2500);
   const table = tableOf(records);
-  const rows = new Set(drawn(table, 15));
-  const dpPerDegree = (256 * 2 ** 15) / 360;
+  const rows = new Set(drawn(table, 16));
+  const dpPerDegree = (256 * 2 ** 16) / 360;
   const covers = (a, b) =>
     a.typeId === b.typeId &&
     Math.max(Math.abs(a.lat - b.lat), Math.abs(a.lon - b.lon)) * dpPerDegree < 8;
@@ -42,9 +42,14 @@ test("above that, only a symbol with a newer one of its type close by is left ou
       !rows.has(row) && ![...rows].some((other) => other > row && covers(records[other], record)),
   );
   expect(uncovered).toEqual([]);
-  expect(hidesSymbols(table, over(15), SCREEN)).toBe(true);
+  expect(hidesSymbols(table, over(16), SCREEN)).toBe(true);
   expect(drawn(table, 14).every((row) => rows.has(row))).toBe(true);
-  expect(drawn(table, 15, 1000).length).toBeLessThanOrEqual(1000);
+  expect(drawn(table, 16, 1000).length).toBeLessThanOrEqual(1000);
+});
+
+test("where the ground would be solid ink, each type keeps one symbol to 32 dp", () => {
+  // At zoom 14 the scatter is 233 dp across, which is eight such cells.
+  expect(drawn(tableOf(scatter(5000)), 14)).toHaveLength(2 * 8 * 8);
 });
 
 test("a table kept up through saves, edits and deletes equals one made afresh", () => {

@@ -1,4 +1,4 @@
-import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
+import { ClipOp, type SkCanvas, type SkImage } from "@shopify/react-native-skia";
 import type { Camera } from "../camera/camera-math";
 import type { LoadedTile } from "../tiles/tile-loader";
 import { drawGrid } from "./grid-layer";
@@ -23,6 +23,8 @@ export function drawMap(canvas: SkCanvas, frame: MapFrame, memory: SymbolMemory)
   "worklet";
   const { camera, paints, scene } = frame;
   drawGrid(canvas, camera, scene.viewport, paints);
+  // What lies under the side panel is not worth filling in.
+  canvas.clipRect({ x: 0, y: 0, ...scene.viewport }, ClipOp.Intersect, false);
   drawTiles(canvas, frame.tiles, camera, scene.viewport, paints);
   if (frame.ownPosition) drawOwnPosition(canvas, frame.ownPosition, camera, scene.viewport, paints);
   drawSymbols(canvas, scene, camera, frame.isZooming, memory);

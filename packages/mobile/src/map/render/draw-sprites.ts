@@ -1,4 +1,4 @@
-import { haloColorOf } from "@outcrop/geology";
+import { DARK_HALO, haloColorOf } from "@outcrop/geology";
 import {
   BlendMode,
   Skia,
@@ -18,7 +18,7 @@ export interface SymbolKit {
   readonly sheet: SpriteSheet;
   readonly paint: SkPaint;
   readonly inkTints: readonly SkColor[];
-  readonly haloTints: readonly SkColor[];
+  readonly hasDarkHalo: readonly boolean[];
   readonly noTint: SkColor;
 }
 
@@ -27,7 +27,7 @@ export function createSymbolKit(sheet: SpriteSheet, colors: readonly string[]): 
     sheet,
     paint: Skia.Paint(),
     inkTints: colors.map((color) => Skia.Color(color)),
-    haloTints: colors.map((color) => Skia.Color(haloColorOf(color))),
+    hasDarkHalo: colors.map((color) => haloColorOf(color) === DARK_HALO),
     noTint: Skia.Color("#FFFFFF"),
   };
 }
@@ -45,7 +45,7 @@ export function drawSprites(
 ): void {
   "worklet";
   if (rows.length === 0) return;
-  const { inks, halos, labels, pixelsPerDp, screenPixelsPerDp } = kit.sheet;
+  const { inks, whiteHalos, darkHaloedInks, labels, pixelsPerDp, screenPixelsPerDp } = kit.sheet;
   const scale = 1 / pixelsPerDp;
   const rects: SkRect[] = [];
   const transforms: SkRSXform[] = [];
@@ -58,14 +58,18 @@ export function drawSprites(
     return transform;
   };
 
+  const add = (rect: SkRect, transform: SkRSXform, tint: SkColor) => {
+    rects.push(rect);
+    transforms.push(transform);
+    tints.push(tint);
+  };
+
   const addLabel = (index: number, column: number) => {
     const at = rows[index]! * LOOK.stride + column;
     const { rect, originX, originY } = labels[looks[at]!]!;
     const left = onWholePixel(x[index]! + looks[at + 1]! - originX * scale, screenPixelsPerDp);
     const top = onWholePixel(y[index]! + looks[at + 2]! - originY * scale, screenPixelsPerDp);
-    rects.push(rect);
-    transforms.push(transformOf(scale, 0, left, top));
-    tints.push(kit.noTint);
+    add(rect, transformOf(scale, 0, left, top), kit.noTint);
   };
 
   for (let index = 0; index < rows.length; index++) {
@@ -74,16 +78,16 @@ export function drawSprites(
     const color = looks[at + LOOK.color]!;
     const cos = looks[at + LOOK.cos]! * scale;
     const sin = looks[at + LOOK.sin]! * scale;
-    const { rect, originX, originY } = inks[glyph]!;
+    const hasDarkHalo = kit.hasDarkHalo[color];
+    const { rect, originX, originY } = (hasDarkHalo ? darkHaloedInks : inks)[glyph]!;
     const transform = transformOf(
       cos,
       sin,
       x[index]! - cos * originX + sin * originY,
       y[index]! - sin * originX - cos * originY,
     );
-    rects.push(halos[glyph]!.rect, rect);
-    transforms.push(transform, transform);
-    tints.push(kit.haloTints[color]!, kit.inkTints[color]!);
+    if (!hasDarkHalo) add(whiteHalos[glyph]!.rect, transform, kit.noTint);
+    add(rect, transform, kit.inkTints[color]!);
     if (looks[at + LOOK.typeLabel] !== 0) addLabel(index, LOOK.typeLabel);
   }
   for (let index = 0; index < rows.length; index++) {

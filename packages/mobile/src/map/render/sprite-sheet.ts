@@ -29,9 +29,11 @@ export interface SpriteSheet {
   readonly image: SkImage;
   readonly pixelsPerDp: number;
   readonly screenPixelsPerDp: number;
-  /** By index in `ALL_GLYPHS`. A glyph's ink and halo have the same size and origin. */
+  /** By index in `ALL_GLYPHS`. A glyph's three sprites have the same size and origin. */
   readonly inks: readonly Sprite[];
-  readonly halos: readonly Sprite[];
+  readonly whiteHalos: readonly Sprite[];
+  /** A dark halo stays dark under any tint, so it can share one sprite with its ink. */
+  readonly darkHaloedInks: readonly Sprite[];
   readonly labels: readonly Sprite[];
 }
 
@@ -44,9 +46,15 @@ interface Drawing {
 const SHEET_WIDTH_PX = 1024;
 /** Clear pixels round each sprite, so that a turned edge is smooth and picks up no neighbour. */
 const GUTTER_PX = 2;
-const WHITE = "#FFFFFF";
 
-function glyphDrawing({ strokePath, fillPath, strokeDp }: Glyph, haloDp: number): Drawing {
+interface Coat {
+  readonly color: string;
+  readonly spreadDp: number;
+}
+
+const INK: Coat = { color: "#FFFFFF", spreadDp: 0 };
+
+function glyphDrawing({ strokePath, fillPath, strokeDp }: Glyph, coats: readonly Coat[]): Drawing {
   const [stroked, filled, both] = [strokePath, fillPath, strokePath + fillPath].map((path) =>
     path ? Skia.Path.MakeFromSVGString(path) : null,
   );
@@ -55,9 +63,11 @@ function glyphDrawing({ strokePath, fillPath, strokeDp }: Glyph, haloDp: number)
   return {
     bounds: { x: x - pad, y: y - pad, width: width + 2 * pad, height: height + 2 * pad },
     draw(canvas) {
-      if (stroked) canvas.drawPath(stroked, strokePaint(WHITE, strokeDp + 2 * haloDp));
-      if (filled) canvas.drawPath(filled, fillPaint(WHITE));
-      if (filled && haloDp > 0) canvas.drawPath(filled, strokePaint(WHITE, 2 * haloDp));
+      for (const { color, spreadDp } of coats) {
+        if (stroked) canvas.drawPath(stroked, strokePaint(color, strokeDp + 2 * spreadDp));
+        if (filled) canvas.drawPath(filled, fillPaint(color));
+        if (filled && spreadDp > 0) canvas.drawPath(filled, strokePaint(color, 2 * spreadDp));
+      }
     },
   };
 }
@@ -103,9 +113,12 @@ export function createSpriteSheet(
     return sprite;
   }
 
+  const glyphsIn = (...coats: Coat[]) =>
+    ALL_GLYPHS.map((glyph) => shelve(glyphDrawing(glyph, coats)));
   const sprites = {
-    inks: ALL_GLYPHS.map((glyph) => shelve(glyphDrawing(glyph, 0))),
-    halos: ALL_GLYPHS.map((glyph) => shelve(glyphDrawing(glyph, HALO_DP))),
+    inks: glyphsIn(INK),
+    whiteHalos: glyphsIn({ color: LIGHT_HALO, spreadDp: HALO_DP }),
+    darkHaloedInks: glyphsIn({ color: DARK_HALO, spreadDp: HALO_DP }, INK),
     labels: labelDrawings(labels, typeface).map(shelve),
   };
 

@@ -13,10 +13,11 @@ import {
   type LatLon,
   type Measurement,
   type RecordType,
+  type SymbolLabel,
   type Timeline,
 } from "@outcrop/geology";
-import { worldPointOf } from "../camera/camera-math";
-import { ALWAYS_DRAWN_UP_TO, thin, thinAroundNewest } from "./thinning";
+import { MAX_ZOOM, worldPointOf } from "../camera/camera-math";
+import { ALWAYS_DRAWN_UP_TO, chooseLevels, thin, thinAroundNewest } from "./thinning";
 
 /** All that the map needs of a record, or of a form that is not yet one. */
 export type Plotted = LatLon & Measurement & ColorSource;
@@ -27,11 +28,13 @@ export type Plotted = LatLon & Measurement & ColorSource;
  */
 export interface SymbolTable {
   readonly count: number;
+  /** The level of thinning for each whole zoom. */
+  readonly levels: Uint8Array;
   readonly worldX: Float64Array;
   readonly worldY: Float64Array;
   /** Each record type is a layer. Higher layers lie on top. */
   readonly layers: Uint8Array;
-  /** The whole zoom level from which the symbol is drawn. */
+  /** The level of thinning from which the symbol is drawn. */
   readonly shownFrom: Uint8Array;
   /** `LOOK.stride` numbers to a row. */
   readonly looks: Float32Array;
@@ -63,6 +66,7 @@ export function colorsOf(formations: readonly Formation[]): string[] {
 function emptyTable(count: number): SymbolTable {
   return {
     count,
+    levels: new Uint8Array(MAX_ZOOM + 1),
     worldX: new Float64Array(count),
     worldY: new Float64Array(count),
     layers: new Uint8Array(count),
@@ -101,6 +105,12 @@ export function createTabulator(
   const layerIndex = new Map(layered.map(({ id }, layer) => [id, layer]));
   let last = { records: [] as Timeline, table: emptyTable(0) };
 
+  function writeLabel(looks: Float32Array, at: number, { text, xDp, yDp }: SymbolLabel): void {
+    looks[at] = labelIndex.get(text)!;
+    looks[at + 1] = xDp;
+    looks[at + 2] = yDp;
+  }
+
   function writeRow(
     { worldX, worldY, layers, looks }: SymbolTable,
     row: number,
@@ -122,13 +132,8 @@ export function createTabulator(
     looks[at + LOOK.cos] = Math.cos(rotationDeg * RADIANS_PER_DEGREE);
     looks[at + LOOK.sin] = Math.sin(rotationDeg * RADIANS_PER_DEGREE);
     looks[at + LOOK.color] = colorIndex.get(colorFormationIdOf(plotted) ?? NO_FORMATION_ID) ?? 0;
-    if (dipLabel)
-      looks.set([labelIndex.get(dipLabel.text)!, dipLabel.xDp, dipLabel.yDp], at + LOOK.dipLabel);
-    if (typeLabel)
-      looks.set(
-        [labelIndex.get(typeLabel.text)!, typeLabel.xDp, typeLabel.yDp],
-        at + LOOK.typeLabel,
-      );
+    if (dipLabel) writeLabel(looks, at + LOOK.dipLabel, dipLabel);
+    if (typeLabel) writeLabel(looks, at + LOOK.typeLabel, typeLabel);
   }
 
   return {
@@ -148,6 +153,7 @@ export function createTabulator(
       const isOneMore = index === last.table.count && added.length === 1;
       if (isOneMore && index > ALWAYS_DRAWN_UP_TO) thinAroundNewest(table);
       else thin(table);
+      chooseLevels(table);
       last = { records, table };
       return table;
     },

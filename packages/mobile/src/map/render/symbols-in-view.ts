@@ -4,16 +4,21 @@ import type { SymbolTable } from "./symbol-table";
 /** Half a fingertip, plus a little, which also covers the longest strike line. */
 const TAP_RADIUS_DP = 28;
 
+export function levelAt({ levels }: SymbolTable, { zoom }: Camera): number {
+  "worklet";
+  return levels[Math.floor(zoom)]!;
+}
+
 /**
- * The rows within a box about the camera that are drawn from a zoom in the given range, oldest
+ * The rows within a box about the camera that are drawn from a level in the given range, oldest
  * first. `isAll` says that the box left none of them out. A plain scan beats a spatial index here.
  */
 function scan(
   table: SymbolTable,
   camera: Camera,
   box: Viewport,
-  leastZoom: number,
-  mostZoom: number,
+  leastLevel: number,
+  mostLevel: number,
 ) {
   "worklet";
   const { count, worldX, worldY, shownFrom } = table;
@@ -24,7 +29,7 @@ function scan(
   let isAll = true;
   for (let row = 0; row < count; row++) {
     const from = shownFrom[row]!;
-    if (from > mostZoom || from < leastZoom) continue;
+    if (from > mostLevel || from < leastLevel) continue;
     const south = worldY[row]! - y;
     if (south < halfHeight && south > -halfHeight && Math.abs(eastOf(worldX[row]!, x)) < halfWidth)
       rows.push(row);
@@ -33,16 +38,16 @@ function scan(
   return { rows, isAll };
 }
 
-/** Thins as at an ever lower zoom until no more than `budget` rows are left. */
+/** Thins at an ever lower level until no more than `budget` rows are left. */
 function withinBudget(
   rows: number[],
   { shownFrom }: SymbolTable,
-  zoom: number,
+  fromLevel: number,
   budget: number,
 ): number[] {
   "worklet";
   let kept = rows;
-  for (let level = Math.floor(zoom); kept.length > budget && level > 0; level--) {
+  for (let level = fromLevel; kept.length > budget && level > 0; level--) {
     kept = kept.filter((row) => shownFrom[row]! < level);
   }
   return kept;
@@ -51,15 +56,16 @@ function withinBudget(
 /** The rows to draw in a box about the camera, lowest rank first. */
 export function rowsToDraw(table: SymbolTable, camera: Camera, box: Viewport, budget: number) {
   "worklet";
-  const { rows, isAll } = scan(table, camera, box, 0, camera.zoom);
+  const level = levelAt(table, camera);
+  const { rows, isAll } = scan(table, camera, box, 0, level);
   const byLayer: number[][] = [];
-  for (const row of withinBudget(rows, table, camera.zoom, budget))
+  for (const row of withinBudget(rows, table, level, budget))
     (byLayer[table.layers[row]!] ??= []).push(row);
   return { rows: byLayer.flat(), isAll };
 }
 
 export function hidesSymbols(table: SymbolTable, camera: Camera, viewport: Viewport): boolean {
-  return scan(table, camera, viewport, Math.floor(camera.zoom) + 1, Infinity).rows.length > 0;
+  return scan(table, camera, viewport, levelAt(table, camera) + 1, Infinity).rows.length > 0;
 }
 
 /** The rows under a finger, drawn or thinned away: nearest first, and then from the top down. */

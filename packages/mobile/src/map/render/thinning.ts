@@ -1,13 +1,17 @@
 /*
  * At each whole zoom level the world is cut into cells 8 dp across, and in each cell only the
  * newest symbol of each type is drawn. The cells of one level nest in those of the last, so a
- * symbol that has appeared stays as the user zooms in, and panning changes nothing.
+ * symbol that has appeared stays as the user zooms in, and panning changes nothing. Where even
+ * those cells are mostly full, the map is drawn with the larger cells of a lower level.
  */
 import type { SymbolTable } from "./symbol-table";
 
 export const ALWAYS_DRAWN_UP_TO = 2000;
 /** From here on even symbols that share one point are all drawn. */
 const ALL_SHOWN_FROM_ZOOM = 20;
+
+/** Above the first, cells are doubled to 16 dp; above the second, again to 32 dp. */
+const BLOTTING_GROWTHS = [1.4, 2.2];
 
 /** Cells along a side of the world at zoom 25, the finest whose numbers fit in 32 bits. */
 const FINEST_CELLS = 2 ** 30;
@@ -75,5 +79,20 @@ export function thinAroundNewest({ count, worldX, worldY, layers, shownFrom }: S
       (column ^ cellOf(worldX[symbol]!)) | (row ^ cellOf(worldY[symbol]!)),
     );
     if (parting > shownFrom[symbol]!) shownFrom[symbol] = parting;
+  }
+}
+
+/**
+ * Fills in `levels`. Halving the cells brings out four times as many symbols where every cell is
+ * full, and no more where the symbols stand apart, so that growth measures how solid the ink is.
+ */
+export function chooseLevels({ count, shownFrom, levels }: SymbolTable): void {
+  const drawnAt = new Int32Array(levels.length);
+  for (let symbol = 0; symbol < count; symbol++) drawnAt[shownFrom[symbol]!]!++;
+  for (let zoom = 1; zoom < levels.length; zoom++) {
+    drawnAt[zoom]! += drawnAt[zoom - 1]!;
+    const growth = zoom < ALL_SHOWN_FROM_ZOOM ? drawnAt[zoom]! / drawnAt[zoom - 1]! : 1;
+    const coarser = BLOTTING_GROWTHS.filter((blotting) => growth > blotting).length;
+    levels[zoom] = Math.max(levels[zoom - 1]!, zoom - coarser);
   }
 }

@@ -31,15 +31,16 @@ export function ScaleBar({
       className="min-h-7 flex-row items-center pl-2 pr-3"
     >
       <Icon name="arrow-up" size={15} />
-      <Text variant="label" className="mr-2">
-        N
-      </Text>
-      <Animated.View testID="scale-bar" style={length}>
-        <View className="h-2 border-x-2 border-b-2 border-ink" />
-      </Animated.View>
-      <Text variant="label" className="ml-2">
+      <Text variant="label">N</Text>
+      <Text variant="label" className="ml-3 mr-2">
         {label}
       </Text>
+      {/* The slot keeps its width, so that a pinch does not lay the panel out on every frame. */}
+      <View style={{ width: LONGEST_DP }}>
+        <Animated.View testID="scale-bar" style={length}>
+          <View className="h-2 border-x-2 border-b-2 border-ink" />
+        </Animated.View>
+      </View>
     </FrostedPanel>
   );
 }
