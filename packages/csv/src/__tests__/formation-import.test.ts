@@ -36,9 +36,10 @@ test("two long names that begin alike stay two formations, also when imported ag
   expect((await importFormations(text, { formations })).formations).toEqual(formations);
 });
 
-test("a colour that cannot be read is pointed out", async () => {
-  const { warnings } = await importFormations("name,colour\nMancos,greenish");
+test("a colour that is unreadable or missing is pointed out", async () => {
+  const { warnings } = await importFormations("name,colour\nMancos,greenish\nTotal,");
   expect(warnings).toEqual([
     expect.stringMatching(/^Row 1 \(line 2\): Colour must be .* found greenish/),
+    expect.stringContaining("found nothing. Total is #"),
   ]);
 });

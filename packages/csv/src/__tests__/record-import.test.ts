@@ -153,7 +153,7 @@ test("missing and unusable values are generated, left empty or kept in the notes
     { name: "NR-001", observedAt: undefined, accuracyM: undefined },
     { name: `${"x".repeat(79)}…`, notes: `Name: ${long}\nDate: someday`, accuracyM: undefined },
   ]);
-  expect(warnings).toEqual([expect.stringContaining("The date could not be read, found someday")]);
+  expect(warnings).toEqual([expect.stringContaining("Date could not be read, found someday")]);
 });
 
 test.each([
@@ -162,6 +162,18 @@ test.each([
 ])("%s settles 03/06/2026 as %s", async (other, observedAt) => {
   const { records } = await importAtOnePlace("date,time", ["03/06/2026,14:30", `${other},`]);
   expect(records[0]).toMatchObject({ observedAt, utcOffsetMinutes: undefined });
+});
+
+test("an accuracy may carry its unit, and no unreadable value is dropped in silence", async () => {
+  const { records, warnings } = await importAtOnePlace("accuracy,dip,dipdir,overturned", [
+    "±4.5 m,70,10,Yes",
+    "15 ft,70,10,maybe",
+  ]);
+  expect(records).toMatchObject([
+    { accuracyM: 4.5, overturned: true },
+    { accuracyM: undefined, notes: "Accuracy: 15 ft\nOverturned: maybe" },
+  ]);
+  expect(warnings).toHaveLength(2);
 });
 
 describe("ids that are in use", () => {

@@ -6,6 +6,7 @@ import {
   wrapAzimuth,
   type Measurement,
 } from "@outcrop/geology";
+import { meansBlank } from "../text/cell-text";
 
 export interface AngleCells {
   readonly dip: string;
@@ -28,11 +29,6 @@ const DIP_WITH_SIDE = /^([\d.,]+)[°º]? ?([NSEW]{1,3})$/i;
 /** A side further than this from both perpendiculars lies too nearly along the strike. */
 const SIDE_TOLERANCE_DEG = 67.5;
 const STRIKE_TOLERANCE_DEG = 2;
-
-/** How statistics programs and hands write "no value". */
-function meansBlank(text: string): boolean {
-  return /^(?:#?n\/?a|nan|null|none|[-–—])$/i.test(text);
-}
 
 function readAngle(text: string): number | undefined {
   const plain = parseTypedNumber(text);
@@ -58,8 +54,7 @@ function azimuthOfSide(text: string): number | undefined {
 
 function directionFromStrike(strikeDeg: number, side: string): AngleReading {
   const rightDeg = dipDirectionOf(strikeDeg);
-  if (side === "" || meansBlank(side))
-    return { dipDirection: rightDeg, assumesRightHandRule: true };
+  if (meansBlank(side)) return { dipDirection: rightDeg, assumesRightHandRule: true };
   const sideDeg = azimuthOfSide(side);
   if (sideDeg === undefined)
     return { problem: `Dip side must be a compass point such as SE, found ${side}` };

@@ -51,10 +51,10 @@ export async function planFormationImport(
       return note(warnings, `${found.name} is in the file already, so this row was skipped`);
 
     const colorHex = readColor(cell("color"));
-    if (cell("color") && !colorHex)
+    if (columns.color !== undefined && !colorHex)
       note(
         warnings,
-        `${withFound("Colour must be like #2E9E5B or 46;158;91", cell("color"))}. It is ${found.colorHex} instead`,
+        `${withFound("Colour must be like #2E9E5B or 46;158;91", cell("color"))}. ${found.name} is ${found.colorHex} instead`,
       );
     const order = parseTypedNumber(cell("order")) ?? Number.MAX_VALUE;
     if (Number.isNaN(order))

@@ -16,6 +16,7 @@ import {
   type OutcropRecord,
   type RecordInput,
 } from "@outcrop/geology";
+import { meansBlank } from "../text/cell-text";
 import type { Row } from "../text/row-reader";
 import { readAngles } from "./angles";
 import { dateOrderOf, readDate } from "./dates";
@@ -29,6 +30,7 @@ type RowReading =
   | { readonly record: OutcropRecord; readonly warnings: readonly string[] };
 
 const YES = /^(?:y|yes|true|1|x|overturned)$/i;
+const NO = /^(?:n|no|false|0|upright)$/i;
 
 /** A file repeats a few words thousands of times, so each is looked up once. */
 function remembering<Value>(lookUp: (text: string) => Value): (text: string) => Value {
@@ -111,15 +113,20 @@ export function createRecordReader(choices: RecordChoices, context: ImportContex
     const notes = [cellAt(row, columns.notes)];
     if (word && !meaning) notes.push(`Type: ${word}`);
     if (fullName && fullName !== name) notes.push(`Name: ${fullName}`);
-    if (dateText && !time) {
-      notes.push(`Date: ${dateText}`);
-      warnings.push(
-        `${withFound("The date could not be read", dateText)}. It is kept in the notes`,
-      );
+    function keepUnread(label: string, text: string): void {
+      if (meansBlank(text)) return;
+      notes.push(`${label}: ${text}`);
+      warnings.push(`${withFound(`${label} could not be read`, text)}. It is kept in the notes`);
     }
 
-    const accuracyM = parseTypedNumber(cellAt(row, columns.accuracy)) ?? 0;
-    const overturned = meaning?.overturned || YES.test(cellAt(row, columns.overturned));
+    const accuracyText = cellAt(row, columns.accuracy);
+    const accuracyM = parseTypedNumber(accuracyText.replace(/^±| ?m$/g, "")) ?? 0;
+    const wayUp = cellAt(row, columns.overturned);
+    const overturned = meaning?.overturned || YES.test(wayUp);
+    if (!time) keepUnread("Date", dateText);
+    if (Number.isNaN(accuracyM)) keepUnread("Accuracy", accuracyText);
+    if (!overturned && !NO.test(wayUp)) keepUnread("Overturned", wayUp);
+
     const record: OutcropRecord = {
       id: cellAt(row, columns.id) || newId(),
       areaId: area.id,

@@ -17,3 +17,8 @@ export function readTextCell(cell: string | undefined): string {
   const text = cell.trim();
   return text[0] === "'" && LOOKS_LIKE_FORMULA.test(text) ? text.slice(1) : text;
 }
+
+/** How statistics programs and hands write "no value". */
+export function meansBlank(text: string): boolean {
+  return text === "" || /^(?:#?n\/?a|nan|null|none|[-–—])$/i.test(text);
+}
