@@ -1,4 +1,5 @@
 import * as Location from "expo-location";
+import { createSkewCorrector } from "./clock-skew";
 import { fixOf, type PositionSource } from "./position-source";
 
 const RESTART_MS = 2000;
@@ -16,6 +17,7 @@ export const devicePositions: PositionSource = {
   freshForMs: 5000,
 
   watch({ onFix, onLost }, mayAsk) {
+    const corrected = createSkewCorrector();
     let isStopped = false;
     let subscription: Location.LocationSubscription | undefined;
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -45,7 +47,7 @@ export const devicePositions: PositionSource = {
       if (!granted || isStopped) return;
       subscription = await Location.watchPositionAsync(
         WATCH_OPTIONS,
-        (position) => onFix(fixOf(position)),
+        (position) => onFix(corrected(fixOf(position))),
         restartSoon,
       );
       if (isStopped) release();

@@ -49,6 +49,15 @@ test("after a walk with the screen off, + takes the new place and not the last o
   expect(app.draft().place).toMatchObject({ lat: FAR });
 });
 
+test("a tablet whose clock runs a minute fast still gets a position from live fixes", async () => {
+  app.form.openNew();
+  for (const ageMs of [61_000, 60_000]) gps.fix(FAR, -109.5, 4, ageMs);
+  expect(app.draft().place).toEqual({ source: "pending" });
+  await wait(1000);
+  gps.fix(HERE, -109.5, 4, 60_000);
+  expect(app.draft().place).toMatchObject({ lat: HERE });
+});
+
 test("with no fix nothing is saved at a made-up place, and a late fix is still taken", async () => {
   app.form.openNew();
   await app.save();
