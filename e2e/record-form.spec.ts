@@ -172,12 +172,16 @@ test("in portrait the form steps aside for a long press, and comes back with tha
   page,
 }) => {
   await page.setViewportSize(PORTRAIT);
-  await user.press("New record", "3", "Enter manually", "Place on map");
+  await user.addFormations({ Mancos: GREEN });
+  await user.press("New record", "3");
+  await user.fill({ Formation: "Mancos" });
+  await user.press("Enter manually", "Place on map");
   const { x, y } = await user.mapCentre();
   await user.longPress({ x: x + 200, y });
   // At zoom 17 the world is 2^25 dp round, so 200 dp east is 0.002146°.
   await expect(user.input("Longitude")).toHaveValue("-109.519954");
   await expect(user.input("Dip")).toHaveValue("3");
+  await expect(user.radio("Formation", "Mancos")).toBeChecked();
 });
 
 test("with the camera denied the library still works, up to ten photos that swipe and pinch", async ({

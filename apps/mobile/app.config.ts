@@ -27,7 +27,7 @@ const config: ExpoConfig = {
   },
   web: { output: "single", favicon: "./assets/splash.png" },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     // Without scene support, a build made with Xcode 27 crashes at launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [

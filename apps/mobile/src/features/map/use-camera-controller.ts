@@ -72,11 +72,13 @@ export function useCameraController(layout: MapLayout) {
   }, [arrivals, session]);
 
   useEffect(() => {
+    if (resting.zoom === WHOLE_WORLD.zoom) return;
+    // Once the user has gone somewhere, a late first fix must not pull the map away.
+    awaitsFix.current = false;
     // Failing to note the view costs the user one press of "Show all records".
-    if (resting.zoom !== WHOLE_WORLD.zoom)
-      lastView(area.id)
-        .write(resting)
-        .catch(() => {});
+    lastView(area.id)
+      .write(resting)
+      .catch(() => {});
   }, [area.id, resting]);
 
   return {

@@ -44,7 +44,7 @@ export function RecordList({ query, onQueryChange, selected, onPress, onClose }:
           enterKeyHint="search"
           value={query}
           onChangeText={onQueryChange}
-          className="min-h-12 min-w-0 flex-1 px-2 font-plain text-[17px] text-ink outline-none"
+          className="min-h-12 min-w-0 flex-1 px-2 font-plain text-[17px] text-ink web:outline-none"
         />
         {query !== "" && (
           <IconButton

@@ -8,7 +8,7 @@ export function Pressable({ className = "", ...props }: PressableProps) {
   return (
     <StatefulPressable
       role="button"
-      className={`min-h-12 min-w-12 select-none data-[active=true]:opacity-60 data-[disabled=true]:opacity-40 ${className}`}
+      className={`min-h-12 min-w-12 web:select-none data-[active=true]:opacity-60 data-[disabled=true]:opacity-40 ${className}`}
       {...props}
     />
   );

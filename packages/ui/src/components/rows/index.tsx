@@ -67,7 +67,7 @@ export function Row({ title, detail, picture, onPress, children }: RowProps) {
         accessible={false}
         tabIndex={-1}
         onPress={onPress}
-        className={`flex-1 flex-row items-center gap-3 self-stretch py-2.5 pl-4 pr-2 ${onPress ? "active:opacity-60" : "cursor-auto"}`}
+        className={`flex-1 flex-row items-center gap-3 self-stretch py-2.5 pl-4 pr-2 ${onPress ? "active:opacity-60" : "web:cursor-auto"}`}
       >
         {picture}
         <View className="flex-1">

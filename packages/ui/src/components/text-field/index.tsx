@@ -74,7 +74,7 @@ export function TextField({
       <FieldBox label={label} state={state ?? (error ? "wrong" : isFocused ? "active" : "idle")}>
         <TextInput
           aria-label={label}
-          className={`w-full grow px-3 pb-1 text-ink outline-none ${type} ${props.multiline ? "min-h-24 resize-none" : ""}`}
+          className={`w-full grow px-3 pb-1 text-ink web:outline-none ${type} ${props.multiline ? "min-h-24 web:resize-none" : ""}`}
           style={clearance}
           placeholderTextColorClassName="accent-muted-ink"
           textAlignVertical={props.multiline ? "top" : "center"}

@@ -8,6 +8,9 @@ import { memo, useState } from "react";
 import { FlatList, View } from "react-native";
 import { useAreaData } from "../../../state/open-area-context";
 
+/** In a regional list of hundreds, the unused formations would bury those on the map. */
+const MOST_LISTED_UNUSED = 30;
+
 const Entry = memo(function Entry({
   name,
   color,
@@ -38,10 +41,11 @@ interface LegendProps {
 export function Legend({ startsOpen, tallestDp }: LegendProps) {
   const [isOpen, setIsOpen] = useState(startsOpen);
   const counts = useAreaData("shownCounts");
-  const isNarrowed = isFiltering(useAreaData("filter"));
-  const listed = [...useAreaData("formations"), NO_FORMATION].filter(
-    (formation) => counts.get(formation.id) || (!isNarrowed && formation !== NO_FORMATION),
-  );
+  const formations = useAreaData("formations");
+  const isFiltered = isFiltering(useAreaData("filter"));
+  const onMap = [...formations, NO_FORMATION].filter(({ id }) => counts.get(id));
+  const hidesUnused = isFiltered || (formations.length > MOST_LISTED_UNUSED && onMap.length > 0);
+  const listed = hidesUnused ? onMap : [...new Set([...formations, ...onMap])];
 
   return (
     <FrostedPanel
@@ -67,7 +71,7 @@ export function Legend({ startsOpen, tallestDp }: LegendProps) {
           )}
           ListEmptyComponent={
             <Text variant="small" tone="muted" className="px-4">
-              No formations yet
+              {isFiltered ? "Nothing matches" : "No formations yet"}
             </Text>
           }
         />

@@ -73,11 +73,10 @@ export function MapPanel({
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
     <View
-      className={
-        isShown
-          ? `absolute inset-y-0 right-0 bg-ground ${layout.isSplit ? "border-l border-line" : ""}`
-          : "hidden"
-      }
+      aria-hidden={!isShown}
+      pointerEvents={isShown ? "auto" : "none"}
+      // Not `hidden`: that would reset the scroll of a form that has stepped aside, and turn its wheels.
+      className={`absolute inset-y-0 right-0 bg-ground ${layout.isSplit ? "border-l border-line" : ""} ${isShown ? "" : "opacity-0"}`}
       style={{
         width: layout.panelWidth,
         paddingTop: top,
