@@ -1,6 +1,6 @@
 import { expect, test } from "@jest/globals";
 import { BUILT_IN_TYPES, nameKey, toTimeline } from "@outcrop/geology";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import Papa from "papaparse";
 import { exportStem, formationsCsv, photoFileNames, recordsCsv } from "..";
 import { contextWith, importFormations, importRecords } from "./support/importing";

@@ -1,6 +1,6 @@
 import { expect, test } from "@jest/globals";
 import { formatIsoTime } from "@outcrop/geology";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import Papa from "papaparse";
 import { readSheet } from "..";
 import { readDate } from "../import/dates";

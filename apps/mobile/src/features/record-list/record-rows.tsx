@@ -2,6 +2,7 @@ import { LegendList } from "@legendapp/list/react-native";
 import { formatDay, observedTimeOf, type OutcropRecord, type Timeline } from "@outcrop/geology";
 import { SectionTitle } from "@outcrop/ui/rows";
 import { useState } from "react";
+import { Platform } from "react-native";
 import { RecordRow, ROW_HEIGHT_DP } from "./record-row";
 
 /** The list is given its records a page at a time, so that it costs the same for any number. */
@@ -50,7 +51,7 @@ export function RecordRows({ records, selected, onPress }: RecordRowsProps) {
       onEndReached={() => count < records.length && setCount(2 * count)}
       onEndReachedThreshold={1}
       recycleItems
-      keyboardShouldPersistTaps="handled"
+      {...(Platform.OS !== "web" && { keyboardShouldPersistTaps: "handled" })}
       style={{ flex: 1 }}
       renderItem={({ item: { record, day } }) => (
         <>

@@ -1,5 +1,5 @@
 import { expect, test } from "@jest/globals";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { areaDataOf, withFilter, withRecordChange } from "../area-data";
 
 test("after any saves, edits and deletes under a filter, the list and legend match a plain count", () => {

@@ -1,6 +1,6 @@
 import { expect, test } from "@jest/globals";
 import { BUILT_IN, BUILT_IN_TYPES, symbolOf } from "@outcrop/geology";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { placeSymbols } from "../render/symbol-placement";
 import { createTabulator } from "../render/symbol-table";
 import { hidesSymbols, rowsToDraw, rowsUnder } from "../render/symbols-in-view";

@@ -29,8 +29,8 @@ export type MapPaints = ReturnType<typeof createMapPaints>;
 export function createMapPaints({ ground, gridLine, accent }: MapColors) {
   const wash = fillPaint(accent);
   wash.setAlphaf(0.16);
-  const veil = fillPaint(ground);
-  veil.setAlphaf(0.6);
+  const veil = fillPaint("#FFFFFF");
+  veil.setAlphaf(0.5);
   const draftRing = strokePaint(accent, 2.5);
   draftRing.setPathEffect(Skia.PathEffect.MakeDash([5, 6]));
   const grid = fillPaint(gridLine);

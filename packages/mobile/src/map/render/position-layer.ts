@@ -14,6 +14,8 @@ export interface OwnPosition extends Point {
 
 const DOT_RADIUS_DP = 6;
 const RIM_RADIUS_DP = 8.5;
+/** Tells the user's dot from an Other record in a blue formation. */
+const GLOW_RADIUS_DP = 15;
 
 export function drawOwnPosition(
   canvas: SkCanvas,
@@ -29,6 +31,7 @@ export function drawOwnPosition(
     canvas.drawCircle(x, y, accuracyDp, paints.wash);
     canvas.drawCircle(x, y, accuracyDp, paints.washEdge);
   }
+  canvas.drawCircle(x, y, GLOW_RADIUS_DP, paints.wash);
   canvas.drawCircle(x, y, RIM_RADIUS_DP, paints.dotRim);
   canvas.drawCircle(x, y, DOT_RADIUS_DP, paints.dot);
 }

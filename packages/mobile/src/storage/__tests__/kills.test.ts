@@ -1,6 +1,6 @@
 import { expect, test } from "@jest/globals";
 import { buildSync } from "esbuild";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { join } from "node:path";
