@@ -64,6 +64,25 @@ test.describe("with one dot in the middle", () => {
     expect(await page.evaluate(() => window.renders)).toBe(renders);
   });
 
+  test("a flick of 80 dp carries the map on after the finger has lifted", async ({ user }) => {
+    // Sent from inside the page, so that the finger's speed does not depend on the machine's.
+    await user.map.evaluate((map) => {
+      map.setPointerCapture = map.releasePointerCapture = () => {};
+      const start = performance.now();
+      for (const [step, type] of ["down", ...Array(10).fill("move"), "up"].entries()) {
+        const place = { clientX: 200 + 8 * Math.min(step, 10), clientY: 200 };
+        const event = new PointerEvent(`pointer${type}`, {
+          ...place,
+          pointerId: 9,
+          pointerType: "touch",
+          buttons: 1,
+        });
+        map.dispatchEvent(Object.defineProperty(event, "timeStamp", { value: start + 10 * step }));
+      }
+    });
+    expect((await user.findOnMap(RED)).x - x).toBeGreaterThan(200);
+  });
+
   test("the scale bar is true at 60° north", async ({ user, page }) => {
     // OpenStreetMap's table gives 0.597 m to the pixel at zoom 18 on the equator: half that here.
     await user.sees("20 m");

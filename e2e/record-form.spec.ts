@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { geologistAt, photoOf } from "./support/geologist";
-import { LANDSCAPE, OUTCROP, PORTRAIT } from "./support/places";
+import { LANDSCAPE, OUTCROP, PHONE, PORTRAIT } from "./support/places";
 
 const GREEN = "#2E9E5B";
 const PURPLE = "#8E4EC6";
@@ -143,6 +143,21 @@ test("a poor fix is warned about, and Save now takes it", async ({ user, context
   await user.press("Save now");
   await user.row("NR-001").click();
   await expect(user.fact("Position from")).toContainText("GPS ±80 m");
+});
+
+test("on a phone with location denied, the cause is in sight and Save leads to the inputs", async ({
+  user,
+  page,
+  context,
+}) => {
+  await page.setViewportSize(PHONE);
+  await context.clearPermissions();
+  await context.grantPermissions(["camera"]);
+  await user.restart();
+  await user.press("New record");
+  await expect(user.text(/^Location permission is denied/)).toBeInViewport();
+  await user.press("Save");
+  await expect(user.input("Latitude")).toBeInViewport();
 });
 
 test("an open form outlasts a tap on the map, Back, turning the tablet and a force-quit", async ({

@@ -1,7 +1,6 @@
 import { expect, test } from "@jest/globals";
 import { BUILT_IN_TYPES, nameKey, toTimeline } from "@outcrop/geology";
 import * as fc from "fast-check";
-import Papa from "papaparse";
 import { exportStem, formationsCsv, photoFileNames, recordsCsv } from "..";
 import { contextWith, importFormations, importRecords } from "./support/importing";
 

@@ -2,7 +2,8 @@ import { Button } from "@outcrop/ui/button";
 import { Notice } from "@outcrop/ui/notice";
 import { ScrollingForm } from "@outcrop/ui/screen";
 import { Text } from "@outcrop/ui/text";
-import { View } from "react-native";
+import { useEffect, useRef } from "react";
+import { useWindowDimensions, View, type ScrollView } from "react-native";
 import { PanelHeader } from "../../components/panel-header";
 import { AngleEntry } from "./components/angle-entry";
 import { CustomInput } from "./components/custom-input";
@@ -13,7 +14,7 @@ import { NameInput, NotesInput, TimeInput, TypePicker } from "./components/plain
 import { SaveBar } from "./components/save-bar";
 import { SymbolPreview } from "./components/symbol-preview";
 import { shownInputs } from "./draft-values";
-import { useDraft, useDraftType, useFormSession, useFormState } from "./use-form";
+import { useDraft, useDraftType, useFormSession, useFormState, useProblem } from "./use-form";
 
 const TWO_COLUMNS_FROM_DP = 480;
 
@@ -25,6 +26,7 @@ function Inputs({ widthDp }: { readonly widthDp: number }) {
     type,
   );
   const isWide = widthDp >= TWO_COLUMNS_FROM_DP;
+  const roseDp = Math.round(Math.min(widthDp * 0.33, useWindowDimensions().height * 0.3));
   const pair = isWide ? "flex-row gap-1.5" : "gap-1.5";
   const half = isWide ? "flex-1" : "";
 
@@ -43,9 +45,7 @@ function Inputs({ widthDp }: { readonly widthDp: number }) {
       {shown.angles && (
         <View className={`${pair} ${isWide ? "max-h-[480px] grow-[3]" : ""}`}>
           <View className={half}>
-            <SymbolPreview
-              roseDp={isWide ? Math.min(300, Math.round(widthDp * 0.33)) : undefined}
-            />
+            <SymbolPreview roseDp={isWide ? roseDp : undefined} />
           </View>
           <View className={half}>
             <AngleEntry />
@@ -87,6 +87,13 @@ export function RecordForm({ widthDp }: { readonly widthDp: number }) {
     editing: draft.editing,
   }));
   const savedName = useFormState("savedName");
+  const scroller = useRef<ScrollView>(null);
+  const isPending = useDraft(({ place }) => place.source === "pending");
+  const lacksPosition = useProblem("lat") !== undefined && isPending;
+
+  useEffect(() => {
+    if (lacksPosition) scroller.current?.scrollToEnd();
+  }, [lacksPosition]);
 
   return (
     <View role="form" aria-label="Record" className="flex-1">
@@ -104,7 +111,7 @@ export function RecordForm({ widthDp }: { readonly widthDp: number }) {
         )}
         <Button label="Cancel" variant="link" onPress={cancel} />
       </PanelHeader>
-      <ScrollingForm key={recordId}>
+      <ScrollingForm key={recordId} scrollRef={scroller}>
         <Inputs widthDp={widthDp} />
       </ScrollingForm>
       <SaveBar />

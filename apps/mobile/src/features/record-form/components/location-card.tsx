@@ -30,16 +30,25 @@ function CoordinateInput({ axis, label }: { readonly axis: Axis; readonly label:
   );
 }
 
+function useNoFixAdvice(): string | undefined {
+  const place = useDraft((draft) => draft.place);
+  const trouble = useStore(positions.tracking, (tracking) => tracking.trouble);
+  return noFixAdvice(place, useFormState("locating"), trouble);
+}
+
+/** Pinned above Save: on a small screen the position itself is scrolled out of sight. */
+export function LocationNotice() {
+  const { distanceUnit } = useSettings();
+  const warning = useDraft(({ place }) => accuracyWarning(place, distanceUnit));
+  return <Notice tone="caution" text={useNoFixAdvice() ?? warning} />;
+}
+
 export function LocationCard() {
   const { store, setPlace, reacquire } = useFormSession();
   const { distanceUnit, coordinateFormat } = useSettings();
   const place = useDraft((draft) => draft.place);
   const locating = useFormState("locating");
-  const advice = noFixAdvice(
-    place,
-    locating,
-    useStore(positions.tracking, ({ trouble }) => trouble),
-  );
+  const advice = useNoFixAdvice();
   const fixed = place.source === "gps" || place.source === "none" ? place : undefined;
   const isTyping = place.source === "manual" || (!fixed && advice !== undefined);
   const source =
@@ -50,7 +59,6 @@ export function LocationCard() {
 
   return (
     <View className="gap-1.5">
-      <Notice tone="caution" text={advice ?? accuracyWarning(place, distanceUnit)} />
       {isTyping && (
         <View className="flex-row items-start gap-1.5">
           <CoordinateInput axis="lat" label="Latitude" />

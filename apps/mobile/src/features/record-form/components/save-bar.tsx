@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Draft } from "../draft";
 import { draftProblems } from "../draft-values";
 import { useDraft, useDraftType, useFormSession, useFormState } from "../use-form";
+import { LocationNotice } from "./location-card";
 
 /** Each problem stands beside its input, which may be scrolled out of sight. This points to them. */
 function pointerToProblems(draft: Draft, type: RecordType): string | undefined {
@@ -38,6 +39,7 @@ export function SaveBar() {
   return (
     <KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }}>
       <View className="gap-1.5 bg-ground px-4 pb-2 pt-1.5">
+        <LocationNotice />
         <Notice tone="danger" text={pointer ?? error} />
         <Notice
           tone="accent"

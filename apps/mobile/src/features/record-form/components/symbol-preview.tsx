@@ -32,11 +32,9 @@ export function SymbolPreview({ roseDp }: { readonly roseDp?: number }) {
       />
       <View className={roseDp ? "items-center self-stretch" : "flex-1"}>
         <Text
-          variant="reading"
+          variant={roseDp ? "reading" : "title"}
           aria-live="polite"
           tone={plotted.dipAmount === undefined ? "muted" : "ink"}
-          numberOfLines={1}
-          adjustsFontSizeToFit
         >
           {formatReading(plotted) || "Not measured"}
         </Text>
