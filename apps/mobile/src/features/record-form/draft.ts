@@ -70,7 +70,10 @@ export function isChanged({ draft, untouched }: Entry): boolean {
 }
 
 /** Whether the user has begun to describe an outcrop, which ties the draft to its place. */
-export function hasObservation(draft: Draft): boolean {
+export function hasObservation({ draft, untouched }: Entry): boolean {
   const texts = [draft.dipAmount, draft.dipDirection, draft.notes, ...Object.values(draft.custom)];
-  return draft.photos.length > 0 || texts.some(Boolean);
+  const namesContact =
+    draft.upperFormationId !== untouched.upperFormationId ||
+    draft.lowerFormationId !== untouched.lowerFormationId;
+  return namesContact || draft.photos.length > 0 || texts.some(Boolean);
 }

@@ -80,6 +80,15 @@ test("a late fix never replaces a manual position, and an edit keeps its own", a
   expect(app.records()[0].accuracyM).toBeUndefined();
 });
 
+test("a contact with no measurement stays where its formations were picked", async () => {
+  gps.fix(HERE, -109.5);
+  app.form.openNew();
+  app.form.change({ typeId: "contact", upperFormationId: "mancos" });
+  await wait(120_000);
+  gps.fix(FAR, -109.5);
+  expect(app.draft().place).toMatchObject({ lat: HERE });
+});
+
 describe("after Save and add another", () => {
   beforeEach(async () => {
     openAt(HERE, 4);

@@ -38,9 +38,8 @@ export function createFormLocator(form: FormStore, positions: PositionTracker) {
 
   function consider(): void {
     const fix = positions.currentFix();
-    const draft = form.draft();
-    if (!fix || !draft) return;
-    const { locating } = form.getState();
+    const { entry, locating } = form.getState();
+    if (!fix || !entry) return;
     // A poor fix wanders, so it has to be further off than its own error.
     const hasWalked =
       stoodAt !== undefined &&
@@ -49,7 +48,7 @@ export function createFormLocator(form: FormStore, positions: PositionTracker) {
     const isBetter =
       isWanted && fix !== best && (fix.accuracyM ?? Infinity) <= (best?.accuracyM ?? Infinity);
 
-    if (hasObservation(draft) || draft.editing) stoodAt = undefined;
+    if (hasObservation(entry) || entry.draft.editing) stoodAt = undefined;
     else if (hasWalked || isBetter) stoodAt = fix;
 
     if (hasWalked || isBetter) take(fix);
@@ -106,9 +105,7 @@ export function createFormLocator(form: FormStore, positions: PositionTracker) {
     connect(): () => void {
       const stops = [
         positions.tracking.subscribe(consider),
-        form.subscribe(
-          ({ entry }) => stoodAt && entry && hasObservation(entry.draft) && consider(),
-        ),
+        form.subscribe(({ entry }) => stoodAt && entry && hasObservation(entry) && consider()),
         () => clearTimeout(timer),
       ];
       return () => stops.forEach((stop) => stop());
