@@ -45,7 +45,7 @@ function formatSexagesimal(degrees: number, axis: Axis): string {
   return `${Math.floor(hundredths / 360_000)}°${minutes}′${seconds}″${hemisphere}`;
 }
 
-export function formatCoordinate(degrees: number, axis: Axis, format: CoordinateFormat): string {
+function formatCoordinate(degrees: number, axis: Axis, format: CoordinateFormat): string {
   return format === "dms" ? formatSexagesimal(degrees, axis) : degrees.toFixed(6).replace("-", "−");
 }
 

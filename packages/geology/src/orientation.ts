@@ -9,8 +9,8 @@
  */
 import type { Measurement, RecordKind } from "./entities";
 
-export const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"] as const;
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"] as const;
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 export type Attitude = "unmeasured" | "horizontal" | "inclined" | "vertical";
 
@@ -37,7 +37,7 @@ export function angleBetween(aDeg: number, bDeg: number): number {
   return Math.min(turn, wrapAzimuth(-turn));
 }
 
-export function compassPointOf(azimuthDeg: number): CompassPoint {
+function compassPointOf(azimuthDeg: number): CompassPoint {
   return COMPASS_POINTS[Math.round(azimuthDeg / 45)] ?? "N";
 }
 

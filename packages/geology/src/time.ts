@@ -3,7 +3,7 @@ import type { ObservedTime } from "./entities";
 const MS_PER_MINUTE = 60_000;
 
 export const MONTH_NAMES = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
-export const NO_TIME = "Not recorded";
+const NO_TIME = "Not recorded";
 
 /** A moment to the second, with the offset that this device's zone has at that moment. */
 export function observedTimeOf(moment: Date): Required<ObservedTime> {

@@ -17,7 +17,7 @@ export interface FileStore {
   uriOf(path: string): Promise<string>;
 }
 
-export const TEMPORARY_SUFFIX = ".tmp";
+const TEMPORARY_SUFFIX = ".tmp";
 
 /** Gives a new file its name only once it is whole. */
 export async function publish(

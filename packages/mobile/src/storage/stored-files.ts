@@ -2,9 +2,9 @@ import type { ZodType } from "zod";
 import { publish, type FileStore } from "../files/file-store";
 import type { FileFault } from "./repository";
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
-export const NEWER_FORMAT_MESSAGE =
+const NEWER_FORMAT_MESSAGE =
   "This was saved by a newer version of the app. Update the app to change it.";
 
 type Reading<Content> =

@@ -5,7 +5,6 @@ import {
   planFormationImport,
   type Sheet,
 } from "@outcrop/csv";
-import { Button } from "@outcrop/ui/button";
 import { useState } from "react";
 import { ColumnMapping } from "./components/column-mapping";
 import { ImportFrame } from "./components/import-frame";
@@ -37,14 +36,8 @@ export function FormationsStep({
     <ImportFrame
       controller={controller}
       question={question}
-      action={
-        <Button
-          label="Import formations"
-          variant="primary"
-          disabled={question !== undefined}
-          onPress={start}
-        />
-      }
+      actionLabel="Import formations"
+      onAction={start}
     >
       <ColumnMapping
         header={sheet.header}

@@ -1,6 +1,5 @@
 import { CSV_LIMITS } from "@outcrop/csv";
 import { formatCount } from "@outcrop/geology";
-import { Button } from "@outcrop/ui/button";
 import { EmptyState } from "@outcrop/ui/empty-state";
 import { ImportFrame } from "./components/import-frame";
 import { ReportStep } from "./components/report-step";
@@ -23,12 +22,7 @@ export function ImportScreen() {
     return <Step key={file.id} controller={controller} sheet={file.sheet} />;
   }
   return (
-    <ImportFrame
-      controller={controller}
-      action={
-        <Button label="Choose file" icon="file-text" variant="primary" onPress={chooseFile} />
-      }
-    >
+    <ImportFrame controller={controller} actionLabel="Choose file" onAction={chooseFile}>
       <EmptyState
         icon="download"
         title="Import a CSV file"

@@ -10,7 +10,6 @@ import {
   type Sheet,
 } from "@outcrop/csv";
 import { customKeyOf, FIELD_SLOTS, fieldInSlot, type RecordType } from "@outcrop/geology";
-import { Button } from "@outcrop/ui/button";
 import { useCallback, useState } from "react";
 import { politePace } from "../../lib/polite-pace";
 import { useLoaded } from "../../lib/use-loaded";
@@ -72,14 +71,8 @@ export function RecordsStep({
     <ImportFrame
       controller={controller}
       question={question}
-      action={
-        <Button
-          label="Import records"
-          variant="primary"
-          disabled={question !== undefined}
-          onPress={start}
-        />
-      }
+      actionLabel="Import records"
+      onAction={start}
     >
       {survey && <RecordQuestions survey={survey} choices={choices} onChoose={choose} />}
       <ColumnMapping

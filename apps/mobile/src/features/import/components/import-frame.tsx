@@ -20,11 +20,18 @@ interface ImportFrameProps {
   readonly controller: ImportController;
   /** What the user has yet to settle. */
   readonly question?: string;
-  readonly action: ReactNode;
+  readonly actionLabel: string;
+  readonly onAction: () => void;
   readonly children: ReactNode;
 }
 
-export function ImportFrame({ controller, question, action, children }: ImportFrameProps) {
+export function ImportFrame({
+  controller,
+  question,
+  actionLabel,
+  onAction,
+  children,
+}: ImportFrameProps) {
   const { task, kind, setKind, file, chooseFile } = controller;
   return (
     <Screen
@@ -34,7 +41,16 @@ export function ImportFrame({ controller, question, action, children }: ImportFr
         <>
           <Notice tone="danger" text={task.error && `${task.error} Nothing was changed.`} />
           <Notice tone="caution" text={question} />
-          {task.progress ? <Progress {...task.progress} onCancel={task.cancel} /> : action}
+          {task.progress ? (
+            <Progress {...task.progress} onCancel={task.cancel} />
+          ) : (
+            <Button
+              label={actionLabel}
+              variant="primary"
+              disabled={question !== undefined}
+              onPress={onAction}
+            />
+          )}
         </>
       }
     >

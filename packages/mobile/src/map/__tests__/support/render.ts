@@ -12,10 +12,7 @@ export const PURPLE = "#8E4EC6";
 export const YELLOW = "#F2C12E";
 export const TEXT = "#141414";
 export const FORMATIONS = [GREEN, PURPLE, YELLOW].map((colorHex) => ({ id: colorHex, colorHex }));
-export const TYPES = [
-  ...BUILT_IN_TYPES,
-  { id: "vein", name: "Vein", kind: "custom", planar: true },
-];
+const TYPES = [...BUILT_IN_TYPES, { id: "vein", name: "Vein", kind: "custom", planar: true }];
 
 const font = readFileSync(
   require.resolve("@expo-google-fonts/source-sans-3/700Bold/SourceSans3_700Bold.ttf"),
