@@ -98,11 +98,11 @@ export function createMapSession(opened: OpenArea, services: Omit<FormServices, 
       }));
     },
 
-    /** Makes the deletions final. Files that cannot be removed now go when the area next opens. */
+    /** Makes the deletions final. */
     forgetDeleted(): void {
       const photos = store.getState().undoable.flatMap((record) => record.photos ?? []);
       store.setState({ undoable: [] });
-      services.repository.photoFiles.release(opened.area.id, photos).catch(() => {});
+      void form.photos.release(photos);
     },
 
     /** Runs the form until the returned function is called. */

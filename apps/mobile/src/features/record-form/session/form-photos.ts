@@ -53,7 +53,7 @@ export function createFormPhotos(
     }
   }
 
-  /** A file that cannot be removed now is cleared away when the area is next opened. */
+  /** A file that cannot be removed now is cleared away on a later run of the app. */
   const release = (photos: readonly Photo[]) =>
     repository.photoFiles.release(areaId, photos).catch(() => {});
 
