@@ -96,6 +96,19 @@ test("a hardware keyboard enters a bed with Tab and Enter, and a bed needs no sc
   await expect(user.row("NR-001")).toContainText("030 / 30 SE");
 });
 
+test("the first key in an angle replaces it, and keyboard and keypad then add to each other", async ({
+  user,
+  page,
+}) => {
+  await user.press("New record", "9", "Next", "9", "Next");
+  for (const key of ["3", "0", "Enter", "1", "2"]) await page.keyboard.press(key);
+  await user.press("0");
+  await user.sees("030 / 30 SE");
+  await user.input("Dip").click();
+  await page.keyboard.type("45");
+  await user.sees("030 / 45 SE");
+});
+
 test("the wheel chooses the formation that it is scrolled to, and snaps to it", async ({
   user,
   page,

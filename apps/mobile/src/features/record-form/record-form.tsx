@@ -109,7 +109,7 @@ export function RecordForm({ widthDp }: { readonly widthDp: number }) {
             {`Saved ${savedName}`}
           </Text>
         )}
-        <Button label="Cancel" variant="link" onPress={cancel} />
+        <Button label="Cancel" variant="link" onPress={() => cancel()} />
       </PanelHeader>
       <ScrollingForm key={recordId} scrollRef={scroller}>
         <Inputs widthDp={widthDp} />

@@ -1,5 +1,5 @@
 import { tva } from "@gluestack-ui/utils/nativewind-utils";
-import type { PressableProps } from "react-native";
+import type { GestureResponderEvent, PressableProps } from "react-native";
 import { Icon, type IconName } from "../icon";
 import { Pressable } from "../pressable";
 import { Text, type Tone } from "../text";
@@ -28,7 +28,7 @@ const TONE_OF = {
 interface BaseProps extends Omit<PressableProps, "children" | "onPress"> {
   readonly label: string;
   readonly tone?: Tone;
-  readonly onPress: () => unknown;
+  readonly onPress: (event: GestureResponderEvent) => unknown;
 }
 
 export interface ButtonProps extends BaseProps {
@@ -36,21 +36,9 @@ export interface ButtonProps extends BaseProps {
   readonly icon?: IconName;
 }
 
-export function Button({
-  label,
-  variant = "plain",
-  icon,
-  tone,
-  className,
-  onPress,
-  ...props
-}: ButtonProps) {
+export function Button({ label, variant = "plain", icon, tone, className, ...props }: ButtonProps) {
   return (
-    <Pressable
-      className={buttonClass({ variant, class: className })}
-      onPress={() => onPress()}
-      {...props}
-    >
+    <Pressable className={buttonClass({ variant, class: className })} {...props}>
       {icon && <Icon name={icon} tone={tone ?? TONE_OF[variant]} />}
       <Text variant="strong" tone={tone ?? TONE_OF[variant]} className="shrink text-center">
         {label}
@@ -63,16 +51,10 @@ export function IconButton({
   label,
   icon,
   tone,
-  onPress,
   ...props
 }: BaseProps & { readonly icon: IconName }) {
   return (
-    <Pressable
-      aria-label={label}
-      className="items-center justify-center rounded-full"
-      onPress={() => onPress()}
-      {...props}
-    >
+    <Pressable aria-label={label} className="items-center justify-center rounded-full" {...props}>
       <Icon name={icon} tone={tone} size={22} />
     </Pressable>
   );

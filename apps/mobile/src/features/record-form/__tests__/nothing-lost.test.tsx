@@ -84,13 +84,20 @@ test("a save that fails says why and keeps the form for another try", async () =
   expect((await startApp()).records()).toMatchObject([{ dipAmount: 30 }]);
 });
 
-test.each(["close", "another"])("a double tap on Save (%s) makes one record", async (after) => {
-  app.measure();
-  app.form.save(after);
-  await app.save(after);
+test.each(["save", "saveAndAddAnother"])("a double tap (%s) makes one record", async (button) => {
+  await Promise.all([app[button](), app[button]()]);
   await wait(200);
-  await app.save(after);
+  await app[button]();
   expect(app.records()).toHaveLength(1);
+});
+
+test.each([
+  ["Save at once", () => app.save()],
+  ["the same button a second later", () => app.saveAndAddAnother(1000)],
+])("after Save and add another, %s is no double tap", async (_, press) => {
+  await app.saveAndAddAnother(0);
+  await press();
+  expect(app.records().map(({ name }) => name)).toEqual(["NR-001", "NR-002"]);
 });
 
 test("Cancel asks only when the user has changed something", () => {

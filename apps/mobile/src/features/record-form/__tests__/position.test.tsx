@@ -92,7 +92,7 @@ test("a contact with no measurement stays where its formations were picked", asy
 describe("after Save and add another", () => {
   beforeEach(async () => {
     openAt(HERE, 4);
-    await app.save("another");
+    await app.saveAndAddAnother();
     await wait(120_000);
   });
   const second = () => app.records()[1];

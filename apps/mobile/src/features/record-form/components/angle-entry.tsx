@@ -1,23 +1,31 @@
 import { ErrorText } from "@outcrop/ui/text";
 import { TextField } from "@outcrop/ui/text-field";
-import { useRef, useState, type Ref } from "react";
+import { useRef, useState, type Dispatch, type Ref, type SetStateAction } from "react";
 import { Platform, View, type TextInput } from "react-native";
 import { afterKey, type AngleInput } from "../keypad-entry";
 import { useDraft, useFormSession, useProblem } from "../use-form";
 import { Keypad } from "./keypad";
 
+/** Where the next key goes, from the keypad or a keyboard, and whether it replaces what is there. */
+interface Cursor {
+  readonly input: AngleInput;
+  readonly isFirstKey: boolean;
+}
+
 interface AngleFieldProps {
   readonly input: AngleInput;
   readonly label: string;
-  readonly isActive: boolean;
-  readonly onFocus: () => void;
+  readonly cursor: Cursor;
+  readonly setCursor: Dispatch<SetStateAction<Cursor>>;
   readonly onEnter: () => void;
   readonly ref: Ref<TextInput>;
 }
 
 /** A real input, so that a hardware keyboard works, for which the system's keyboard stays down. */
-function AngleField({ input, isActive, onEnter, ...props }: AngleFieldProps) {
+function AngleField({ input, cursor, setCursor, onEnter, ...props }: AngleFieldProps) {
   const { change } = useFormSession();
+  const text = useDraft((draft) => draft[input]);
+  const isActive = cursor.input === input;
   const isWrong = useProblem(input) !== undefined;
   return (
     <TextField
@@ -25,11 +33,18 @@ function AngleField({ input, isActive, onEnter, ...props }: AngleFieldProps) {
       isReading
       className="flex-1"
       state={isActive ? (isWrong ? "wrong" : "active") : "idle"}
-      value={useDraft((draft) => draft[input])}
-      onChangeText={(text) => change({ [input]: text })}
+      value={text}
+      // Not `selectTextOnFocus`: browsers and Android apply that late, to digits already typed.
+      selection={isActive && cursor.isFirstKey && text ? { start: 0, end: text.length } : undefined}
+      onChangeText={(typed) => {
+        setCursor({ input, isFirstKey: false });
+        change({ [input]: typed });
+      }}
+      // On a tablet the focus event can arrive after the next digit, which it must not make first.
+      onFocus={() => setCursor((now) => (now.input === input ? now : { input, isFirstKey: true }))}
       onSubmitEditing={onEnter}
+      blurOnSubmit={false}
       autoFocus={input === "dipAmount"}
-      selectTextOnFocus
       showSoftInputOnFocus={false}
       inputMode={Platform.OS === "web" ? "none" : undefined}
     />
@@ -44,24 +59,17 @@ export function AngleEntry() {
   const { change, save } = useFormSession();
   const dipField = useRef<TextInput>(null);
   const directionField = useRef<TextInput>(null);
-  const [active, setActive] = useState<AngleInput>("dipAmount");
-  const isFirstKey = useRef(true);
-
-  /** On a tablet the focus event can arrive after the next digit, which it must not make first. */
-  function activate(input: AngleInput): void {
-    if (input !== active) isFirstKey.current = true;
-    setActive(input);
-  }
+  const [cursor, setCursor] = useState<Cursor>({ input: "dipAmount", isFirstKey: true });
 
   function moveTo(input: AngleInput): void {
-    isFirstKey.current = true;
-    setActive(input);
+    setCursor({ input, isFirstKey: true });
     (input === "dipAmount" ? dipField : directionField).current?.focus();
   }
 
   function pressKey(key: string): void {
-    change((draft) => ({ [active]: afterKey(draft[active], key, isFirstKey.current) }));
-    isFirstKey.current = false;
+    const { input, isFirstKey } = cursor;
+    if (isFirstKey) setCursor({ input, isFirstKey: false });
+    change((draft) => ({ [input]: afterKey(draft[input], key, isFirstKey) }));
   }
 
   return (
@@ -71,22 +79,22 @@ export function AngleEntry() {
           ref={dipField}
           input="dipAmount"
           label="Dip"
-          isActive={active === "dipAmount"}
-          onFocus={() => activate("dipAmount")}
+          cursor={cursor}
+          setCursor={setCursor}
           onEnter={() => moveTo("dipDirection")}
         />
         <AngleField
           ref={directionField}
           input="dipDirection"
           label="Dip direction"
-          isActive={active === "dipDirection"}
-          onFocus={() => activate("dipDirection")}
-          onEnter={() => save("close")}
+          cursor={cursor}
+          setCursor={setCursor}
+          onEnter={save}
         />
       </View>
       <Keypad
         onKey={pressKey}
-        onNext={() => moveTo(active === "dipAmount" ? "dipDirection" : "dipAmount")}
+        onNext={() => moveTo(cursor.input === "dipAmount" ? "dipDirection" : "dipAmount")}
         onHorizontal={() => {
           change({ dipAmount: "0", dipDirection: "0" });
           moveTo("dipAmount");

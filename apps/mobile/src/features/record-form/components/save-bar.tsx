@@ -25,7 +25,7 @@ function pointerToProblems(draft: Draft, type: RecordType): string | undefined {
 }
 
 export function SaveBar() {
-  const { save, saveNow } = useFormSession();
+  const { save, saveAndAddAnother, saveNow } = useFormSession();
   const type = useDraftType();
   const hasTriedSaving = useFormState("hasTriedSaving");
   const isWaiting = useFormState("waitingSave") !== undefined;
@@ -53,15 +53,10 @@ export function SaveBar() {
               label="Save and add another"
               variant="tonal"
               className="flex-1 px-2"
-              onPress={() => save("another")}
+              onPress={({ timeStamp }) => saveAndAddAnother(timeStamp)}
             />
           )}
-          <Button
-            label="Save"
-            variant="primary"
-            className="flex-1 px-2"
-            onPress={() => save("close")}
-          />
+          <Button label="Save" variant="primary" className="flex-1 px-2" onPress={save} />
         </View>
       </View>
     </KeyboardStickyView>

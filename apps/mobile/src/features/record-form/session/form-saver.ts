@@ -20,7 +20,7 @@ interface SaverParts {
 }
 
 export function createFormSaver({ form, locator, photos, opened, typeOf, onSaved }: SaverParts) {
-  let savedAtMs = -Infinity;
+  let lastTapAtMs = -Infinity;
 
   async function store(after: AfterSave): Promise<void> {
     form.setState({ isSaving: true, waitingSave: undefined, error: undefined });
@@ -32,7 +32,6 @@ export function createFormSaver({ form, locator, photos, opened, typeOf, onSaved
       return form.setState({ isSaving: false, hasTriedSaving: true });
     try {
       const saved = await opened.saveRecord(recordOf(draft, type, opened.area.id, new Date()));
-      savedAtMs = Date.now();
       onSaved(saved, after);
     } catch (error) {
       form.setState({ isSaving: false, error: `Not saved. ${messageOf(error)}` });
@@ -44,21 +43,29 @@ export function createFormSaver({ form, locator, photos, opened, typeOf, onSaved
     if (waitingSave) void store(waitingSave);
   }
 
+  function save(after: AfterSave): void {
+    const { entry, isSaving } = form.getState();
+    if (!entry || isSaving) return;
+    const problems = draftProblems(entry.draft, typeOf(entry.draft.typeId));
+    const isOtherwiseValid = !firstProblem({ ...problems, lat: undefined, lon: undefined });
+    if (isOtherwiseValid) locator.checkBeforeSaving();
+    if (isOtherwiseValid && locator.isWorthWaitingFor()) form.setState({ waitingSave: after });
+    else void store(after);
+  }
+
   return {
+    save: () => save("close"),
+
+    /** The time is the tap's own: a busy tablet can hear of it much later. */
+    saveAndAddAnother(tapAtMs: number): void {
+      const { entry } = form.getState();
+      const isSecondTap = tapAtMs - lastTapAtMs < DOUBLE_TAP_MS;
+      lastTapAtMs = tapAtMs;
+      if (!isSecondTap || (entry && isChanged(entry))) save("another");
+    },
+
     /** Ends a Save's wait for a better position. */
     saveNow,
-
-    save(after: AfterSave): void {
-      const { entry, isSaving, savedName } = form.getState();
-      if (!entry || isSaving) return;
-      if (savedName !== undefined && !isChanged(entry) && Date.now() - savedAtMs < DOUBLE_TAP_MS)
-        return;
-      const problems = draftProblems(entry.draft, typeOf(entry.draft.typeId));
-      const isOtherwiseValid = !firstProblem({ ...problems, lat: undefined, lon: undefined });
-      if (isOtherwiseValid) locator.checkBeforeSaving();
-      if (isOtherwiseValid && locator.isWorthWaitingFor()) form.setState({ waitingSave: after });
-      else void store(after);
-    },
 
     /** Call on every change of the form or the GPS. */
     saveIfWaitIsOver(): void {

@@ -97,6 +97,7 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
     setPlace,
     photos,
     save: saver.save,
+    saveAndAddAnother: saver.saveAndAddAnother,
     saveNow: saver.saveNow,
 
     openNew: whenClosed(() => {

@@ -50,8 +50,12 @@ export async function startApp() {
     state: form.store.getState,
     records: () => opened.data.getState().records,
     measure: () => form.change({ dipAmount: "30", dipDirection: "120" }),
-    async save(after = "close") {
-      form.save(after);
+    async save() {
+      form.save();
+      await wait();
+    },
+    async saveAndAddAnother(tapAtMs = Date.now()) {
+      form.saveAndAddAnother(tapAtMs);
       await wait();
     },
   };

@@ -1,0 +1,43 @@
+/* A busy tablet runs its timers late and hears taps late. Neither may change what is recorded. */
+import { expect, test } from "./support/fixtures";
+
+test.beforeEach(async ({ user }) => {
+  await user.createArea();
+  await user.press("New record");
+  await expect(user.input("Dip")).toBeFocused();
+  await user.sees(/^Location · GPS/);
+});
+
+for (const next of ["Tab", "Enter"])
+  test(`every digit typed after ${next} is kept, however late the timers run`, async ({
+    user,
+    page,
+  }) => {
+    await page.clock.pauseAt(Date.now() + 60_000);
+    for (const key of ["3", "0", next, "1", "2"]) await page.keyboard.press(key);
+    await page.clock.runFor(50);
+    await page.clock.resume();
+    for (const key of ["0", "Enter"]) await page.keyboard.press(key);
+    await expect(user.row("NR-001")).toContainText("030 / 30 SE");
+  });
+
+test("a double tap makes one record, though the second tap is heard seconds late", async ({
+  user,
+  page,
+}) => {
+  await user.press("8", "Next", "9");
+  const { x, y } = await user.button("Save and add another").boundingBox();
+  const session = await page.context().newCDPSession(page);
+  async function tapMadeAt(timestamp) {
+    const tap = { x: x + 30, y: y + 20, button: "left", clickCount: 1, timestamp };
+    for (const type of ["mousePressed", "mouseReleased"])
+      await session.send("Input.dispatchMouseEvent", { type, ...tap });
+  }
+  const nowS = Date.now() / 1000;
+  await tapMadeAt(nowS);
+  await user.sees("Saved NR-001");
+  await page.waitForTimeout(1000);
+  await tapMadeAt(nowS + 0.2);
+  await user.press("Cancel");
+  await user.sees("1 record");
+});
