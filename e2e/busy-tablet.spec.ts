@@ -41,3 +41,22 @@ test("a double tap makes one record, though the second tap is heard seconds late
   await user.press("Cancel");
   await user.sees("1 record");
 });
+
+test("a wheel that was still turning at Save leaves the next record its formation", async ({
+  user,
+  page,
+}) => {
+  await user.press("Cancel");
+  await user.addFormations({ Mancos: "#2E9E5B" });
+  await user.press("New record");
+  await user.radiogroup("Formation").hover();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.mouse.wheel(0, 48);
+  await expect(user.radio("Formation", "Mancos")).toBeChecked();
+  await user.press("Save and add another");
+  await user.sees("Saved NR-001");
+  await page.clock.resume();
+  await page.waitForTimeout(500);
+  await user.save();
+  expect((await user.exportRows()).map(({ formation }) => formation)).toEqual(["Mancos", "Mancos"]);
+});

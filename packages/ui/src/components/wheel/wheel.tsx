@@ -29,12 +29,16 @@ export function Wheel({ label, options, value, onChange }: WheelProps) {
 
   useEffect(() => {
     if (contentDp === 0) shownIndex.current = 0;
-    else if (shownIndex.current !== index)
+    else if (shownIndex.current !== index) {
+      clearTimeout(settling.current);
       scroller.current?.scrollTo({ y: index * ROW_DP, animated: false });
+    }
   }, [index, contentDp]);
   useEffect(() => () => clearTimeout(settling.current), []);
 
   function follow(offsetDp: number): void {
+    // A browser reports the end of a scroll even after the wheel has gone, and then as offset 0.
+    if (!scroller.current) return;
     const middle = Math.max(0, Math.min(options.length - 1, Math.round(offsetDp / ROW_DP)));
     if (middle !== shownIndex.current && middle !== index) onChange(options[middle]!.value);
     shownIndex.current = middle;
