@@ -34,12 +34,14 @@ test("a dragged formation keeps its new place in the wheel and legend after a re
 }) => {
   await user.addFormations({ Amsden: "#2E9E5B", Madison: "#8E4EC6", Tensleep: "#E4502A" });
   await user.press("Formations");
-  await page.getByTestId("drag Tensleep").hover();
-  const [from, to] = await Promise.all(
-    ["Tensleep", "Amsden"].map((name) => page.getByTestId(`drag ${name}`).boundingBox()),
-  );
-  await user.drag({ x: from.x + 20, y: from.y + 30 }, { x: to.x + 20, y: to.y + 10 });
-  await expect(user.button("Move Tensleep up")).toBeDisabled();
+  const handleOf = (name) => page.getByTestId(`drag ${name}`).boundingBox();
+  const top = await handleOf("Amsden");
+  // The list takes no drag in its first tenth of a second, while it measures its rows.
+  await expect(async () => {
+    const from = await handleOf("Tensleep");
+    await user.drag({ x: from.x + 20, y: from.y + 30 }, { x: top.x + 20, y: top.y + 10 });
+    await expect(user.button("Move Tensleep up")).toBeDisabled({ timeout: 3000 });
+  }).toPass({ timeout: 20_000 });
   await user.press("Move Amsden down");
   await expect(user.button("Move Amsden down")).toBeDisabled();
   await user.restart();

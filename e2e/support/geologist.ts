@@ -216,7 +216,6 @@ export function geologistAt(page) {
     async drag(from, to) {
       await page.mouse.move(from.x, from.y);
       await page.mouse.down();
-      await page.waitForTimeout(150);
       await page.mouse.move(to.x, to.y, { steps: 12 });
       await page.waitForTimeout(400);
       await page.mouse.move(to.x, to.y + 0.01);

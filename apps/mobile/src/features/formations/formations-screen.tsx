@@ -92,6 +92,7 @@ export function FormationsScreen() {
                 rowGap={8}
                 customHandle
                 dragActivationDelay={0}
+                dragActivationFailOffset={Infinity}
                 activeItemScale={1.02}
                 enableActiveItemSnap={false}
                 overDrag="vertical"
