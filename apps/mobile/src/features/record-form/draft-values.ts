@@ -55,6 +55,18 @@ export function changedCustom(draft: Draft, slot: FieldSlot, text: string): Part
   return { custom: { ...draft.custom, [`${draft.typeId}/${slot}`]: text } };
 }
 
+/** While a draft lay stored, its type may have lost a field or gone. What was typed stays in sight. */
+export function fittedToType(draft: Draft, type: RecordType): Draft {
+  const stranded = FIELD_SLOTS.filter((slot) => !fieldInSlot(type, slot))
+    .map((slot) => [slot, customText(draft, slot)] as const)
+    .filter(([, text]) => text !== "");
+  return {
+    ...draft,
+    ...(type.id !== draft.typeId && changedType(draft, type.id)),
+    held: { ...draft.held, custom: { ...draft.held.custom, ...Object.fromEntries(stranded) } },
+  };
+}
+
 /** Missing and unreadable coordinates are `NaN`, which the record's rules refuse. */
 function positionOf(place: Place): Position {
   switch (place.source) {

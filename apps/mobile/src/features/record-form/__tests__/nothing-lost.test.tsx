@@ -24,6 +24,17 @@ test("after a force-quit the form comes back with its own place, time and photos
   expect(storedPictures()).toEqual(["picture 1"]);
 });
 
+test("a form whose type was deleted meanwhile comes back as Other, with all that was typed", async () => {
+  app.form.change({ typeId: "vein", custom: { "vein/2": "quartz" } });
+  app.measure();
+  await wait(300);
+  const again = await startApp();
+  await again.save();
+  expect(again.records()).toMatchObject([
+    { typeId: "other", dipAmount: 30, dipDirection: 120, custom2: "quartz" },
+  ]);
+});
+
 test("a force-quit between Save and the clearing of the draft makes no second record", async () => {
   app.measure();
   await wait(300);

@@ -9,6 +9,7 @@ import type { PositionTracker } from "@outcrop/mobile/location";
 import type { Repository } from "@outcrop/mobile/storage";
 import type { OpenArea } from "../../../state/open-area";
 import { isChanged, type Draft, type Place } from "../draft";
+import { fittedToType } from "../draft-values";
 import {
   draftAfter,
   draftBeside,
@@ -139,7 +140,7 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
       const entry = await keeper.recover();
       if (!entry) return;
       form.reset({
-        entry,
+        entry: { ...entry, draft: fittedToType(entry.draft, typeOf(entry.draft.typeId)) },
         news: "This form was still open when the app closed. It is as you left it.",
       });
       locator.hold();
