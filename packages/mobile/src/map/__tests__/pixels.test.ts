@@ -9,7 +9,16 @@ import {
   pngOf,
   readSymbol,
 } from "../../../../../e2e/support/pictures";
-import { cameraAt, DENSITY, GREEN, mapOf, PURPLE, TEXT, YELLOW } from "./support/render";
+import {
+  cameraAt,
+  DENSITY,
+  GREEN,
+  mapOf,
+  OFF_PALETTE,
+  PURPLE,
+  TEXT,
+  YELLOW,
+} from "./support/render";
 
 const HERE = { lat: 46.692414, lon: -89.166158 };
 const CENTRE = { x: 50 * DENSITY, y: 50 * DENSITY };
@@ -37,6 +46,8 @@ describe("a planar symbol", () => {
   test.each([
     ["bedding", {}],
     ["bedding", { overturned: true }],
+    ["bedding", { formationId: YELLOW }],
+    ["bedding", { formationId: OFF_PALETTE }],
     ["contact", {}],
     ["fault", {}],
     ["joint", {}],
@@ -44,15 +55,16 @@ describe("a planar symbol", () => {
   ])(
     "of %s %j lies within 1° at every 15°, with its tick down dip, in its formation's colour",
     (typeId, more) => {
+      const color = more.formationId ?? GREEN;
       for (let dipDirection = 0; dipDirection < 360; dipDirection += 15) {
         const picture = pictureOf(plane(typeId, 80, dipDirection, more));
-        const { lineDeg, tickDeg } = readSymbol(picture, GREEN, CENTRE, DENSITY);
+        const { lineDeg, tickDeg } = readSymbol(picture, color, CENTRE, DENSITY);
         const [east, north] = [Math.sin, Math.cos].map((part) =>
           part((dipDirection * Math.PI) / 180),
         );
         expect(degreesApart(lineDeg, dipDirection + 90, 180)).toBeLessThan(1);
         expect(degreesApart(tickDeg, dipDirection)).toBeLessThan(1);
-        expect(colorNear(picture, 9 * east, -9 * north)).toBe(GREEN);
+        expect(colorNear(picture, 9 * east, -9 * north)).toBe(color);
       }
     },
   );
@@ -118,6 +130,14 @@ test.each([
   ],
 ])("%s", (_, record, ink, halo) => {
   expect([0, 6.6].map((rightDp) => colorNear(pictureOf(record), rightDp, 0))).toEqual([ink, halo]);
+});
+
+test.each([GREEN, OFF_PALETTE])("a bed in the dark colour %s has a white halo", (formationId) => {
+  const picture = pictureOf(plane("bedding", 30, 90, { formationId }));
+  expect([0, -2.3].map((rightDp) => colorNear(picture, rightDp, 9))).toEqual([
+    formationId,
+    "#FFFFFF",
+  ]);
 });
 
 test("one bed among ten newer joints lies on top and keeps its number", () => {

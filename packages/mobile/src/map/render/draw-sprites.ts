@@ -9,7 +9,7 @@ import {
   type SkRSXform,
 } from "@shopify/react-native-skia";
 import { onWholePixel } from "../camera/camera-math";
-import type { SpriteSheet } from "./sprite-sheet";
+import type { Sprite, SpriteSheet } from "./sprite-sheet";
 import type { Placement } from "./symbol-placement";
 import { LOOK, type SymbolTable } from "./symbol-table";
 
@@ -19,6 +19,7 @@ export interface SymbolKit {
   readonly paint: SkPaint;
   readonly inkTints: readonly SkColor[];
   readonly hasDarkHalo: readonly boolean[];
+  readonly readyInked: readonly (readonly (Sprite | undefined)[])[];
   readonly noTint: SkColor;
 }
 
@@ -28,6 +29,7 @@ export function createSymbolKit(sheet: SpriteSheet, colors: readonly string[]): 
     paint: Skia.Paint(),
     inkTints: colors.map((color) => Skia.Color(color)),
     hasDarkHalo: colors.map((color) => haloColorOf(color) === DARK_HALO),
+    readyInked: colors.map((color) => sheet.readyInked[color] ?? []),
     noTint: Skia.Color("#FFFFFF"),
   };
 }
@@ -79,15 +81,16 @@ export function drawSprites(
     const cos = looks[at + LOOK.cos]! * scale;
     const sin = looks[at + LOOK.sin]! * scale;
     const hasDarkHalo = kit.hasDarkHalo[color];
-    const { rect, originX, originY } = (hasDarkHalo ? darkHaloedInks : inks)[glyph]!;
+    const ready = kit.readyInked[color]![glyph];
+    const { rect, originX, originY } = ready ?? (hasDarkHalo ? darkHaloedInks : inks)[glyph]!;
     const transform = transformOf(
       cos,
       sin,
       x[index]! - cos * originX + sin * originY,
       y[index]! - sin * originX - cos * originY,
     );
-    if (!hasDarkHalo) add(whiteHalos[glyph]!.rect, transform, kit.noTint);
-    add(rect, transform, kit.inkTints[color]!);
+    if (!ready && !hasDarkHalo) add(whiteHalos[glyph]!.rect, transform, kit.noTint);
+    add(rect, transform, ready ? kit.noTint : kit.inkTints[color]!);
     if (looks[at + LOOK.typeLabel] !== 0) addLabel(index, LOOK.typeLabel);
   }
   for (let index = 0; index < rows.length; index++) {

@@ -32,7 +32,9 @@ export function createMapPaints({ ground, gridLine, accent }: MapColors) {
   const veil = fillPaint("#FFFFFF");
   veil.setAlphaf(0.5);
   const draftRing = strokePaint(accent, 2.5);
-  draftRing.setPathEffect(Skia.PathEffect.MakeDash([5, 6]));
+  // With square ends, Skia draws a dashed circle directly instead of as a path.
+  draftRing.setStrokeCap(StrokeCap.Butt);
+  draftRing.setPathEffect(Skia.PathEffect.MakeDash([7, 4.2]));
   const grid = fillPaint(gridLine);
   const image = Skia.Paint();
   // Smoothed edges would show as seams between tiles.

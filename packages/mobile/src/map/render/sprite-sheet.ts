@@ -1,11 +1,15 @@
 import {
   ALL_GLYPHS,
   DARK_HALO,
+  FORMATION_PALETTE,
   HALO_DP,
+  haloColorOf,
   LABEL_BASELINE_DP,
   LABEL_FONT_DP,
   LABEL_HALO_DP,
   LIGHT_HALO,
+  NO_FORMATION_COLOR,
+  PLANAR_GLYPHS,
   type Glyph,
 } from "@outcrop/geology";
 import {
@@ -34,6 +38,11 @@ export interface SpriteSheet {
   readonly whiteHalos: readonly Sprite[];
   /** A dark halo stays dark under any tint, so it can share one sprite with its ink. */
   readonly darkHaloedInks: readonly Sprite[];
+  /**
+   * A white halo would take the tint, and so needs a sprite of its own. That doubles the work, so
+   * the commonest glyphs also come ready-inked in the palette's white-haloed colours, by colour.
+   */
+  readonly readyInked: Readonly<Record<string, readonly (Sprite | undefined)[]>>;
   readonly labels: readonly Sprite[];
 }
 
@@ -45,7 +54,7 @@ interface Drawing {
 
 const SHEET_WIDTH_PX = 1024;
 /** Clear pixels round each sprite, so that a turned edge is smooth and picks up no neighbour. */
-const GUTTER_PX = 2;
+const GUTTER_PX = 1;
 
 interface Coat {
   readonly color: string;
@@ -53,6 +62,12 @@ interface Coat {
 }
 
 const INK: Coat = { color: "#FFFFFF", spreadDp: 0 };
+const WHITE_HALO: Coat = { color: LIGHT_HALO, spreadDp: HALO_DP };
+
+const READY_GLYPHS = new Set(Object.values(PLANAR_GLYPHS).map(({ inclined }) => inclined));
+const READY_COLORS = [NO_FORMATION_COLOR, ...FORMATION_PALETTE.map(({ hex }) => hex)].filter(
+  (color) => haloColorOf(color) === LIGHT_HALO,
+);
 
 function glyphDrawing({ strokePath, fillPath, strokeDp }: Glyph, coats: readonly Coat[]): Drawing {
   const [stroked, filled, both] = [strokePath, fillPath, strokePath + fillPath].map((path) =>
@@ -115,10 +130,17 @@ export function createSpriteSheet(
 
   const glyphsIn = (...coats: Coat[]) =>
     ALL_GLYPHS.map((glyph) => shelve(glyphDrawing(glyph, coats)));
+  const readyIn = (color: string) =>
+    ALL_GLYPHS.map((glyph) =>
+      READY_GLYPHS.has(glyph)
+        ? shelve(glyphDrawing(glyph, [WHITE_HALO, { ...INK, color }]))
+        : undefined,
+    );
   const sprites = {
     inks: glyphsIn(INK),
-    whiteHalos: glyphsIn({ color: LIGHT_HALO, spreadDp: HALO_DP }),
+    whiteHalos: glyphsIn(WHITE_HALO),
     darkHaloedInks: glyphsIn({ color: DARK_HALO, spreadDp: HALO_DP }, INK),
+    readyInked: Object.fromEntries(READY_COLORS.map((color) => [color, readyIn(color)])),
     labels: labelDrawings(labels, typeface).map(shelve),
   };
 

@@ -10,8 +10,12 @@ import { colorsOf, createTabulator, labelsOf } from "../../render/symbol-table";
 export const GREEN = "#2E9E5B";
 export const PURPLE = "#8E4EC6";
 export const YELLOW = "#F2C12E";
+export const OFF_PALETTE = "#2E6E7B";
 export const TEXT = "#141414";
-export const FORMATIONS = [GREEN, PURPLE, YELLOW].map((colorHex) => ({ id: colorHex, colorHex }));
+export const FORMATIONS = [GREEN, PURPLE, YELLOW, OFF_PALETTE].map((colorHex) => ({
+  id: colorHex,
+  colorHex,
+}));
 const TYPES = [...BUILT_IN_TYPES, { id: "vein", name: "Vein", kind: "custom", planar: true }];
 
 const font = readFileSync(
