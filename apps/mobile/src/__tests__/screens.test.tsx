@@ -51,6 +51,7 @@ async function pickClock(clock) {
 
 /** A list has no rows until it is given a size, and they take no taps until they have theirs. */
 async function layOutRecordList() {
+  await settle();
   for (const [hostType, height] of [
     ["RCTScrollView", 700],
     ["View", 68],

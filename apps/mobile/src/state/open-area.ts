@@ -32,11 +32,15 @@ export async function openArea(repository: Repository, areaId: string) {
     data,
     setFilter: (filter: RecordFilter) => data.setState((state) => withFilter(state, filter)),
 
-    async saveRecord(record: OutcropRecord): Promise<OutcropRecord> {
+    /** What `onSaved` changes joins the same render, so the map places its symbols once. */
+    async saveRecord(
+      record: OutcropRecord,
+      onSaved: (saved: OutcropRecord) => void,
+    ): Promise<void> {
       const existing = await repository.records.get(areaId, record.id);
       const saved = await repository.records.save(record);
       replace(existing?.id, saved);
-      return saved;
+      onSaved(saved);
     },
     async deleteRecord(id: string): Promise<void> {
       await repository.records.delete(areaId, id);

@@ -89,14 +89,14 @@ export function createMapSession(opened: OpenArea, services: Omit<FormServices, 
       }));
     },
 
-    async undoDelete(record: OutcropRecord): Promise<void> {
-      const restored = await opened.saveRecord(record);
-      store.setState(({ undoable }) => ({
-        selected: restored,
-        focus: { place: restored, isCentred: false },
-        undoable: undoable.filter((other) => other !== record),
-      }));
-    },
+    undoDelete: (record: OutcropRecord) =>
+      opened.saveRecord(record, (restored) =>
+        store.setState(({ undoable }) => ({
+          selected: restored,
+          focus: { place: restored, isCentred: false },
+          undoable: undoable.filter((other) => other !== record),
+        })),
+      ),
 
     /** Makes the deletions final. */
     forgetDeleted(): void {

@@ -6,8 +6,12 @@ import { Text } from "@outcrop/ui/text";
 import { useDeferredValue } from "react";
 import { TextInput, View } from "react-native";
 import { PanelHeader } from "../../components/panel-header";
+import { useAfterFrames } from "../../lib/use-after-frames";
 import { useAreaData } from "../../state/open-area-context";
 import { RecordRows } from "./record-rows";
+
+/** The rows come a moment after the rest, so that the map shows its symbols first. */
+const MAP_FIRST_FRAMES = 3;
 
 interface RecordListProps {
   readonly query: string;
@@ -21,8 +25,7 @@ interface RecordListProps {
 export function RecordList({ query, onQueryChange, selected, onPress, onClose }: RecordListProps) {
   const isAreaEmpty = useAreaData("records").length === 0;
   const settledQuery = useDeferredValue(query);
-  // The rows come a moment after the rest, so that the map shows a saved symbol first.
-  const areRowsDue = useDeferredValue(true, false);
+  const areRowsDue = useAfterFrames(MAP_FIRST_FRAMES);
   const found = searchRecords(useAreaData("shown"), settledQuery);
 
   return (

@@ -31,8 +31,8 @@ export function createFormSaver({ form, locator, photos, opened, typeOf, onSaved
     if (firstProblem(draftProblems(draft, type)))
       return form.setState({ isSaving: false, hasTriedSaving: true });
     try {
-      const saved = await opened.saveRecord(recordOf(draft, type, opened.area.id, new Date()));
-      onSaved(saved, after);
+      const record = recordOf(draft, type, opened.area.id, new Date());
+      await opened.saveRecord(record, (saved) => onSaved(saved, after));
     } catch (error) {
       form.setState({ isSaving: false, error: `Not saved. ${messageOf(error)}` });
     }
