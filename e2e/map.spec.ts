@@ -86,7 +86,11 @@ test.describe("with one dot in the middle", () => {
   test("the scale bar is true at 60° north", async ({ user, page }) => {
     // OpenStreetMap's table gives 0.597 m to the pixel at zoom 18 on the equator: half that here.
     await user.sees("20 m");
-    await expect(page.getByTestId("scale-bar")).toHaveCSS("width", `${Math.round(20 / 0.2986)}px`);
+    const lengthDp = async () => {
+      const bar = await page.getByTestId("scale-bar").boundingBox();
+      return bar.x + bar.width - (await page.getByTestId("scale-slot").boundingBox()).x;
+    };
+    await expect.poll(lengthDp).toBeCloseTo(20 / 0.2986, 0);
   });
 
   test("a changed colour shows at once", async ({ user }) => {
@@ -94,6 +98,23 @@ test.describe("with one dot in the middle", () => {
     await user.input("Colour").fill("00aa44");
     await user.press("Save", "Back");
     expect(await user.findOnMap("#00AA44")).toEqual(near(x, y));
+  });
+
+  test("the next area shows none of it, and it is there again on coming back", async ({ user }) => {
+    await user.press("Back");
+    await user.createArea("South Ridge");
+    expect(pixelsOf(await user.lookAtMap(), RED)).toEqual([]);
+    await user.press("Back", "North Ridge", "Legend");
+    expect(await user.findOnMap(RED)).toEqual(near(x, y));
+  });
+
+  test("the map comes back after the browser has taken its GPU context", async ({ user, page }) => {
+    await page
+      .locator("canvas")
+      .evaluate((canvas) =>
+        canvas.getContext("webgl2").getExtension("WEBGL_lose_context").loseContext(),
+      );
+    expect(await user.findOnMap(RED)).toEqual(near(x, y));
   });
 
   test("a long press starts a record there, and Go to my position finds the dot", async ({

@@ -10,3 +10,4 @@ export { createTileCache } from "./tiles/tile-cache";
 export { DEFAULT_PROVIDERS, templateProblem } from "./tiles/tile-providers";
 export { MAP_STYLES, type MapStyle } from "./tiles/tile-source";
 export { useTiles } from "./tiles/use-tiles";
+export { MapStandby } from "./render/map-standby";

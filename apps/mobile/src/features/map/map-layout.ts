@@ -19,6 +19,8 @@ export interface MapLayout {
   readonly panelWidth: number;
   /** The part of the map that no side panel covers. */
   readonly viewport: Viewport;
+  /** The viewport while the form is closed. */
+  readonly canvasSize: Viewport;
   /** The distance from each edge of the window to the floating controls. */
   readonly controls: EdgeInsets;
   readonly hasRoomForToolbar: boolean;
@@ -32,7 +34,8 @@ export function mapLayoutOf(
   isFormOpen: boolean,
 ): MapLayout {
   const isSplit = width > height && width >= SPLIT_FROM_DP;
-  const sideWidth = isSplit ? (isFormOpen ? FORM_WIDTH_DP : LIST_WIDTH_DP) + insets.right : 0;
+  const sideWidthOf = (panelDp: number) => (isSplit ? panelDp + insets.right : 0);
+  const sideWidth = sideWidthOf(isFormOpen ? FORM_WIDTH_DP : LIST_WIDTH_DP);
   const controls = {
     top: insets.top + MARGIN_DP,
     left: insets.left + MARGIN_DP,
@@ -45,6 +48,7 @@ export function mapLayoutOf(
     isSplit,
     panelWidth: isSplit ? sideWidth : width,
     viewport: { width: width - sideWidth, height },
+    canvasSize: { width: width - sideWidthOf(LIST_WIDTH_DP), height },
     controls,
     hasRoomForToolbar,
     isTall,

@@ -1,23 +1,31 @@
-import { useSpriteSheet } from "@outcrop/mobile/map";
+import { MapStandby, useSpriteSheet, type SpriteSheet } from "@outcrop/mobile/map";
 import { EmptyState } from "@outcrop/ui/empty-state";
 import { SplashScreen, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useCallback, useEffect, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLoaded } from "../../lib/use-loaded";
 import { useRecordTypes } from "../../state/record-types";
 import { SpriteSheetContext } from "../../state/sprite-sheet-context";
+import { mapLayoutOf } from "../map/map-layout";
 import { launch } from "./launch";
 import { useStackOptions } from "./use-stack-options";
 
 void SplashScreen.preventAutoHideAsync();
 
+function Standby({ sheet }: { readonly sheet: SpriteSheet }) {
+  const { canvasSize } = mapLayoutOf(useWindowDimensions(), useSafeAreaInsets(), false);
+  return <MapStandby sheet={sheet} canvasSize={canvasSize} />;
+}
+
 function Routes() {
   const sheet = useSpriteSheet(useRecordTypes().types);
   return (
     <SpriteSheetContext value={sheet}>
+      {sheet && <Standby sheet={sheet} />}
       <Stack screenOptions={useStackOptions()}>
         <Stack.Screen name="index" />
         {/* A swipe from the edge pans the map. */}

@@ -1,6 +1,5 @@
 import type { LatLon, OutcropRecord } from "@outcrop/geology";
-import { Canvas, Picture, type SkPicture } from "@shopify/react-native-skia";
-import { memo, useEffect, useMemo, useRef } from "react";
+import { useEffect, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import type { SharedValue } from "react-native-reanimated";
@@ -9,6 +8,7 @@ import type { MapCamera } from "../camera/use-map-camera";
 import { useMapGestures } from "../camera/use-map-gestures";
 import { useWheelZoom } from "../camera/use-wheel-zoom";
 import type { MapFrame } from "./draw-map";
+import { MapSurface } from "./map-surface";
 import { createMapPaints, type MapColors } from "./paints";
 import { hidesSymbols, rowsUnder } from "./symbols-in-view";
 import { useMapPicture } from "./use-map-picture";
@@ -17,8 +17,10 @@ import { useSymbolScene, type MapSymbols } from "./use-symbol-scene";
 export interface MapCanvasProps extends MapSymbols {
   readonly camera: MapCamera;
   readonly restingCamera: Camera;
-  /** The part in view, from the top left. The canvas fills its parent, so a panel never resizes it. */
+  /** The part in view, from the top left. */
   readonly viewport: Viewport;
+  /** The largest that the viewport gets, so that no panel resizes the canvas. */
+  readonly canvasSize: Viewport;
   readonly tiles: SharedValue<MapFrame["tiles"]>;
   readonly colors: MapColors;
   readonly fix?: LatLon & { readonly accuracyM?: number };
@@ -27,16 +29,6 @@ export interface MapCanvasProps extends MapSymbols {
   readonly onLongPress: (place: LatLon) => void;
   readonly onThinningChange: (hidesSome: boolean) => void;
 }
-
-const Surface = memo(function Surface({ picture }: { readonly picture: SharedValue<SkPicture> }) {
-  return (
-    <View style={styles.surface}>
-      <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
-        <Picture picture={picture} />
-      </Canvas>
-    </View>
-  );
-});
 
 export function MapCanvas(props: MapCanvasProps) {
   const {
@@ -72,7 +64,7 @@ export function MapCanvas(props: MapCanvasProps) {
 
   return (
     <>
-      <Surface picture={picture} />
+      <MapSurface picture={picture} {...props.canvasSize} />
       <GestureDetector gesture={gestures}>
         <View
           ref={touchArea}
@@ -88,6 +80,5 @@ export function MapCanvas(props: MapCanvasProps) {
 }
 
 const styles = StyleSheet.create({
-  surface: { position: "absolute", inset: 0, pointerEvents: "none" },
   touchArea: { position: "absolute", left: 0, top: 0 },
 });

@@ -31,7 +31,14 @@ function useHighlighted(): MapCanvasProps["highlighted"] {
 
 type AreaCanvasProps = Pick<
   MapCanvasProps,
-  "sheet" | "camera" | "restingCamera" | "viewport" | "tiles" | "colors" | "onThinningChange"
+  | "sheet"
+  | "camera"
+  | "restingCamera"
+  | "viewport"
+  | "canvasSize"
+  | "tiles"
+  | "colors"
+  | "onThinningChange"
 >;
 
 /** On its own, so that a fix or a key press renders the canvas and not the controls. */
@@ -87,6 +94,7 @@ export function MapView({ sheet, layout, isCovered }: MapViewProps) {
         camera={controller.camera}
         restingCamera={controller.resting}
         viewport={viewport}
+        canvasSize={layout.canvasSize}
         tiles={tiles}
         colors={colors}
         onThinningChange={setIsThinned}
