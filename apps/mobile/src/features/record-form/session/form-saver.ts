@@ -10,6 +10,8 @@ import type { AfterSave, FormStore } from "./form-state";
 /** The second tap of a double tap on "Save and add another" must not save the blank form. */
 const DOUBLE_TAP_MS = 700;
 
+const EDITED_SINCE = "Not saved yet, as you went on editing. Press Save when you are done.";
+
 interface SaverParts {
   readonly form: FormStore;
   readonly locator: FormLocator;
@@ -23,10 +25,11 @@ export function createFormSaver({ form, locator, photos, opened, typeOf, onSaved
   let lastTapAtMs = -Infinity;
 
   async function store(after: AfterSave): Promise<void> {
+    const typed = form.draft();
+    if (!typed) return;
     form.setState({ isSaving: true, waitingSave: undefined, error: undefined });
     await photos.settled();
-    const draft = form.draft();
-    if (!draft) return;
+    const draft = { ...typed, photos: form.draft()?.photos ?? typed.photos };
     const type = typeOf(draft.typeId);
     if (firstProblem(draftProblems(draft, type)))
       return form.setState({ isSaving: false, hasTriedSaving: true });
@@ -49,7 +52,8 @@ export function createFormSaver({ form, locator, photos, opened, typeOf, onSaved
     const problems = draftProblems(entry.draft, typeOf(entry.draft.typeId));
     const isOtherwiseValid = !firstProblem({ ...problems, lat: undefined, lon: undefined });
     if (isOtherwiseValid) locator.checkBeforeSaving();
-    if (isOtherwiseValid && locator.isWorthWaitingFor()) form.setState({ waitingSave: after });
+    if (isOtherwiseValid && locator.isWorthWaitingFor())
+      form.setState({ waitingSave: after, error: undefined });
     else void store(after);
   }
 
@@ -66,6 +70,15 @@ export function createFormSaver({ form, locator, photos, opened, typeOf, onSaved
 
     /** Ends a Save's wait for a better position. */
     saveNow,
+
+    /** A wait could end on a half-typed value or behind the camera, so an edit calls it off. */
+    endingWait<Args extends unknown[], Result>(edit: (...args: Args) => Result) {
+      return (...args: Args): Result => {
+        if (form.getState().waitingSave)
+          form.setState({ waitingSave: undefined, error: EDITED_SINCE });
+        return edit(...args);
+      };
+    },
 
     /** Call on every change of the form or the GPS. */
     saveIfWaitIsOver(): void {

@@ -78,11 +78,13 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
     },
   });
 
-  function setPlace(place: Place): void {
-    form.setState({ waitingSave: undefined, isPlacing: false });
+  const { endingWait } = saver;
+
+  const setPlace = endingWait((place: Place) => {
+    form.setState({ isPlacing: false });
     locator.hold();
     form.change({ place });
-  }
+  });
 
   /** Nothing opens over a form that is already open. */
   function whenClosed<Args extends unknown[]>(open: (...args: Args) => void) {
@@ -94,9 +96,9 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
 
   return {
     store: form,
-    change: form.change,
+    change: endingWait(form.change),
     setPlace,
-    photos,
+    photos: { ...photos, take: endingWait(photos.take), choose: endingWait(photos.choose) },
     save: saver.save,
     saveAndAddAnother: saver.saveAndAddAnother,
     saveNow: saver.saveNow,
