@@ -16,7 +16,7 @@ export function strokePaint(color: string, widthDp: number): SkPaint {
   return paint;
 }
 
-/** Colours as `#RRGGBB`. */
+/** CSS colours. */
 export interface MapColors {
   readonly ground: string;
   readonly gridLine: string;
