@@ -107,6 +107,12 @@ test("the first key in an angle replaces it, and keyboard and keypad then add to
   await user.input("Dip").click();
   await page.keyboard.type("45");
   await user.sees("030 / 45 SE");
+  await user.input("Dip").click();
+  await user.press("6");
+  await user.sees("030 / 6 SE");
+  await user.input("Dip").click();
+  await page.keyboard.type("7");
+  await user.sees("030 / 7 SE");
 });
 
 test("the wheel chooses the formation that it is scrolled to, and snaps to it", async ({

@@ -27,6 +27,7 @@ function AngleField({ input, cursor, setCursor, onEnter, ...props }: AngleFieldP
   const text = useDraft((draft) => draft[input]);
   const isActive = cursor.input === input;
   const isWrong = useProblem(input) !== undefined;
+  const startAfresh = () => setCursor({ input, isFirstKey: true });
   return (
     <TextField
       {...props}
@@ -42,6 +43,9 @@ function AngleField({ input, cursor, setCursor, onEnter, ...props }: AngleFieldP
       }}
       // On a tablet the focus event can arrive after the next digit, which it must not make first.
       onFocus={() => setCursor((now) => (now.input === input ? now : { input, isFirstKey: true }))}
+      // A tablet's input reports a tap by the first of these, and a browser's by the second.
+      onPressIn={startAfresh}
+      onPointerUp={startAfresh}
       onSubmitEditing={onEnter}
       blurOnSubmit={false}
       autoFocus={input === "dipAmount"}
