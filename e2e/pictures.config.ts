@@ -1,3 +1,3 @@
 import config from "./playwright.config";
 
-export default { ...config, testMatch: "manual.pictures.ts" };
+export default { ...config, testMatch: "manual.pictures.ts", webServer: undefined };

@@ -5,6 +5,8 @@ import { serveTiles } from "./tile-server";
 
 export { expect };
 
+const LOCAL_URL = /^(blob:|data:|http:\/\/(127\.0\.0\.1|localhost):)/;
+
 export const test = base.extend({
   appServer: [
     async ({ browserName: _browserName }, provide) => {
@@ -33,11 +35,7 @@ export const test = base.extend({
   async user({ page, tiles: _tiles }, provide) {
     const faults = [];
     page.on("pageerror", (error) => faults.push(error.stack ?? error.message));
-    page.on(
-      "request",
-      (request) =>
-        /^(blob:|data:|http:\/\/127\.0\.0\.1:)/.test(request.url()) || faults.push(request.url()),
-    );
+    page.on("request", (request) => LOCAL_URL.test(request.url()) || faults.push(request.url()));
     await page.goto("/");
     await provide(geologistAt(page));
     expect(faults).toEqual([]);

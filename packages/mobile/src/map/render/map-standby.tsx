@@ -9,6 +9,7 @@ import { createMapPaints } from "./paints";
 import { recordPicture } from "./record-picture";
 import type { SpriteSheet } from "./sprite-sheet";
 import { colorsOf, createTabulator } from "./symbol-table";
+import { useSharedPicture } from "./use-shared-picture";
 
 /** The first screen is drawn by then, and the user is still reading it. */
 const REHEARSE_AFTER_MS = 250;
@@ -39,10 +40,14 @@ interface MapStandbyProps {
 
 /** Lies under the screens from launch, so that no map waits for the GPU to compile its shaders. */
 export function MapStandby({ sheet, canvasSize }: MapStandbyProps) {
-  const [picture, setPicture] = useState<SkPicture>();
+  const picture = useSharedPicture();
+  const [hasBegun, setHasBegun] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setPicture(rehearsalOf(sheet)), REHEARSE_AFTER_MS);
+    const timer = setTimeout(() => {
+      picture.set(rehearsalOf(sheet));
+      setHasBegun(true);
+    }, REHEARSE_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [sheet]);
-  return <StandbySurface picture={picture} {...canvasSize} />;
+  }, [picture, sheet]);
+  return <StandbySurface picture={hasBegun ? picture : undefined} {...canvasSize} />;
 }

@@ -6,7 +6,7 @@ import type { Viewport } from "../camera/camera-math";
 
 export interface SurfaceProps extends Viewport {
   /** With none there is no canvas. */
-  readonly picture?: SkPicture | SharedValue<SkPicture>;
+  readonly picture?: SharedValue<SkPicture>;
 }
 
 /** A canvas in its parent's top left corner that takes no touches. */

@@ -1,10 +1,11 @@
 import type { SkPicture } from "@shopify/react-native-skia";
-import { useLayoutEffect, useState } from "react";
+import { useLayoutEffect } from "react";
 import { useAnimatedReaction, useSharedValue, type SharedValue } from "react-native-reanimated";
 import type { MapCamera } from "../camera/use-map-camera";
 import { drawMap, type MapFrame } from "./draw-map";
 import { recordPicture } from "./record-picture";
 import type { SymbolMemory } from "./symbol-layer";
+import { useSharedPicture } from "./use-shared-picture";
 
 export type MapContent = Pick<MapFrame, "paints" | "ownPosition" | "highlight"> &
   Partial<Pick<MapFrame, "scene">>;
@@ -26,8 +27,7 @@ export function useMapPicture(
   const paints = useOnUiThread(content.paints);
   const ownPosition = useOnUiThread(content.ownPosition);
   const highlight = useOnUiThread(content.highlight);
-  const [blank] = useState(() => recordPicture({ width: 1, height: 1 }, () => {}));
-  const picture = useSharedValue(blank);
+  const picture = useSharedPicture();
   const memory = useSharedValue<SymbolMemory & { readonly shown: SkPicture[] }>({
     pool: [],
     shown: [],
