@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { pixelsOf } from "./support/pictures";
-import { PHONE } from "./support/places";
+import { OUTCROP, PHONE } from "./support/places";
 
 /** The first automatic colour. */
 const RED = "#E4502A";
@@ -180,4 +180,30 @@ test("on crowded ground the map says that there is more, and a tapped symbol is 
   await user.press("Close");
   await expect(user.row("Oldest")).toBeInViewport();
   await expect(user.row("Oldest")).toHaveAttribute("aria-current", "true");
+});
+
+test("after the launch, neither a save nor a pinch stops to compile a shader", async ({
+  user,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const { linkProgram } = WebGL2RenderingContext.prototype;
+    WebGL2RenderingContext.prototype.linkProgram = function (program) {
+      window.shaderCount = (window.shaderCount ?? 0) + 1;
+      linkProgram.call(this, program);
+    };
+  });
+  await page.context().setGeolocation({ ...OUTCROP, accuracy: 25 });
+  await user.createArea();
+  await user.addFormations({ Mancos: RED });
+  await page.goto("/");
+  const atLaunch = await (await page.waitForFunction(() => window.shaderCount)).jsonValue();
+
+  await user.press("North Ridge");
+  await user.record({ Dip: 30, "Dip direction": 120, Formation: "Mancos" });
+  await user.press("Legend");
+  const { x, y } = await user.findOnMap(RED);
+  await user.pinch({ x: x - 30, y: y - 30 }, 3);
+  expect((await user.findOnMap(RED)).x).toBeGreaterThan(x + 20);
+  expect(await page.evaluate(() => window.shaderCount)).toBe(atLaunch);
 });

@@ -1,5 +1,6 @@
 import type { SkCanvas, SkRSXform } from "@shopify/react-native-skia";
 import { toScreen, type Camera } from "../camera/camera-math";
+import { drawCircle } from "./draw-circle";
 import { drawSprites } from "./draw-sprites";
 import type { MapPaints } from "./paints";
 import type { SymbolScene } from "./symbol-layer";
@@ -25,15 +26,15 @@ export function drawHighlight(
   pool: SkRSXform[],
 ): void {
   "worklet";
-  const { x, y } = toScreen({ x: table.worldX[0]!, y: table.worldY[0]! }, camera, viewport);
+  const centre = toScreen({ x: table.worldX[0]!, y: table.worldY[0]! }, camera, viewport);
   // Fades what lies beneath, so that the tenth joint at an outcrop can still be told from the nine.
-  canvas.drawCircle(x, y, RING_RADIUS_DP, paints.veil);
-  canvas.drawCircle(x, y, RING_RADIUS_DP, paints.ringHalo);
-  canvas.drawCircle(x, y, RING_RADIUS_DP, isDraft ? paints.draftRing : paints.ring);
+  drawCircle(canvas, centre, RING_RADIUS_DP, paints.veil);
+  drawCircle(canvas, centre, RING_RADIUS_DP, paints.ringHalo);
+  drawCircle(canvas, centre, RING_RADIUS_DP, isDraft ? paints.draftRing : paints.ring);
   const placement = {
     rows: [0],
-    x: Float32Array.of(x),
-    y: Float32Array.of(y),
+    x: Float32Array.of(centre.x),
+    y: Float32Array.of(centre.y),
     isNumbered: Uint8Array.of(1),
   };
   drawSprites(canvas, table, placement, kit, pool);

@@ -25,7 +25,7 @@ function rehearsalOf(sheet: SpriteSheet): SkPicture {
     isZooming: false,
     paints: createMapPaints({ ground: "transparent", gridLine: "#FFFFFF", accent: "#FFFFFF" }),
     tiles: [{ z: 0, x: 0, y: 0, image: sheet.image, fetchedAt: 0 }],
-    ownPosition: { ...worldPointOf(plotted), accuracyM: 5_000_000 },
+    ownPosition: worldPointOf(plotted),
     scene: { table, kit, viewport: SPECK, highlightedRow: -1 },
     highlight: { table, isDraft: true },
   };

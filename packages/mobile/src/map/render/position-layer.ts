@@ -6,6 +6,7 @@ import {
   type Point,
   type Viewport,
 } from "../camera/camera-math";
+import { drawCircle } from "./draw-circle";
 import type { MapPaints } from "./paints";
 
 export interface OwnPosition extends Point {
@@ -25,13 +26,13 @@ export function drawOwnPosition(
   paints: MapPaints,
 ): void {
   "worklet";
-  const { x, y } = toScreen(position, camera, viewport);
+  const centre = toScreen(position, camera, viewport);
   const accuracyDp = (position.accuracyM ?? 0) / metresPerDp(position.y, camera.zoom);
   if (accuracyDp > RIM_RADIUS_DP) {
-    canvas.drawCircle(x, y, accuracyDp, paints.wash);
-    canvas.drawCircle(x, y, accuracyDp, paints.washEdge);
+    drawCircle(canvas, centre, accuracyDp, paints.wash);
+    drawCircle(canvas, centre, accuracyDp, paints.washEdge);
   }
-  canvas.drawCircle(x, y, GLOW_RADIUS_DP, paints.wash);
-  canvas.drawCircle(x, y, RIM_RADIUS_DP, paints.dotRim);
-  canvas.drawCircle(x, y, DOT_RADIUS_DP, paints.dot);
+  drawCircle(canvas, centre, GLOW_RADIUS_DP, paints.wash);
+  drawCircle(canvas, centre, RIM_RADIUS_DP, paints.dotRim);
+  drawCircle(canvas, centre, DOT_RADIUS_DP, paints.dot);
 }
