@@ -14,7 +14,7 @@ const folds = [0, 1, 2, 3]
   )
   .join("");
 const symbol = (scale: number) =>
-  `<path d="${glyph.strokePath}" transform="scale(${scale}) translate(-1.5) rotate(${rotationDeg})" stroke="${FORMATION_PALETTE[1].hex}" stroke-width="4.5" stroke-linecap="round"/>`;
+  `<path d="${glyph.strokes[0]?.path}" transform="scale(${scale}) translate(-1.5) rotate(${rotationDeg})" stroke="${FORMATION_PALETTE[1].hex}" stroke-width="4.5" stroke-linecap="round"/>`;
 const ground = `<rect x="-30" y="-30" width="60" height="60" fill="${ACCENT}"/>${folds}`;
 
 const PICTURES = {

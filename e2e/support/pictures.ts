@@ -63,17 +63,16 @@ export function readSymbol(picture, hex, centre, pixelsPerDp = 1) {
     (azimuth) =>
     ({ x, y }) =>
       x * Math.cos((azimuth * Math.PI) / 180) + y * Math.sin((azimuth * Math.PI) / 180);
-  // Only the strike line reaches this far out. Its ends give a first aim, and all of it the last.
-  const rough = across(axisOf(ink.filter(({ x, y }) => Math.hypot(x, y) > 16)));
-  const lineDeg = axisOf(
-    ink.filter((point) => Math.abs(rough(point)) < 4 && Math.hypot(point.x, point.y) > 7),
-  );
+  // Only the strike line reaches this far out. A first aim rules out the edges of the number.
+  const outer = ink.filter(({ x, y }) => Math.hypot(x, y) > 12);
+  const rough = across(axisOf(outer));
+  const lineDeg = axisOf(outer.filter((point) => Math.abs(rough(point)) < 4));
   const offsets = ink.map(across(lineDeg));
   const [right, left] = [Math.max(...offsets), -Math.min(...offsets)];
   return {
     lineDeg,
     tickDeg: lineDeg + (right > left ? 90 : 270),
-    tickBothSides: Math.min(right, left) > 10,
+    tickBothSides: Math.min(right, left) > Math.max(4, 0.8 * right, 0.8 * left),
     lengthDp: 2 * Math.max(...ink.map(({ x, y }) => Math.hypot(x, y))),
   };
 }

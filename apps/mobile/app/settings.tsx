@@ -1,2 +1,2 @@
-export { SettingsScreen as default } from "../src/features/settings/settings-screen";
+export { PreferencesScreen as default } from "../src/features/settings/preferences-screen";
 export { CrashScreen as ErrorBoundary } from "../src/features/shell/crash-screen";

@@ -1,8 +1,10 @@
 import type { LatLon } from "./entities";
 import { parseTypedNumber } from "./typed-number";
+import { formatUtm, utmOf } from "./utm";
 
 export type Axis = keyof LatLon;
-export type CoordinateFormat = "decimal" | "dms";
+export const COORDINATE_FORMATS = ["decimal", "dms", "utm"] as const;
+export type CoordinateFormat = (typeof COORDINATE_FORMATS)[number];
 
 const HEMISPHERES = { lat: ["N", "S"], lon: ["E", "W"] } as const;
 const LONGEST_COORDINATE = 60;
@@ -49,6 +51,9 @@ function formatCoordinate(degrees: number, axis: Axis, format: CoordinateFormat)
   return format === "dms" ? formatSexagesimal(degrees, axis) : degrees.toFixed(6).replace("-", "−");
 }
 
+/** Near the poles, where there is no UTM, that format gives decimal degrees. */
 export function formatLatLon({ lat, lon }: LatLon, format: CoordinateFormat): string {
+  const utm = format === "utm" ? utmOf({ lat, lon }) : undefined;
+  if (utm) return formatUtm(utm);
   return `${formatCoordinate(lat, "lat", format)}, ${formatCoordinate(lon, "lon", format)}`;
 }

@@ -1,3 +1,5 @@
+import type { Measurement } from "./attributes";
+
 /** An instant in UTC, as `Date.prototype.toISOString` writes it, so that text order is time order. */
 export type Instant = string;
 
@@ -39,21 +41,28 @@ export interface FieldDef {
 export type BuiltInKind = "bedding" | "contact" | "fault" | "joint" | "other";
 export type RecordKind = BuiltInKind | "custom";
 
+export type CustomSymbol =
+  "lettered" | "cleavage" | "foliation" | "vein" | "lineation" | "hinge" | "sample" | "dot";
+
 export interface RecordType {
   readonly id: string;
   readonly name: string;
   readonly builtIn: boolean;
   readonly kind: RecordKind;
   readonly planar: boolean;
-  /** Types are shared by all areas. */
-  readonly areaId: null;
+  /** A custom type with none is a lettered plane if it is planar, and otherwise a dot. */
+  readonly symbol?: CustomSymbol;
+  /** Tells a custom type from others with its symbol: `S1`. */
+  readonly mark?: string;
+  /** `null` for a type that all areas share. */
+  readonly areaId: string | null;
   readonly fields: readonly FieldDef[];
 }
 
 export interface Photo {
   readonly id: string;
   readonly recordId: string;
-  /** Relative to the notebook's folder, which moves when an iOS app is updated. */
+  /** The bare name of a file in its area's photo folder. */
   readonly localUri: string;
   readonly takenAt: Instant;
   readonly width: number;
@@ -66,19 +75,27 @@ export interface LatLon {
   readonly lon: number;
 }
 
-/** `none` marks an imported position. A manual position has no accuracy. */
+/** The source is `none` when nobody knows how the position was got. A manual one has no accuracy. */
 export type Position = LatLon &
   (
     | { readonly locationSource: "gps" | "none"; readonly accuracyM?: number }
     | { readonly locationSource: "manual"; readonly accuracyM?: undefined }
   );
 
-/** Degrees, to 0.1. Both angles are absent when the plane was not measured; zero is a measurement. */
-export interface Measurement {
-  readonly dipAmount?: number;
-  /** Clockwise from true north. */
-  readonly dipDirection?: number;
-  readonly overturned?: boolean;
+/** iOS measures from sea level and Android from the WGS 84 ellipsoid. They differ by up to 100 m. */
+export const ELEVATION_DATUMS = ["sea level", "ellipsoid"] as const;
+
+export interface Elevation {
+  readonly elevationM?: number;
+  /** Absent for an imported elevation whose file does not say. */
+  readonly elevationDatum?: (typeof ELEVATION_DATUMS)[number];
+}
+
+/** Where a record came from, if it was not entered in this area. */
+export interface Origin {
+  readonly kind: "import" | "merge";
+  /** The file, or the partner's area. */
+  readonly name?: string;
 }
 
 /**
@@ -96,10 +113,13 @@ export interface FormationLinks {
   readonly upperFormationId?: string;
 }
 
+export type FormationRole = keyof FormationLinks;
+
 export type CustomValues = { readonly [key in CustomKey]?: string };
 
 /** Identified by area and id together: one imported file can go into two areas. */
 export type OutcropRecord = Position &
+  Elevation &
   Measurement &
   ObservedTime &
   FormationLinks &
@@ -108,6 +128,9 @@ export type OutcropRecord = Position &
     readonly areaId: string;
     readonly typeId: string;
     readonly name: string;
+    /** What was added to a magnetic compass's directions, east positive. Those stored are true. */
+    readonly declinationDeg?: number;
+    readonly origin?: Origin;
     readonly notes?: string;
     readonly photos?: readonly Photo[];
     readonly createdAt: Instant;

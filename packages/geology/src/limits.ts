@@ -3,6 +3,7 @@ export const LIMITS = {
   formationNameLength: 60,
   recordNameLength: 80,
   typeNameLength: 40,
+  typeMarkLength: 3,
   fieldLabelLength: 40,
   customTypes: 5,
   fieldsPerType: 5,

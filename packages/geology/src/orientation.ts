@@ -7,10 +7,19 @@
  *        |-- dip direction 090
  *        |
  */
-import type { Measurement, RecordKind } from "./entities";
+export const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"] as const;
+export type CompassPoint = (typeof COMPASS_POINTS)[number];
 
-const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"] as const;
-type CompassPoint = (typeof COMPASS_POINTS)[number];
+export interface Plane {
+  readonly dipAmount: number;
+  readonly dipDirection: number;
+}
+
+/** It plunges downward toward its trend. */
+export interface Line {
+  readonly plunge: number;
+  readonly trend: number;
+}
 
 export type Attitude = "unmeasured" | "horizontal" | "inclined" | "vertical";
 
@@ -37,31 +46,20 @@ export function angleBetween(aDeg: number, bDeg: number): number {
   return Math.min(turn, wrapAzimuth(-turn));
 }
 
-function compassPointOf(azimuthDeg: number): CompassPoint {
-  return COMPASS_POINTS[Math.round(azimuthDeg / 45)] ?? "N";
+export function compassPointOf(azimuthDeg: number): CompassPoint {
+  return COMPASS_POINTS[Math.round(wrapAzimuth(azimuthDeg) / 45)] ?? "N";
 }
 
-export function attitudeOf({ dipAmount, dipDirection }: Measurement): Attitude {
-  if (dipAmount === undefined || dipDirection === undefined) return "unmeasured";
-  if (dipAmount === 0) return "horizontal";
-  return dipAmount === 90 ? "vertical" : "inclined";
+function attitudeAt(steepnessDeg: number | undefined, azimuthDeg: number | undefined): Attitude {
+  if (steepnessDeg === undefined || azimuthDeg === undefined) return "unmeasured";
+  if (steepnessDeg === 0) return "horizontal";
+  return steepnessDeg === 90 ? "vertical" : "inclined";
 }
 
-export function canBeOverturned(kind: RecordKind, measurement: Measurement): boolean {
-  return kind === "bedding" && attitudeOf(measurement) === "inclined";
+export function attitudeOf({ dipAmount, dipDirection }: Partial<Plane>): Attitude {
+  return attitudeAt(dipAmount, dipDirection);
 }
 
-/** `030`, `030.5`. */
-export function formatAzimuth(azimuthDeg: number): string {
-  return String(azimuthDeg).padStart(Number.isInteger(azimuthDeg) ? 3 : 5, "0");
-}
-
-/** Strike / dip and side: `030 / 30 SE`, `030 / 90`, `Horizontal`; empty when not measured. */
-export function formatReading(measurement: Measurement): string {
-  const { dipAmount, dipDirection = 0 } = measurement;
-  const attitude = attitudeOf(measurement);
-  if (attitude === "unmeasured") return "";
-  if (attitude === "horizontal") return "Horizontal";
-  const reading = `${formatAzimuth(strikeOf(dipDirection))} / ${dipAmount}`;
-  return attitude === "vertical" ? reading : `${reading} ${compassPointOf(dipDirection)}`;
+export function lineAttitudeOf({ plunge, trend }: Partial<Line>): Attitude {
+  return attitudeAt(plunge, trend);
 }

@@ -1,3 +1,5 @@
+import type { Measurement } from "./attributes";
+import { isOverturned } from "./details";
 import type { BuiltInKind, FieldDef, FieldSlot, RecordType } from "./entities";
 
 function builtIn(kind: BuiltInKind, name: string): RecordType {
@@ -31,8 +33,10 @@ export function typeById(types: readonly RecordType[], typeId: string): RecordTy
   return types.find((type) => type.id === typeId) ?? BUILT_IN.other;
 }
 
-export function typeNameOf(type: RecordType, overturned: boolean | undefined): string {
-  return overturned ? OVERTURNED_BEDDING_NAME : type.name;
+export function typeNameOf(type: RecordType, measurement: Measurement): string {
+  return type.id === BUILT_IN.bedding.id && isOverturned(measurement)
+    ? OVERTURNED_BEDDING_NAME
+    : type.name;
 }
 
 export function fieldInSlot(type: RecordType, slot: FieldSlot): FieldDef | undefined {

@@ -1,10 +1,10 @@
+import type { Measurement } from "./attributes";
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "./distance";
 import type {
   BuiltInKind,
   Formation,
   FormationLinks,
   MappingArea,
-  Measurement,
   OutcropRecord,
 } from "./entities";
 import { wrapAzimuth } from "./orientation";
@@ -48,7 +48,7 @@ function bed(typeId: BuiltInKind, ring: number, roundDeg: number, notes?: string
     ring,
     roundDeg,
     notes,
-    overturned,
+    wayUp: overturned ? "overturned" : undefined,
     dipDirection,
     dipAmount: overturned ? 180 - tiltDeg : tiltDeg,
   };
@@ -142,7 +142,7 @@ export function sampleArea(newId: () => string, now: Date) {
     ),
     dipAmount: stop.dipAmount,
     dipDirection: stop.dipDirection,
-    overturned: stop.overturned,
+    wayUp: stop.wayUp,
     ...linksOf(stop),
     notes: stop.notes,
     ...stamps,

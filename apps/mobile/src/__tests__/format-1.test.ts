@@ -45,9 +45,10 @@ test("a notebook in format 1 opens whole", async () => {
   ]);
   expect(draft).toMatchObject({ name: "NR-006", dipAmount: "42", place: { lat: 38.71 } });
   const photos = [...records[0].photos, ...draft.photos];
-  expect(await Promise.all(photos.map(({ localUri }) => files.readText(localUri)))).toEqual([
-    "picture-one",
-    "picture-two",
-  ]);
+  expect(
+    await Promise.all(
+      photos.map(({ localUri }) => files.readText(`areas/ridge/photos/${localUri}`)),
+    ),
+  ).toEqual(["picture-one", "picture-two"]);
   expect(store.faults()).toEqual([]);
 });

@@ -4,6 +4,7 @@ import { Image } from "expo-image";
 import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLoaded } from "../lib/use-loaded";
+import { useOpenArea } from "../state/open-area-context";
 import { repository } from "../state/services";
 
 interface PhotoImageProps {
@@ -15,8 +16,9 @@ interface PhotoImageProps {
 
 /** Fills its parent. */
 export function PhotoImage({ photo, label, size }: PhotoImageProps) {
+  const areaId = useOpenArea().area.id;
   const { value: uri, error } = useLoaded(
-    useCallback(() => repository.photoFiles.uriOf(photo), [photo]),
+    useCallback(() => repository.photoFiles.uriOf(areaId, photo), [areaId, photo]),
   );
   const [isUnreadable, setIsUnreadable] = useState(false);
   const isThumbnail = size === "thumbnail";

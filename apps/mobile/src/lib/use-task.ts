@@ -1,8 +1,8 @@
-import type { Pace } from "@outcrop/geology";
+import type { OnProgress } from "@outcrop/geology";
 import { useEffect, useState } from "react";
 import { createStore, useStore } from "zustand";
 import { messageOf } from "./error-message";
-import { Cancelled, politePace } from "./polite-pace";
+import { Cancelled, cancellableProgress } from "./cancellable-progress";
 
 export interface TaskState {
   readonly isBusy: boolean;
@@ -10,17 +10,17 @@ export interface TaskState {
   readonly error?: string;
 }
 
-/** `stage` names a stage of long work, and gives the pace by which it reports and is cancelled. */
-type Work = (stage: (label: string) => Pace) => Promise<unknown>;
+/** `stage` names a stage of long work, and gives the callback by which it reports and is cancelled. */
+type Work = (stage: (label: string) => OnProgress) => Promise<unknown>;
 
 function createTask() {
   const state = createStore<TaskState>(() => ({ isBusy: false }));
   let running = new AbortController();
 
-  function stage(label: string): Pace {
+  function stage(label: string): OnProgress {
     const report = (fraction: number) => state.setState({ progress: { label, fraction } });
     report(0);
-    return politePace(running.signal, report);
+    return cancellableProgress(running.signal, report);
   }
 
   return {

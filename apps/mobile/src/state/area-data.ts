@@ -34,9 +34,7 @@ function addToCounts(counts: Map<string, number>, record: OutcropRecord, step: 1
 }
 
 function laterEntered(last: OutcropRecord | undefined, record: OutcropRecord | undefined) {
-  return record && record.locationSource !== "none" && record.createdAt >= (last?.createdAt ?? "")
-    ? record
-    : last;
+  return record && !record.origin && record.createdAt >= (last?.createdAt ?? "") ? record : last;
 }
 
 function narrowed(records: Timeline, filter: RecordFilter) {

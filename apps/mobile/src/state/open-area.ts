@@ -1,4 +1,4 @@
-import type { Formation, OutcropRecord, Pace, RecordFilter } from "@outcrop/geology";
+import type { Formation, OutcropRecord, OnProgress, RecordFilter } from "@outcrop/geology";
 import type { Batch, Repository } from "@outcrop/mobile/storage";
 import { createStore } from "zustand/vanilla";
 import { areaDataOf, withFilter, withFormations, withRecordChange } from "./area-data";
@@ -55,8 +55,8 @@ export async function openArea(repository: Repository, areaId: string) {
       await reloadFormations();
       return outcome;
     },
-    async saveImport(batch: Batch, pace: Pace): Promise<void> {
-      await repository.saveBatch(areaId, batch, pace);
+    async saveImport(batch: Batch, onProgress: OnProgress): Promise<void> {
+      await repository.saveBatch(areaId, batch, onProgress);
       data.setState({ ...(await load()), arrivals: batch.records }, true);
     },
   };

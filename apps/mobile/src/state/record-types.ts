@@ -2,7 +2,7 @@ import {
   BUILT_IN_TYPES,
   symbolOf,
   typeById,
-  typeInitials,
+  typeMarks,
   type Measurement,
   type RecordType,
 } from "@outcrop/geology";
@@ -10,7 +10,7 @@ import { createStore, useStore } from "zustand";
 import { repository } from "./services";
 
 function catalogueOf(types: readonly RecordType[]) {
-  const initials = typeInitials(types);
+  const initials = typeMarks(types);
   return {
     types,
     typeOf: (typeId: string) => typeById(types, typeId),

@@ -1,3 +1,4 @@
+import { COORDINATE_FORMATS, NOTATIONS } from "@outcrop/geology";
 import { DEFAULT_PROVIDERS, MAP_STYLES, type MapStyle } from "@outcrop/mobile/map";
 import { z } from "zod";
 import { createStore, useStore } from "zustand";
@@ -6,7 +7,13 @@ import { preference } from "./preferences";
 const settingsSchema = z.object({
   mapStyle: z.enum(MAP_STYLES).default("satellite"),
   distanceUnit: z.enum(["metres", "feet"]).default("metres"),
-  coordinateFormat: z.enum(["decimal", "dms"]).default("decimal"),
+  coordinateFormat: z.enum(COORDINATE_FORMATS).default("decimal"),
+  notation: z.enum(NOTATIONS).default("strike-dip"),
+  /** What the user's compass reads from. */
+  north: z.enum(["true", "magnetic"]).default("true"),
+  symbolSize: z.enum(["small", "medium", "large"]).default("medium"),
+  /** Record names beside their symbols on the map. */
+  showsNames: z.boolean().default(false),
   /** Only the addresses that the user has changed. */
   tileTemplates: z.partialRecord(z.enum(MAP_STYLES), z.string().optional()).default({}),
 });

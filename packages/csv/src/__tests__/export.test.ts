@@ -27,7 +27,7 @@ test("records are written as the manual states", async () => {
       utcOffsetMinutes: 720,
       dipAmount: 30,
       dipDirection: 120.1,
-      overturned: true,
+      wayUp: "overturned",
       formationId: "d",
       notes: '=1+1\n6" bed',
       photos: [{ localUri: "x/p.jpg" }, { localUri: "x/q.png" }],

@@ -2,7 +2,7 @@ import {
   BUILT_IN,
   fieldHolds,
   fieldInSlot,
-  forEachPaced,
+  forEachWithProgress,
   formatIsoTime,
   formatPlainNumber,
   strikeOf,
@@ -12,7 +12,7 @@ import {
   type Formation,
   type MappingArea,
   type OutcropRecord,
-  type Pace,
+  type OnProgress,
   type RecordType,
 } from "@outcrop/geology";
 import { writeTextCell } from "../text/cell-text";
@@ -50,7 +50,7 @@ export interface ExportSource {
 
 export async function recordsCsv(
   { area, formations, types, records }: ExportSource,
-  pace?: Pace,
+  onProgress?: OnProgress,
 ): Promise<string> {
   const areaCell = writeTextCell(area.name);
   const formationCells = new Map<string | undefined, string>(
@@ -60,13 +60,13 @@ export async function recordsCsv(
   const photoNames = photoFileNames(records);
   const lines: string[] = [];
 
-  await forEachPaced(records, pace, (record) => {
+  await forEachWithProgress(records, onProgress, (record) => {
     const type = typesById.get(record.typeId) ?? BUILT_IN.other;
     const { dipDirection } = record;
     const cells = [
       writeTextCell(record.id),
       areaCell,
-      type.builtIn ? typeNameOf(type, record.overturned).toLowerCase() : writeTextCell(type.name),
+      type.builtIn ? typeNameOf(type, record).toLowerCase() : writeTextCell(type.name),
       writeTextCell(record.name),
       formatPlainNumber(record.lat),
       formatPlainNumber(record.lon),

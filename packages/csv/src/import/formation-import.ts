@@ -1,10 +1,10 @@
 import {
-  forEachPaced,
+  forEachWithProgress,
   hexOfRgb,
   parseColorHex,
   parseTypedNumber,
   type Formation,
-  type Pace,
+  type OnProgress,
 } from "@outcrop/geology";
 import type { ColumnMap, FormationTarget } from "./columns";
 import { createFormationFinder, describedAs } from "./formation-finder";
@@ -33,14 +33,14 @@ export async function planFormationImport(
   sheet: Sheet,
   columns: ColumnMap<FormationTarget>,
   context: ImportContext,
-  pace?: Pace,
+  onProgress?: OnProgress,
 ): Promise<ImportPlan> {
   const finder = createFormationFinder(context);
   const listed = new Map<string, { formation: Formation; order: number }>();
   const errors: string[] = [];
   const warnings: string[] = [];
 
-  await forEachPaced(sheet.rows, pace, (row, index) => {
+  await forEachWithProgress(sheet.rows, onProgress, (row, index) => {
     const cell = (target: FormationTarget) => cellAt(row, columns[target]);
     const note = (list: string[], message: string) =>
       void list.push(aboutRow(index, row.line, message));

@@ -1,9 +1,9 @@
 import {
   distanceM,
-  forEachPaced,
+  forEachWithProgress,
   formationIdsOf,
   type OutcropRecord,
-  type Pace,
+  type OnProgress,
 } from "@outcrop/geology";
 import { aboutRow, type ImportContext, type ImportPlan } from "./import-plan";
 import type { RecordChoices } from "./record-choices";
@@ -27,7 +27,7 @@ export async function readRecords(
   sheet: Sheet,
   choices: RecordChoices,
   context: ImportContext,
-  pace?: Pace,
+  onProgress?: OnProgress,
 ): Promise<ReadRecords> {
   const reader = createRecordReader(choices, context);
   const holders = new Map(context.records.map((record) => [record.id, record]));
@@ -36,7 +36,7 @@ export async function readRecords(
   const errors: string[] = [];
   const warnings: string[] = [];
 
-  await forEachPaced(sheet.rows, pace, (row, index) => {
+  await forEachWithProgress(sheet.rows, onProgress, (row, index) => {
     const overflow = overflowProblem(sheet, row);
     const reading = overflow ? { problem: overflow } : reader.read(row);
     if ("problem" in reading) return void errors.push(aboutRow(index, row.line, reading.problem));

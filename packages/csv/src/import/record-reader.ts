@@ -14,6 +14,7 @@ import {
   unusedRecordNames,
   type CustomKey,
   type OutcropRecord,
+  type Problem,
   type RecordInput,
 } from "@outcrop/geology";
 import { meansBlank } from "../text/cell-text";
@@ -64,10 +65,9 @@ export function createRecordReader(choices: RecordChoices, context: ImportContex
     name === "" ? undefined : formationIdByName?.get(nameKey(name)) || finder.findOrCreate(name).id,
   );
 
-  function problemWith(row: Row, input: RecordInput, problem: string): string {
-    const column =
-      input === "dipAmount" ? columns.dip : input === "photos" ? undefined : columns[input];
-    return problem.includes("must") ? withFound(problem, cellAt(row, column)) : problem;
+  function problemWith(row: Row, input: RecordInput, { code, message }: Problem): string {
+    const columnOf: { [input in RecordInput]?: number } = { ...columns, dipAmount: columns.dip };
+    return code === "invalid" ? withFound(message, cellAt(row, columnOf[input])) : message;
   }
 
   function timeOf(row: Row) {
@@ -142,9 +142,13 @@ export function createRecordReader(choices: RecordChoices, context: ImportContex
       upperFormationId: formationIdOf(cellAt(row, columns.upperFormation)),
       lowerFormationId: formationIdOf(cellAt(row, columns.lowerFormation)),
       notes: notes.filter(Boolean).join("\n") || undefined,
+      origin: { kind: "import" },
       createdAt: now,
       updatedAt: now,
-      ...tidyMeasurement({ dipAmount, dipDirection, overturned }, type.kind),
+      ...tidyMeasurement(
+        { dipAmount, dipDirection, wayUp: overturned ? "overturned" : undefined },
+        type,
+      ),
       ...custom,
     };
     return { record, warnings };

@@ -1,4 +1,4 @@
-import { forEachPaced, nameKey, parseTypedNumber, type Pace } from "@outcrop/geology";
+import { forEachWithProgress, nameKey, parseTypedNumber, type OnProgress } from "@outcrop/geology";
 import { readAngles } from "./angles";
 import type { ColumnMap, RecordTarget } from "./columns";
 import { dateOrderOf, type DateOrder } from "./dates";
@@ -49,7 +49,7 @@ export async function surveyRecords(
   sheet: Sheet,
   columns: ColumnMap<RecordTarget>,
   context: ImportContext,
-  pace?: Pace,
+  onProgress?: OnProgress,
 ): Promise<RecordSurvey> {
   const words = new Set<string>();
   const names = new Set<string>();
@@ -57,7 +57,7 @@ export async function surveyRecords(
   let projectedCount = 0;
   let needsRightHandRule = false;
 
-  await forEachPaced(sheet.rows, pace, (row) => {
+  await forEachWithProgress(sheet.rows, onProgress, (row) => {
     words.add(cellAt(row, columns.type));
     names
       .add(cellAt(row, columns.formation))

@@ -1,5 +1,5 @@
 import { utf8toString } from "@exodus/bytes/utf8.js";
-import { parseTypedNumber, type Pace } from "@outcrop/geology";
+import { parseTypedNumber, type OnProgress } from "@outcrop/geology";
 import { refusePastLimit } from "../limits";
 import { readTextCell } from "../text/cell-text";
 import { createRowReader, type Row } from "../text/row-reader";
@@ -74,7 +74,7 @@ function findHeader(text: string) {
 }
 
 /** Throws, naming the cause, if the file as a whole cannot be read. */
-export async function readSheet(bytes: Uint8Array, pace?: Pace): Promise<Sheet> {
+export async function readSheet(bytes: Uint8Array, onProgress?: OnProgress): Promise<Sheet> {
   refusePastLimit(bytes.length, "bytes");
   const text = decode(bytes);
   if (text.includes("\0")) throw new Error(NOT_UTF8);
@@ -85,7 +85,7 @@ export async function readSheet(bytes: Uint8Array, pace?: Pace): Promise<Sheet> 
   for (let row = read(), count = 1; row; row = read(), count++) {
     refusePastLimit(row.cells.length, "columns");
     if (row.line >= line && row.cells.some(isFilled)) refusePastLimit(rows.push(row) - 1, "rows");
-    if (count % ROWS_PER_STEP === 0) await pace?.(row.offset / text.length);
+    if (count % ROWS_PER_STEP === 0) await onProgress?.(row.offset / text.length);
   }
 
   const header = rows.shift()?.cells.map((cell) => cell.trim());

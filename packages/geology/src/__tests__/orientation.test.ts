@@ -37,5 +37,18 @@ test.each([
   [0, 0, "Horizontal"],
   [undefined, undefined, ""],
 ])("dip %p toward %p reads %p", (dipAmount, dipDirection, reading) => {
-  expect(formatReading({ dipAmount, dipDirection })).toBe(reading);
+  expect(formatReading({ dipAmount, dipDirection }, "strike-dip")).toBe(reading);
+});
+
+test.each([
+  [{ dipAmount: 30, dipDirection: 120 }, "120 / 30", "N30E 30SE"],
+  [{ dipAmount: 30, dipDirection: 300 }, "300 / 30", "N30E 30NW"],
+  [{ dipAmount: 60, dipDirection: 230.1 }, "230.1 / 60", "N39.9W 60SW"],
+  [{ dipAmount: 90, dipDirection: 5 }, "005 / 90", "N85W 90"],
+  [{ dipAmount: 45, dipDirection: 0 }, "000 / 45", "N90E 45N"],
+  [{ plunge: 20, trend: 357 }, "20 → 357", "20 → N3W"],
+  [{ plunge: 5, trend: 210 }, "5 → 210", "5 → S30W"],
+])("%p reads %p on a Clar compass and %p in quadrants", (measurement, clar, quadrant) => {
+  expect(formatReading(measurement, "dip-direction")).toBe(clar);
+  expect(formatReading(measurement, "quadrant")).toBe(quadrant);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from "@jest/globals";
-import { BUILT_IN, symbolColorOf, symbolOf, typeInitials } from "..";
+import { BUILT_IN, symbolColorOf, symbolOf, typeMarks } from "..";
 
 const bed = (dipAmount, dipDirection) => symbolOf(BUILT_IN.bedding, { dipAmount, dipDirection });
 
@@ -41,7 +41,23 @@ test("planar custom types get an initial, and two letters where initials clash",
     kind: "custom",
     planar: name !== "Dyke",
   }));
-  expect([...typeInitials(types).values()]).toEqual(["V", "Fo", "Fl"]);
+  expect([...typeMarks(types).values()]).toEqual(["V", "Fo", "Fl"]);
+});
+
+test("types that share a symbol get a mark, and the user's own mark comes first", () => {
+  const types = [
+    { name: "Foliation S1", symbol: "foliation" },
+    { name: "Foliation S2", symbol: "foliation" },
+    { name: "Cleavage", symbol: "cleavage" },
+    { name: "Mineral", symbol: "lineation" },
+    { name: "Stretching", symbol: "lineation", mark: "M" },
+  ].map((type) => ({ id: type.name, kind: "custom", ...type }));
+  expect(Object.fromEntries(typeMarks(types))).toEqual({
+    "Foliation S1": "S1",
+    "Foliation S2": "S2",
+    Mineral: "Mi",
+    Stretching: "M",
+  });
 });
 
 test.each([

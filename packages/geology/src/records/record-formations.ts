@@ -1,5 +1,6 @@
 import { NO_FORMATION_COLOR } from "../colors";
 import type { Formation, FormationLinks } from "../entities";
+import { formationRolesOf } from "../type-descriptions";
 
 /** Stands for "No formation" where an id is needed: in a filter, a count or a wheel. */
 export const NO_FORMATION_ID = "";
@@ -31,11 +32,9 @@ export function legendIdsOf(links: FormationLinks): string[] {
 
 export type ColorSource = FormationLinks & { readonly typeId: string };
 
-/** A contact takes the upper formation's colour; an imported one may name only `formationId`. */
+/** The formation in its type's first role. An imported contact may name only `formationId`. */
 export function colorFormationIdOf(record: ColorSource): string | undefined {
-  return record.typeId === "contact"
-    ? (record.upperFormationId ?? record.formationId)
-    : record.formationId;
+  return record[formationRolesOf(record.typeId)[0]] ?? record.formationId;
 }
 
 export function symbolColorOf(record: ColorSource, formations: FormationsById): string {

@@ -18,10 +18,10 @@ export function formationProblems(
   const isTaken = namesake !== undefined && namesake.id !== formation.id;
   return {
     name: isTaken
-      ? `This area already has a formation named ${namesake.name}`
+      ? { code: "taken", message: `This area already has a formation named ${namesake.name}` }
       : nameProblem(formation.name, LIMITS.formationNameLength),
     colorHex: /^#[0-9A-F]{6}$/i.test(formation.colorHex)
       ? undefined
-      : "Colour must be six hex digits, such as #2E9E5B",
+      : { code: "invalid", message: "Colour must be six hex digits, such as #2E9E5B" },
   };
 }

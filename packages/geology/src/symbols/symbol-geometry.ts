@@ -1,7 +1,10 @@
+import type { Measurement } from "../attributes";
 import { RADIANS_PER_DEGREE } from "../distance";
-import type { Measurement, RecordKind, RecordType } from "../entities";
-import { attitudeOf, canBeOverturned, strikeOf } from "../orientation";
-import { DOT_GLYPH, HALO_DP, OVERTURNED_GLYPH, PLANAR_GLYPHS, type Glyph } from "./glyphs";
+import { angleBetween, attitudeOf, lineAttitudeOf, strikeOf } from "../orientation";
+import { slipLineOf } from "../slip";
+import { describeType, type DescribedType, type TypeDescription } from "../type-descriptions";
+import { glyphOf, HALO_DP, SLIP_GLYPHS } from "./glyphs";
+import type { Glyph } from "./ink";
 
 /** Labels are set upright in Source Sans 3 Bold, dark with a white halo. */
 export const LABEL_FONT_DP = 15;
@@ -22,23 +25,22 @@ export interface SymbolLabel {
   readonly heightDp: number;
 }
 
-export interface SymbolGeometry {
+export interface TurnedGlyph {
   readonly glyph: Glyph;
   /** Clockwise on a north-up map. It turns the glyph, never the labels. */
   readonly rotationDeg: number;
+}
+
+export interface SymbolGeometry extends TurnedGlyph {
+  /** A fault's slip line, drawn beneath its glyph. */
+  readonly slipLine?: TurnedGlyph;
+  /** The dip, or a line's plunge. */
   readonly dipLabel?: SymbolLabel;
   readonly typeLabel?: SymbolLabel;
 }
 
-/** Where symbols overlap, the higher rank lies on top and keeps its number. */
-export const SYMBOL_RANK: Readonly<Record<RecordKind, number>> = {
-  other: 0,
-  joint: 1,
-  custom: 2,
-  contact: 3,
-  fault: 4,
-  bedding: 5,
-};
+/** A slip line further than this from the dip direction lies among the fault's own marks. */
+const SLIP_ALONG_STRIKE_DEG = 50;
 
 function labelToward(
   text: string,
@@ -60,32 +62,82 @@ function labelToward(
   };
 }
 
-/**
- * The one source of a record's symbol, for the map, the form, the list and the detail.
- * `initial` is a custom type's mark, from `typeInitials`.
- */
-export function symbolOf(
-  type: Pick<RecordType, "kind" | "planar">,
+function numberToward(angleDeg: number, azimuthDeg: number, clearDp: number): SymbolLabel {
+  return labelToward(String(Math.round(angleDeg)), DIGIT_WIDTH_DP, azimuthDeg, clearDp);
+}
+
+function markToward(mark: string | undefined, azimuthDeg: number, clearDp: number) {
+  return mark ? labelToward(mark, LETTER_WIDTH_DP, azimuthDeg, clearDp) : undefined;
+}
+
+/** The arrow, and how far down dip the number must lie to be clear of it. */
+function slipOf({ details }: TypeDescription, measurement: Measurement) {
+  const line = slipLineOf(measurement);
+  if (!line || !details.includes("rake")) return undefined;
+  const fromDipDeg = angleBetween(line.trend, measurement.dipDirection ?? 0);
+  const isAlongStrike = fromDipDeg > SLIP_ALONG_STRIKE_DEG;
+  const glyph = isAlongStrike ? SLIP_GLYPHS.long : SLIP_GLYPHS.short;
+  return {
+    arrow: { glyph, rotationDeg: line.trend },
+    downDipDp: isAlongStrike ? 0 : glyph.radiusDp * Math.cos(fromDipDeg * RADIANS_PER_DEGREE),
+  };
+}
+
+function planeSymbol(
+  description: TypeDescription,
   measurement: Measurement,
-  initial?: string,
+  mark?: string,
 ): SymbolGeometry {
-  if (type.kind === "other" || !type.planar) return { glyph: DOT_GLYPH, rotationDeg: 0 };
-  const { dipAmount = 0, dipDirection = 0, overturned } = measurement;
+  const { dipAmount = 0, dipDirection = 0 } = measurement;
   const attitude = attitudeOf(measurement);
   const isOriented = attitude === "inclined" || attitude === "vertical";
-  const glyph =
-    overturned && canBeOverturned(type.kind, measurement)
-      ? OVERTURNED_GLYPH
-      : PLANAR_GLYPHS[type.kind][attitude];
+  const glyph = glyphOf(description, attitude, measurement);
+  const slip = slipOf(description, measurement);
   return {
     glyph,
     rotationDeg: isOriented ? strikeOf(dipDirection) : 0,
+    slipLine: slip?.arrow,
     dipLabel:
       attitude === "inclined"
-        ? labelToward(String(Math.round(dipAmount)), DIGIT_WIDTH_DP, dipDirection, glyph.downDipDp)
+        ? numberToward(dipAmount, dipDirection, Math.max(glyph.downDipDp, slip?.downDipDp ?? 0))
         : undefined,
-    typeLabel: initial
-      ? labelToward(initial, LETTER_WIDTH_DP, isOriented ? dipDirection + 180 : 180, glyph.upDipDp)
-      : undefined,
+    typeLabel: markToward(mark, isOriented ? dipDirection + 180 : 180, glyph.upDipDp),
   };
+}
+
+function lineSymbol(
+  description: TypeDescription,
+  measurement: Measurement,
+  mark?: string,
+): SymbolGeometry {
+  const { plunge = 0, trend = 0 } = measurement;
+  const attitude = lineAttitudeOf(measurement);
+  const rotationDeg = attitude === "inclined" || attitude === "horizontal" ? trend : 0;
+  const glyph = glyphOf(description, attitude, measurement);
+  const markDeg = rotationDeg + (attitude === "horizontal" ? 90 : 180);
+  return {
+    glyph,
+    rotationDeg,
+    dipLabel:
+      attitude === "inclined" || attitude === "vertical"
+        ? numberToward(plunge, rotationDeg, glyph.radiusDp)
+        : undefined,
+    typeLabel: markToward(mark, markDeg, glyph.downDipDp),
+  };
+}
+
+/**
+ * The one source of a record's symbol, for the map, the form, the list and the detail.
+ * `mark` is a custom type's, from `typeMarks`.
+ */
+export function symbolOf(
+  type: DescribedType,
+  measurement: Measurement,
+  mark?: string,
+): SymbolGeometry {
+  const description = describeType(type);
+  if (description.shape === "plane") return planeSymbol(description, measurement, mark);
+  if (description.shape === "line") return lineSymbol(description, measurement, mark);
+  const glyph = glyphOf(description, "unmeasured", measurement);
+  return { glyph, rotationDeg: 0, typeLabel: markToward(mark, 180, glyph.downDipDp) };
 }

@@ -1,7 +1,7 @@
 export { clampZoom, metresPerDp, type Camera, type Viewport } from "./camera/camera-math";
 export { cameraOn, cameraOnAll, isFramed, WHOLE_WORLD } from "./camera/framing";
 export { scaleBarOf } from "./camera/scale-bar";
-export { useMapCamera, type MapCamera } from "./camera/use-map-camera";
+export { useLiveCamera, type MapCamera } from "./camera/use-live-camera";
 export { MapCanvas, type MapCanvasProps } from "./render/map-canvas";
 export type { SpriteSheet } from "./render/sprite-sheet";
 export { useSpriteSheet } from "./render/use-symbol-scene";

@@ -1,4 +1,4 @@
-import type { Pace } from "@outcrop/geology";
+import type { OnProgress } from "@outcrop/geology";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Dimensions } from "react-native";
@@ -35,7 +35,10 @@ async function pickFolder(): Promise<Directory | undefined> {
 }
 
 /** Android's picked folders have no paths to join, so each child is made by its parent. */
-async function saveToFolder({ name, tables, photos }: Parcel, pace: Pace): Promise<Delivery> {
+async function saveToFolder(
+  { name, tables, photos }: Parcel,
+  onProgress: OnProgress,
+): Promise<Delivery> {
   const picked = await pickFolder();
   if (!picked) return "cancelled";
   const taken = new Set(picked.list().map((child) => child.name));
@@ -48,11 +51,11 @@ async function saveToFolder({ name, tables, photos }: Parcel, pace: Pace): Promi
     const source = new File(photo.uri);
     const bytes = await source.bytes();
     folder.createFile(photo.name, source.type).write(bytes);
-    await pace((index + 1) / photos.length);
+    await onProgress((index + 1) / photos.length);
   }
   return "saved-to-folder";
 }
 
-export function deliver(parcel: Parcel, pace: Pace): Promise<Delivery> {
-  return parcel.photos.length > 0 ? saveToFolder(parcel, pace) : shareInTurn(parcel);
+export function deliver(parcel: Parcel, onProgress: OnProgress): Promise<Delivery> {
+  return parcel.photos.length > 0 ? saveToFolder(parcel, onProgress) : shareInTurn(parcel);
 }

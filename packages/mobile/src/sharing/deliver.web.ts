@@ -1,11 +1,14 @@
-import type { Pace } from "@outcrop/geology";
+import type { OnProgress } from "@outcrop/geology";
 import type { CopiedFile, Delivery, Parcel } from "./outgoing-files";
 
 /** Chromium drops downloads that start faster than ten a second. */
 const DOWNLOAD_GAP_MS = 120;
 const KEEP_BLOB_MS = 60_000;
 
-export async function deliver({ tables, photos }: Parcel, pace: Pace): Promise<Delivery> {
+export async function deliver(
+  { tables, photos }: Parcel,
+  onProgress: OnProgress,
+): Promise<Delivery> {
   const written = tables.map(({ name, text }): CopiedFile => {
     const uri = URL.createObjectURL(new Blob([text], { type: "text/csv" }));
     setTimeout(() => URL.revokeObjectURL(uri), KEEP_BLOB_MS);
@@ -15,7 +18,7 @@ export async function deliver({ tables, photos }: Parcel, pace: Pace): Promise<D
   for (const [index, { name, uri }] of files.entries()) {
     if (index > 0) await new Promise((resume) => setTimeout(resume, DOWNLOAD_GAP_MS));
     Object.assign(document.createElement("a"), { href: uri, download: name }).click();
-    await pace((index + 1) / files.length);
+    await onProgress((index + 1) / files.length);
   }
   return "downloaded";
 }

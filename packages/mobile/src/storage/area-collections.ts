@@ -3,12 +3,12 @@ import {
   formationIdsOf,
   withItem,
   type OutcropRecord,
-  type Pace,
+  type OnProgress,
   type Photo,
 } from "@outcrop/geology";
 import type { AreaShelf } from "./area-shelf";
 import { checkedBatch, refuseProblems } from "./checks";
-import { areaFolders, pathIn } from "./format";
+import { areaFolders, photoPath } from "./format";
 import type { Batch, Repository } from "./repository";
 import type { StoredFiles } from "./stored-files";
 
@@ -34,10 +34,10 @@ export function areaCollections(
     return record;
   }
 
-  async function saveBatch(areaId: string, batch: Batch, pace?: Pace): Promise<void> {
+  async function saveBatch(areaId: string, batch: Batch, onProgress?: OnProgress): Promise<void> {
     const area = await shelf.open(areaId);
     const target = { areaId, area, types: await recordTypes.list(), files };
-    await area.commit(await checkedBatch(batch, target, pace), pace);
+    await area.commit(await checkedBatch(batch, target, onProgress), onProgress);
   }
 
   async function release(areaId: string, photos: readonly Photo[]): Promise<void> {
@@ -45,7 +45,8 @@ export function areaCollections(
       const isSaved = (await listPhotos(areaId, recordId)).some(
         (saved) => saved.localUri === localUri,
       );
-      if (!isSaved && !stored.hasFaultUnder(areaFolders(areaId).root)) await files.remove(localUri);
+      if (!isSaved && !stored.hasFaultUnder(areaFolders(areaId).root))
+        await files.remove(photoPath(areaId, localUri));
     }
   }
 
@@ -110,7 +111,7 @@ export function areaCollections(
         // Opening first gets the area's leftovers cleared before this file could look like one.
         await shelf.open(areaId);
         stored.assertWritable(areaFolders(areaId).root);
-        const path = pathIn(areaFolders(areaId).photos, fileName);
+        const path = photoPath(areaId, fileName);
         if (await files.exists(path)) throw new Error(`There is already a photo named ${fileName}`);
         try {
           await files.copyIn(sourceUri, path);
@@ -118,12 +119,13 @@ export function areaCollections(
           await files.remove(path);
           throw error;
         }
-        return path;
+        return fileName;
       },
       release,
-      async uriOf({ localUri }) {
-        if (!(await files.exists(localUri))) throw new Error("The photo's file is missing");
-        return files.uriOf(localUri);
+      async uriOf(areaId, { localUri }) {
+        const path = photoPath(areaId, localUri);
+        if (!(await files.exists(path))) throw new Error("The photo's file is missing");
+        return files.uriOf(path);
       },
     },
   };

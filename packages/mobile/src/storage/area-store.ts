@@ -1,4 +1,4 @@
-import type { MappingArea, OutcropRecord, Pace } from "@outcrop/geology";
+import type { MappingArea, OutcropRecord, OnProgress } from "@outcrop/geology";
 import { applyChange, NO_RECORDS, recount, type AreaContents } from "./area-contents";
 import {
   areaEntrySchema,
@@ -20,7 +20,7 @@ export interface AreaStore extends AreaContents {
   /** Absent while nothing has been saved under this id. */
   summary(): AreaSummary | undefined;
   saveArea(area: MappingArea): Promise<void>;
-  commit(change: AreaChange, pace?: Pace): Promise<void>;
+  commit(change: AreaChange, onProgress?: OnProgress): Promise<void>;
 }
 
 /** An area none of whose entries can be read is still listed, so that it is not taken for lost. */
@@ -68,7 +68,7 @@ export async function loadArea(stored: StoredFiles, areaId: string): Promise<Are
   /** Parts count for nothing until an entry names them, so a large change is all or nothing. */
   async function writeParts(
     records: readonly OutcropRecord[],
-    pace?: Pace,
+    onProgress?: OnProgress,
   ): Promise<AreaEntry["parts"]> {
     const batch = Math.max(-1, ...batches, ...(await stored.numbersIn(folders.parts))) + 1;
     const count = Math.ceil(records.length / RECORDS_PER_PART);
@@ -76,7 +76,7 @@ export async function loadArea(stored: StoredFiles, areaId: string): Promise<Are
       for (let part = 0; part < count; part++) {
         const start = part * RECORDS_PER_PART;
         await stored.create(partPath(batch, part), records.slice(start, start + RECORDS_PER_PART));
-        await pace?.((part + 1) / count);
+        await onProgress?.((part + 1) / count);
       }
     } catch (error) {
       await stored.files.remove(`${folders.parts}/${batch}`);
@@ -85,12 +85,16 @@ export async function loadArea(stored: StoredFiles, areaId: string): Promise<Are
     return { batch, count };
   }
 
-  async function append(after: AreaSummary, change: AreaChange, pace?: Pace): Promise<void> {
+  async function append(
+    after: AreaSummary,
+    change: AreaChange,
+    onProgress?: OnProgress,
+  ): Promise<void> {
     stored.assertWritable(folders.root);
     const { records = [], ...rest } = change;
     const body =
       records.length > RECORDS_PER_PART
-        ? { ...rest, parts: await writeParts(records, pace) }
+        ? { ...rest, parts: await writeParts(records, onProgress) }
         : change;
     await journal.append({ summary: after, ...body });
     applyChange(contents, change);
@@ -103,13 +107,13 @@ export async function loadArea(stored: StoredFiles, areaId: string): Promise<Are
     summary: () => summary,
     saveArea: ({ id, name, createdAt, updatedAt }) =>
       append({ ...NO_RECORDS, ...summary, id, name, createdAt, updatedAt }, {}),
-    async commit(change, pace) {
+    async commit(change, onProgress) {
       if (!summary) throw new Error("This mapping area no longer exists");
       const { records = [], deletedRecordId } = change;
       const replaced = records.map(({ id }) => contents.records.get(id));
       if (deletedRecordId !== undefined) replaced.push(contents.records.get(deletedRecordId));
       const edited = { ...summary, updatedAt: new Date().toISOString() };
-      await append(recount(edited, records, replaced), change, pace);
+      await append(recount(edited, records, replaced), change, onProgress);
     },
   };
 }

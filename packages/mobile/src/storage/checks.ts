@@ -8,19 +8,20 @@ import {
   tidyRecord,
   type Formation,
   type OutcropRecord,
-  type Pace,
+  type OnProgress,
   type Problems,
   type RecordType,
 } from "@outcrop/geology";
 import type { FileStore } from "../files/file-store";
 import type { AreaContents } from "./area-contents";
+import { photoPath } from "./format";
 import type { Batch } from "./repository";
 
 const RECORDS_PER_STEP = 1000;
 
 export function refuseProblems(problems: Problems): void {
   const problem = firstProblem(problems);
-  if (problem !== undefined) throw new Error(problem);
+  if (problem !== undefined) throw new Error(problem.message);
 }
 
 export interface BatchTarget {
@@ -51,7 +52,7 @@ function checkedFormations(
 async function checkedRecords(
   batch: Batch,
   { areaId, area, types, files }: BatchTarget,
-  pace?: Pace,
+  onProgress?: OnProgress,
 ): Promise<OutcropRecord[]> {
   const typesById = new Map(types.map((type) => [type.id, type]));
   const newFormationIds = new Set(batch.formations?.map(({ id }) => id));
@@ -70,19 +71,23 @@ async function checkedRecords(
       const isKept = area.records
         .get(record.id)
         ?.photos?.some((photo) => photo.localUri === localUri);
-      if (!isKept && !(await files.exists(localUri)))
+      if (!isKept && !(await files.exists(photoPath(areaId, localUri))))
         throw new Error("A photo's file is missing. Remove that photo and add it again.");
     }
-    checked.set(record.id, tidyRecord(record, type.kind));
-    if (checked.size % RECORDS_PER_STEP === 0) await pace?.(0);
+    checked.set(record.id, tidyRecord(record, type));
+    if (checked.size % RECORDS_PER_STEP === 0) await onProgress?.(0);
   }
   return [...checked.values()];
 }
 
 /** The batch as it is to be stored. Throws at the first thing wrong with it. */
-export async function checkedBatch(batch: Batch, target: BatchTarget, pace?: Pace): Promise<Batch> {
+export async function checkedBatch(
+  batch: Batch,
+  target: BatchTarget,
+  onProgress?: OnProgress,
+): Promise<Batch> {
   return {
     formations: batch.formations && checkedFormations(batch.formations, target),
-    records: batch.records && (await checkedRecords(batch, target, pace)),
+    records: batch.records && (await checkedRecords(batch, target, onProgress)),
   };
 }

@@ -1,7 +1,15 @@
-/* Storage format 1. docs/architecture.md describes it, and a committed notebook guards it. */
-import { FIELD_SLOTS, type Formation, type OutcropRecord, type RecordType } from "@outcrop/geology";
-import { z, type ZodType } from "zod";
+/* Storage format 2. docs/architecture.md describes it, and a committed notebook guards it. */
+import {
+  CUSTOM_SYMBOLS,
+  FIELD_SLOTS,
+  type Formation,
+  type OutcropRecord,
+  type RecordType,
+} from "@outcrop/geology";
+import { z } from "zod";
 import type { AreaSummary, Batch, StoredDraft } from "./repository";
+import type { FileKind } from "./stored-files";
+import { bareName, upgradedRecord } from "./upgrade";
 
 export const TYPES_FOLDER = "types";
 export const AREAS_FOLDER = "areas";
@@ -28,6 +36,10 @@ export function areaFolders(areaId: string) {
     photos: `${root}/photos`,
     draft: `${root}/draft`,
   };
+}
+
+export function photoPath(areaId: string, name: string): string {
+  return pathIn(areaFolders(areaId).photos, name);
 }
 
 export interface AreaChange extends Batch {
@@ -72,32 +84,42 @@ function isAreaEntry(value: unknown): boolean {
   );
 }
 
-export const areaEntrySchema = z.custom<AreaEntry>(isAreaEntry);
-export const partSchema = z.custom<OutcropRecord[]>((value) => isListOf(value, isRecord));
+export const areaEntrySchema: FileKind<AreaEntry> = {
+  shape: z.custom<AreaEntry>(isAreaEntry),
+  fromFormat1: (entry) => ({ ...entry, records: entry.records?.map(upgradedRecord) }),
+};
+export const partSchema: FileKind<OutcropRecord[]> = {
+  shape: z.custom<OutcropRecord[]>((value) => isListOf(value, isRecord)),
+  fromFormat1: (records) => records.map(upgradedRecord),
+};
 
 /** Each entry of the types' journal is the whole list of custom types. */
-export const typesEntrySchema: ZodType<readonly RecordType[]> = z.array(
-  z.object({
-    id: z.string(),
-    name: z.string(),
-    builtIn: z.literal(false),
-    kind: z.literal("custom"),
-    planar: z.boolean(),
-    areaId: z.null(),
-    fields: z.array(
-      z.object({
-        id: z.string(),
-        typeId: z.string(),
-        slot: z.literal(FIELD_SLOTS),
-        label: z.string(),
-        kind: z.enum(["text", "number", "choice"]),
-        choices: z.array(z.string()).optional(),
-      }),
-    ),
-  }),
-);
+export const typesEntrySchema: FileKind<readonly RecordType[]> = {
+  shape: z.array(
+    z.object({
+      id: z.string(),
+      name: z.string(),
+      builtIn: z.literal(false),
+      kind: z.literal("custom"),
+      planar: z.boolean(),
+      symbol: z.enum(Object.values(CUSTOM_SYMBOLS).map(({ symbol }) => symbol)).optional(),
+      mark: z.string().optional(),
+      areaId: z.null(),
+      fields: z.array(
+        z.object({
+          id: z.string(),
+          typeId: z.string(),
+          slot: z.literal(FIELD_SLOTS),
+          label: z.string(),
+          kind: z.enum(["text", "number", "choice"]),
+          choices: z.array(z.string()).optional(),
+        }),
+      ),
+    }),
+  ),
+};
 
-export const draftSchema: ZodType<StoredDraft> = z.object({
-  photoUris: z.array(z.string()),
-  form: z.unknown(),
-});
+export const draftSchema: FileKind<StoredDraft> = {
+  shape: z.object({ photoUris: z.array(z.string()), form: z.unknown() }),
+  fromFormat1: (draft) => ({ ...draft, photoUris: draft.photoUris.map(bareName) }),
+};

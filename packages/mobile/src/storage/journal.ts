@@ -1,5 +1,5 @@
-import { z, type ZodType } from "zod";
-import type { StoredFiles } from "./stored-files";
+import { z } from "zod";
+import type { FileKind, StoredFiles } from "./stored-files";
 
 const ENTRIES_PER_VOLUME = 200;
 
@@ -19,9 +19,12 @@ export interface Journal<Entry> {
 export function openJournal<Entry>(
   stored: StoredFiles,
   folder: string,
-  schema: ZodType<Entry>,
+  schema: FileKind<Entry>,
 ): Journal<Entry> {
-  const packSchema = z.array(schema).length(ENTRIES_PER_VOLUME);
+  const packSchema: FileKind<Entry[]> = {
+    shape: z.array(schema.shape).length(ENTRIES_PER_VOLUME),
+    fromFormat1: (entries) => entries.map((entry) => schema.fromFormat1?.(entry) ?? entry),
+  };
   const volumeOf = (number: number) => `${folder}/${Math.floor(number / ENTRIES_PER_VOLUME)}`;
   const pathOf = (number: number) => `${volumeOf(number)}/${number}.json`;
   let knownLength: number | undefined;

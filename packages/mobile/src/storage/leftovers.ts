@@ -22,8 +22,8 @@ export async function removeLeftovers(
 
   const names = await stored.files.list(folders.photos);
   if (names.length === 0) return;
-  const unnamed = new Set(names.map((name) => `${folders.photos}/${name}`));
+  const unnamed = new Set(names);
   draft?.photoUris.forEach((uri) => unnamed.delete(uri));
   area.records.forEach(({ photos }) => photos?.forEach(({ localUri }) => unnamed.delete(localUri)));
-  for (const path of unnamed) await stored.files.remove(path);
+  for (const name of unnamed) await stored.files.remove(`${folders.photos}/${name}`);
 }

@@ -3,7 +3,7 @@ import type {
   Formation,
   MappingArea,
   OutcropRecord,
-  Pace,
+  OnProgress,
   Photo,
   RecordType,
 } from "@outcrop/geology";
@@ -90,7 +90,7 @@ export interface Repository {
     add(areaId: string, sourceUri: string, fileName: string): Promise<string>;
     /** Removes the files of those photos that no saved record has. */
     release(areaId: string, photos: readonly Photo[]): Promise<void>;
-    uriOf(photo: Photo): Promise<string>;
+    uriOf(areaId: string, photo: Photo): Promise<string>;
   };
   readonly drafts: {
     get(areaId: string): Promise<StoredDraft | undefined>;
@@ -98,7 +98,7 @@ export interface Repository {
     delete(areaId: string): Promise<void>;
   };
   /** Saves many formations and records as one change. */
-  saveBatch(areaId: string, batch: Batch, pace?: Pace): Promise<void>;
+  saveBatch(areaId: string, batch: Batch, onProgress?: OnProgress): Promise<void>;
   /** What was wrong with the files read so far. */
   faults(): readonly FileFault[];
 }

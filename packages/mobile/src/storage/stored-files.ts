@@ -2,10 +2,15 @@ import type { ZodType } from "zod";
 import { publish, type FileStore } from "../files/file-store";
 import type { FileFault } from "./repository";
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const NEWER_FORMAT_MESSAGE =
   "This was saved by a newer version of the app. Update the app to change it.";
+
+export interface FileKind<Content> {
+  readonly shape: ZodType<Content>;
+  readonly fromFormat1?: (content: Content) => Content;
+}
 
 type Reading<Content> =
   | { readonly content: Content; readonly fault?: undefined }
@@ -13,7 +18,7 @@ type Reading<Content> =
 
 export type StoredFiles = ReturnType<typeof createStoredFiles>;
 
-/** JSON files of the form `{ "format": 1, "content": … }`, and the faults found in them. */
+/** JSON files of the form `{ "format": 2, "content": … }`, and the faults found in them. */
 export function createStoredFiles(files: FileStore) {
   const faults = new Map<string, FileFault>();
   const faultsUnder = (folder: string) =>
@@ -21,14 +26,18 @@ export function createStoredFiles(files: FileStore) {
 
   async function inspect<Content>(
     path: string,
-    schema: ZodType<Content>,
+    schema: FileKind<Content>,
   ): Promise<Reading<Content>> {
     try {
       const { format, content } = JSON.parse(await files.readText(path)) as {
         format: unknown;
         content: unknown;
       };
-      if (format === FORMAT_VERSION) return { content: schema.parse(content) };
+      if (format === FORMAT_VERSION) return { content: schema.shape.parse(content) };
+      if (format === 1) {
+        const old = schema.shape.parse(content);
+        return { content: schema.fromFormat1?.(old) ?? old };
+      }
       return { fault: typeof format === "number" && format > FORMAT_VERSION ? "newer" : "damaged" };
     } catch {
       return { fault: "damaged" };
@@ -48,7 +57,7 @@ export function createStoredFiles(files: FileStore) {
     },
 
     /** Gives `undefined` for a file that cannot be used, and notes the fault. */
-    async read<Content>(path: string, schema: ZodType<Content>): Promise<Content | undefined> {
+    async read<Content>(path: string, schema: FileKind<Content>): Promise<Content | undefined> {
       const { content, fault } = await inspect(path, schema);
       if (fault) faults.set(path, { kind: fault, path });
       else faults.delete(path);
@@ -56,7 +65,7 @@ export function createStoredFiles(files: FileStore) {
     },
 
     /** For a file that only repeats what others hold, so that damage to it loses nothing. */
-    async readCopy<Content>(path: string, schema: ZodType<Content>): Promise<Content | undefined> {
+    async readCopy<Content>(path: string, schema: FileKind<Content>): Promise<Content | undefined> {
       const { content, fault } = await inspect(path, schema);
       if (fault === "newer") faults.set(path, { kind: fault, path });
       return content;

@@ -1,6 +1,6 @@
 import {
   BUILT_IN_TYPES,
-  changeStrands,
+  changeOrphansValue,
   countOf,
   customKeyOf,
   FIELD_SLOTS,
@@ -57,7 +57,7 @@ export function typeCollections(
   }
 
   /** The first field whose change would leave values in records with no place, in any area. */
-  async function findStranding(type: RecordType) {
+  async function findOrphans(type: RecordType) {
     const saved = await get(type.id);
     for (const slot of FIELD_SLOTS) {
       const [before, after] = [saved, type].map((each) =>
@@ -69,7 +69,7 @@ export function typeCollections(
       for (const { id } of await areasUsing(type.id)) {
         for (const record of (await shelf.open(id)).records.values()) {
           const value = record[customKeyOf(slot)];
-          if (record.typeId === type.id && value && changeStrands(before, after, value))
+          if (record.typeId === type.id && value && changeOrphansValue(before, after, value))
             recordCount++;
         }
       }
@@ -82,10 +82,10 @@ export function typeCollections(
     assertCustom(untidy.id);
     const type = tidyType(untidy);
     refuseProblems(typeProblems(type, await list()));
-    const stranding = await findStranding(type);
-    if (stranding) {
+    const orphans = await findOrphans(type);
+    if (orphans) {
       throw new Error(
-        `${stranding.label} has values in ${countOf(stranding.recordCount, "record")} that would no longer fit. Change those records first.`,
+        `${orphans.label} has values in ${countOf(orphans.recordCount, "record")} that would no longer fit. Change those records first.`,
       );
     }
     await store(withItem(await customTypes(), type));
@@ -117,8 +117,8 @@ export function typeCollections(
       async delete(typeId, id) {
         const type = await existing(typeId);
         const without = { ...type, fields: type.fields.filter((field) => field.id !== id) };
-        const stranding = await findStranding(without);
-        if (stranding) return { status: "in-use", recordCount: stranding.recordCount };
+        const orphans = await findOrphans(without);
+        if (orphans) return { status: "in-use", recordCount: orphans.recordCount };
         await save(without);
         return { status: "deleted" };
       },

@@ -1,7 +1,7 @@
 import { areaProblems, countOf } from "@outcrop/geology";
 import type { AreaSummary } from "@outcrop/mobile/storage";
 import { Text } from "@outcrop/ui/text";
-import { TextField } from "@outcrop/ui/text-field";
+import { TextBox } from "@outcrop/ui/text-box";
 import { useState } from "react";
 import { TaskDialog } from "../../components/task-dialog";
 
@@ -25,14 +25,14 @@ export function AreaNameDialog({ currentName, onSave, onClose }: AreaNameDialogP
       onClose={onClose}
     >
       {({ showsProblems, submit }) => (
-        <TextField
+        <TextBox
           label="Area name"
           autoFocus
           autoCapitalize="words"
           value={name}
           onChangeText={setName}
           onSubmitEditing={submit}
-          error={showsProblems ? problem : undefined}
+          error={showsProblems ? problem?.message : undefined}
         />
       )}
     </TaskDialog>

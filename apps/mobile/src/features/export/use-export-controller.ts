@@ -21,11 +21,11 @@ const OUTCOMES: Readonly<Record<Exclude<Delivery, "cancelled">, string>> = {
 };
 
 /** A photo whose file is lost must not hold up the export of everything else. */
-async function photoFilesOf(records: Timeline) {
+async function photoFilesOf(areaId: string, records: Timeline) {
   const found: CopiedFile[] = [];
   const missing: string[] = [];
   for (const [photo, name] of photoFileNames(records)) {
-    await repository.photoFiles.uriOf(photo).then(
+    await repository.photoFiles.uriOf(areaId, photo).then(
       (uri) => found.push({ name, uri }),
       () => missing.push(name),
     );
@@ -63,6 +63,7 @@ export function useExportController() {
       if (choices.formations)
         tables.push({ name: `${name}_formations.csv`, text: formationsCsv(formations) });
       const { found, missing } = await photoFilesOf(
+        area.id,
         choices.records && choices.photos ? records : [],
       );
 

@@ -10,7 +10,7 @@ import {
 } from "@outcrop/geology";
 import { Pressable } from "@outcrop/ui/pressable";
 import { Swatch } from "@outcrop/ui/swatch";
-import { TextField } from "@outcrop/ui/text-field";
+import { TextBox } from "@outcrop/ui/text-box";
 import { useState } from "react";
 import { View } from "react-native";
 import { TaskDialog } from "../../components/task-dialog";
@@ -91,29 +91,29 @@ export function FormationDialog({ formation, onSaved, onClose }: FormationDialog
     >
       {({ showsProblems, submit }) => (
         <>
-          <TextField
+          <TextBox
             label="Formation name"
             autoFocus={!formation}
             autoCapitalize="words"
             value={typed.name}
-            error={showsProblems ? problems.name : undefined}
+            error={showsProblems ? problems.name?.message : undefined}
             onChangeText={(name) => change({ name })}
             onSubmitEditing={submit}
           />
           <Palette value={tidy.colorHex} onChange={(colorHex) => change({ colorHex })} />
           <View className="flex-row items-start gap-2">
-            <TextField
+            <TextBox
               label="Colour"
               className="flex-1"
               autoCapitalize="characters"
               value={typed.colorHex}
-              error={showsProblems ? problems.colorHex : undefined}
+              error={showsProblems ? problems.colorHex?.message : undefined}
               onChangeText={(colorHex) => change({ colorHex })}
               onSubmitEditing={submit}
             />
             <Swatch color={tidy.colorHex || "transparent"} className="size-14" />
           </View>
-          <TextField
+          <TextBox
             label="Description"
             multiline
             value={typed.description ?? ""}

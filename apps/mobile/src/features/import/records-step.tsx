@@ -11,7 +11,7 @@ import {
 } from "@outcrop/csv";
 import { customKeyOf, FIELD_SLOTS, fieldInSlot, type RecordType } from "@outcrop/geology";
 import { useCallback, useState } from "react";
-import { politePace } from "../../lib/polite-pace";
+import { cancellableProgress } from "../../lib/cancellable-progress";
 import { useLoaded } from "../../lib/use-loaded";
 import { useRecordTypes } from "../../state/record-types";
 import { ColumnMapping } from "./components/column-mapping";
@@ -47,7 +47,8 @@ export function RecordsStep({
   const { columns } = choices;
   const { value: survey, error } = useLoaded(
     useCallback(
-      (signal: AbortSignal) => surveyRecords(sheet, columns, contextNow(), politePace(signal)),
+      (signal: AbortSignal) =>
+        surveyRecords(sheet, columns, contextNow(), cancellableProgress(signal)),
       [sheet, columns, contextNow],
     ),
   );

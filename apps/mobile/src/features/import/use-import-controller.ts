@@ -6,7 +6,7 @@ import {
   type ImportPlan,
   type Sheet,
 } from "@outcrop/csv";
-import type { Pace } from "@outcrop/geology";
+import type { OnProgress } from "@outcrop/geology";
 import { pickFile } from "@outcrop/mobile/sharing";
 import { useCallback, useState } from "react";
 import { useTask } from "../../lib/use-task";
@@ -53,8 +53,8 @@ export function useImportController() {
       if (!picked) return;
       setFile(undefined);
       refusePastLimit(picked.size, "bytes");
-      const pace = stage(`Reading ${picked.name}`);
-      const sheet = await readSheet(await picked.bytes(), pace);
+      const onProgress = stage(`Reading ${picked.name}`);
+      const sheet = await readSheet(await picked.bytes(), onProgress);
       if (looksLikeFormations(sheet.header)) setKind("formations");
       setFile({ id: newId(), name: picked.name, sheet });
     });
@@ -62,10 +62,10 @@ export function useImportController() {
   async function commit(
     { formations, records, ...counts }: ImportPlan,
     sheet: Sheet,
-    pace: Pace,
+    onProgress: OnProgress,
   ): Promise<void> {
     const formationsBefore = data.getState().formations.length;
-    if (counts.importedCount > 0) await saveImport({ formations, records }, pace);
+    if (counts.importedCount > 0) await saveImport({ formations, records }, onProgress);
     setFile(undefined);
     setReport({
       ...counts,

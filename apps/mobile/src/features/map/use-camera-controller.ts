@@ -1,5 +1,5 @@
 import type { LatLon } from "@outcrop/geology";
-import { cameraOn, cameraOnAll, isFramed, useMapCamera, WHOLE_WORLD } from "@outcrop/mobile/map";
+import { cameraOn, cameraOnAll, isFramed, useLiveCamera, WHOLE_WORLD } from "@outcrop/mobile/map";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useStore } from "zustand";
 import { lastView } from "../../state/last-view";
@@ -21,7 +21,7 @@ export function useCameraController(layout: MapLayout) {
   const framing = (places: readonly LatLon[]) =>
     cameraOnAll(places, viewport, legendCornerOf(layout, data.getState().formations.length));
   const [opening] = useState(() => savedView ?? framing(data.getState().records));
-  const [camera, resting] = useMapCamera(opening ?? WHOLE_WORLD);
+  const [camera, resting] = useLiveCamera(opening ?? WHOLE_WORLD);
   const awaitsFix = useRef(opening === undefined);
 
   function goTo(place: LatLon, isCentred = true): void {

@@ -64,9 +64,11 @@ export function RecordDetail({
             color={symbolColorOf(record, formationsById)}
           />
           {(type.planar || record.dipAmount !== undefined) && (
-            <Text variant="reading">{formatReading(record) || "Not measured"}</Text>
+            <Text variant="reading">
+              {formatReading(record, settings.notation) || "Not measured"}
+            </Text>
           )}
-          <Text tone="muted">{typeNameOf(type, record.overturned)}</Text>
+          <Text tone="muted">{typeNameOf(type, record)}</Text>
         </View>
         <View className="flex-row gap-2">
           {angleFacts(record).map((fact) => (

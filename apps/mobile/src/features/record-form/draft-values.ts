@@ -99,7 +99,7 @@ function valuesOf(draft: Draft, type: RecordType) {
     ? {
         dipAmount: parseTypedNumber(draft.dipAmount),
         dipDirection: parseTypedNumber(draft.dipDirection),
-        overturned: draft.overturned || undefined,
+        wayUp: draft.overturned ? "overturned" : undefined,
       }
     : {};
   const links: FormationLinks = {
@@ -148,7 +148,8 @@ export function previewOf(draft: Draft, type: RecordType) {
   const problems = recordProblems(values, type);
   const measurement = tidyMeasurement(
     problems.dipAmount || problems.dipDirection ? {} : values,
-    type.kind,
+    type,
   );
-  return { ...values, ...measurement };
+  const unmeasured = { dipAmount: undefined, dipDirection: undefined, wayUp: undefined };
+  return { ...values, ...unmeasured, ...measurement };
 }

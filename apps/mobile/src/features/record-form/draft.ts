@@ -1,4 +1,5 @@
 /* What the form holds, as typed. Drafts are stored, so this shape is part of storage format 1. */
+import { bareName } from "@outcrop/mobile/storage";
 import { z } from "zod";
 
 const placeSchema = z.discriminatedUnion("source", [
@@ -15,7 +16,7 @@ const placeSchema = z.discriminatedUnion("source", [
 const photoSchema = z.object({
   id: z.string(),
   recordId: z.string(),
-  localUri: z.string(),
+  localUri: z.string().transform(bareName),
   takenAt: z.string(),
   width: z.number(),
   height: z.number(),

@@ -89,7 +89,7 @@ export function draftEditing(record: OutcropRecord): Draft {
     place: placeOf(record),
     dipAmount: formatPlainNumber(record.dipAmount),
     dipDirection: formatPlainNumber(record.dipDirection),
-    overturned: record.overturned ?? false,
+    overturned: record.wayUp === "overturned",
     wantsAngles: false,
     ...formationsOf(record),
     notes: record.notes ?? "",

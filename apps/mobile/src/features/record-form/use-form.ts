@@ -44,6 +44,6 @@ export function useProblem(input: RecordInput): string | undefined {
     const isTypedAngle =
       (input === "dipAmount" || input === "dipDirection") &&
       Number.isFinite(parseTypedNumber(draft[input]));
-    return hasTriedSaving || isTypedAngle ? draftProblems(draft, type)[input] : undefined;
+    return hasTriedSaving || isTypedAngle ? draftProblems(draft, type)[input]?.message : undefined;
   });
 }

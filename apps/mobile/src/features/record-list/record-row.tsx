@@ -14,6 +14,7 @@ import { Text } from "@outcrop/ui/text";
 import { View } from "react-native";
 import { useAreaData } from "../../state/open-area-context";
 import { useRecordTypes } from "../../state/record-types";
+import { useSettings } from "../../state/settings";
 
 export const ROW_HEIGHT_DP = 68;
 
@@ -26,9 +27,9 @@ interface RecordRowProps {
 export function RecordRow({ record, isSelected, onPress }: RecordRowProps) {
   const { typeOf, symbolFor } = useRecordTypes();
   const formationsById = useAreaData("formationsById");
-  const reading = formatReading(record);
+  const reading = formatReading(record, useSettings().notation);
   const kind = [
-    typeNameOf(typeOf(record.typeId), record.overturned),
+    typeNameOf(typeOf(record.typeId), record),
     formationPhraseOf(record, formationsById),
   ]
     .filter(Boolean)

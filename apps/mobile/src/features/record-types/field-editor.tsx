@@ -1,7 +1,7 @@
 import type { FieldDef, FieldKind, Problems } from "@outcrop/geology";
 import { IconButton } from "@outcrop/ui/button";
 import { Segments, type Option } from "@outcrop/ui/segments";
-import { TextField } from "@outcrop/ui/text-field";
+import { TextBox } from "@outcrop/ui/text-box";
 import { View } from "react-native";
 
 const KINDS: readonly Option<FieldKind>[] = [
@@ -22,11 +22,11 @@ export function FieldEditor({ field, problems, onChange, onRemove }: FieldEditor
   return (
     <View className="gap-2 rounded-panel border border-line p-2">
       <View className="flex-row items-start gap-1">
-        <TextField
+        <TextBox
           label={`${name} label`}
           className="flex-1"
           value={field.label}
-          error={problems.label}
+          error={problems.label?.message}
           onChangeText={(label) => onChange({ ...field, label })}
         />
         <IconButton
@@ -43,11 +43,11 @@ export function FieldEditor({ field, problems, onChange, onRemove }: FieldEditor
         onChange={(kind) => onChange({ ...field, kind })}
       />
       {field.kind === "choice" && (
-        <TextField
+        <TextBox
           label={`${name} choices, one to a line`}
           multiline
           value={field.choices?.join("\n") ?? ""}
-          error={problems.choices}
+          error={problems.choices?.message}
           onChangeText={(text) => onChange({ ...field, choices: text.split("\n") })}
         />
       )}

@@ -10,7 +10,7 @@ import {
 } from "@outcrop/geology";
 import { Button } from "@outcrop/ui/button";
 import { Notice } from "@outcrop/ui/notice";
-import { TextField } from "@outcrop/ui/text-field";
+import { TextBox } from "@outcrop/ui/text-box";
 import { Switch } from "@outcrop/ui/toggles";
 import { Text } from "@outcrop/ui/text";
 import { useState } from "react";
@@ -65,11 +65,11 @@ export function TypeDialog({
     >
       {({ showsProblems, submit }) => (
         <>
-          <TextField
+          <TextBox
             label="Type name"
             autoFocus={!type}
             value={typed.name}
-            error={showsProblems ? problems.name : undefined}
+            error={showsProblems ? problems.name?.message : undefined}
             onChangeText={(name) => change({ name })}
             onSubmitEditing={submit}
           />

@@ -1,6 +1,6 @@
 import { DEFAULT_PROVIDERS, templateProblem, type MapStyle } from "@outcrop/mobile/map";
 import { Button } from "@outcrop/ui/button";
-import { TextField } from "@outcrop/ui/text-field";
+import { TextBox } from "@outcrop/ui/text-box";
 import { useState } from "react";
 import { View } from "react-native";
 
@@ -27,7 +27,7 @@ export function TileAddress({ style, label, template, onChange }: TileAddressPro
 
   return (
     <View className="gap-1">
-      <TextField
+      <TextBox
         label={label}
         inputMode="url"
         autoCapitalize="none"

@@ -45,7 +45,7 @@ function textIn(picture) {
 describe("a planar symbol", () => {
   test.each([
     ["bedding", {}],
-    ["bedding", { overturned: true }],
+    ["bedding", { wayUp: "overturned" }],
     ["bedding", { formationId: YELLOW }],
     ["bedding", { formationId: OFF_PALETTE }],
     ["contact", {}],
@@ -64,7 +64,7 @@ describe("a planar symbol", () => {
         );
         expect(degreesApart(lineDeg, dipDirection + 90, 180)).toBeLessThan(1);
         expect(degreesApart(tickDeg, dipDirection)).toBeLessThan(1);
-        expect(colorNear(picture, 9 * east, -9 * north)).toBe(color);
+        expect(colorNear(picture, 7 * east, -7 * north)).toBe(color);
       }
     },
   );
@@ -114,7 +114,7 @@ test("no two symbols of the sheet look alike", () => {
   const planes = ["bedding", "contact", "fault", "joint", "vein"].flatMap((typeId) =>
     [30, 90, 0, undefined].map((dip) => plane(typeId, dip, dip)),
   );
-  const sheet = [...planes, plane("bedding", 30, 30, { overturned: true }), plane("other")];
+  const sheet = [...planes, plane("bedding", 30, 30, { wayUp: "overturned" }), plane("other")];
   expect(
     new Set(sheet.map((record) => Buffer.from(pictureOf(record).data).toString("latin1"))).size,
   ).toBe(22);
@@ -129,7 +129,7 @@ test.each([
     expect.stringMatching(/^#([01].){3}$/),
   ],
 ])("%s", (_, record, ink, halo) => {
-  expect([0, 6.6].map((rightDp) => colorNear(pictureOf(record), rightDp, 0))).toEqual([ink, halo]);
+  expect([0, 6.1].map((rightDp) => colorNear(pictureOf(record), rightDp, 0))).toEqual([ink, halo]);
 });
 
 test.each([GREEN, OFF_PALETTE])("a bed in the dark colour %s has a white halo", (formationId) => {
@@ -172,7 +172,7 @@ test.each([
       x: expect.closeTo(expected.x, 0),
       y: expect.closeTo(expected.y, 0),
     });
-    expect(Math.abs(readSymbol(picture, GREEN, expected, DENSITY).lengthDp - 39)).toBeLessThan(1);
+    expect(Math.abs(readSymbol(picture, GREEN, expected, DENSITY).lengthDp - 34.6)).toBeLessThan(1);
   }
 });
 

@@ -9,7 +9,7 @@ import {
   type Point,
   type Viewport,
 } from "./camera-math";
-import { glide, type MapCamera } from "./use-map-camera";
+import { glide, type MapCamera } from "./use-live-camera";
 
 const FLING_MS = 700;
 /** A cubic ease-out starts at three times its mean speed, which is to match the finger's. */

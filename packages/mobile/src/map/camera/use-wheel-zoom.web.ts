@@ -1,7 +1,7 @@
 import { useEffect, type RefObject } from "react";
 import type { View } from "react-native";
 import { zoomedAbout, type Viewport } from "./camera-math";
-import type { MapCamera } from "./use-map-camera";
+import type { MapCamera } from "./use-live-camera";
 
 const PIXELS_PER_LEVEL = 240;
 const PIXELS_PER_LINE = 40;

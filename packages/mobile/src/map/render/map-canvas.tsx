@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import type { SharedValue } from "react-native-reanimated";
 import { latLonOf, worldPointOf, type Camera, type Viewport } from "../camera/camera-math";
-import type { MapCamera } from "../camera/use-map-camera";
+import type { MapCamera } from "../camera/use-live-camera";
 import { useMapGestures } from "../camera/use-map-gestures";
 import { useWheelZoom } from "../camera/use-wheel-zoom";
 import type { MapFrame } from "./draw-map";

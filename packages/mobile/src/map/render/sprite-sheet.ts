@@ -9,7 +9,6 @@ import {
   LABEL_HALO_DP,
   LIGHT_HALO,
   NO_FORMATION_COLOR,
-  PLANAR_GLYPHS,
   type Glyph,
 } from "@outcrop/geology";
 import {
@@ -64,22 +63,31 @@ interface Coat {
 const INK: Coat = { color: "#FFFFFF", spreadDp: 0 };
 const WHITE_HALO: Coat = { color: LIGHT_HALO, spreadDp: HALO_DP };
 
-const READY_GLYPHS = new Set(Object.values(PLANAR_GLYPHS).map(({ inclined }) => inclined));
+const READY_GLYPHS = new Set(ALL_GLYPHS.filter(({ key }) => key.endsWith("inclined")));
 const READY_COLORS = [NO_FORMATION_COLOR, ...FORMATION_PALETTE.map(({ hex }) => hex)].filter(
   (color) => haloColorOf(color) === LIGHT_HALO,
 );
 
-function glyphDrawing({ strokePath, fillPath, strokeDp }: Glyph, coats: readonly Coat[]): Drawing {
-  const [stroked, filled, both] = [strokePath, fillPath, strokePath + fillPath].map((path) =>
-    path ? Skia.Path.MakeFromSVGString(path) : null,
-  );
-  const { x, y, width, height } = both!.computeTightBounds();
-  const pad = strokeDp / 2 + HALO_DP;
+function glyphDrawing(
+  { strokes, fillPath, discs, upDipDp, downDipDp }: Glyph,
+  coats: readonly Coat[],
+): Drawing {
+  const filled = fillPath && Skia.Path.MakeFromSVGString(fillPath);
+  const half = Math.max(...discs.map(({ yDp, radiusDp }) => Math.abs(yDp) + radiusDp)) + HALO_DP;
   return {
-    bounds: { x: x - pad, y: y - pad, width: width + 2 * pad, height: height + 2 * pad },
+    bounds: {
+      x: -upDipDp - HALO_DP,
+      y: -half,
+      width: upDipDp + downDipDp + 2 * HALO_DP,
+      height: 2 * half,
+    },
     draw(canvas) {
       for (const { color, spreadDp } of coats) {
-        if (stroked) canvas.drawPath(stroked, strokePaint(color, strokeDp + 2 * spreadDp));
+        for (const { path, widthDp } of strokes)
+          canvas.drawPath(
+            Skia.Path.MakeFromSVGString(path)!,
+            strokePaint(color, widthDp + 2 * spreadDp),
+          );
         if (filled) canvas.drawPath(filled, fillPaint(color));
         if (filled && spreadDp > 0) canvas.drawPath(filled, strokePaint(color, 2 * spreadDp));
       }

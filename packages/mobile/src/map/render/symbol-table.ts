@@ -1,13 +1,13 @@
 import {
   ALL_GLYPHS,
   colorFormationIdOf,
+  describeType,
   NO_FORMATION_COLOR,
   NO_FORMATION_ID,
   RADIANS_PER_DEGREE,
-  SYMBOL_RANK,
   symbolOf,
   timelineChange,
-  typeInitials,
+  typeMarks,
   type ColorSource,
   type Formation,
   type LatLon,
@@ -56,7 +56,7 @@ const DIP_LABELS = Array.from({ length: 91 }, (_, dip) => String(dip));
 
 /** Every text that a symbol of these types can carry. */
 export function labelsOf(types: readonly RecordType[]): string[] {
-  return ["", ...DIP_LABELS, ...typeInitials(types).values()];
+  return ["", ...DIP_LABELS, ...typeMarks(types).values()];
 }
 
 export function colorsOf(formations: readonly Formation[]): string[] {
@@ -98,10 +98,10 @@ export function createTabulator(
   types: readonly RecordType[],
   formations: readonly Formation[],
 ): Tabulator {
-  const initials = typeInitials(types);
+  const initials = typeMarks(types);
   const labelIndex = new Map(labelsOf(types).map((text, index) => [text, index]));
   const colorIndex = new Map(formations.map(({ id }, index) => [id, index + 1]));
-  const layered = [...types].sort((a, b) => SYMBOL_RANK[a.kind] - SYMBOL_RANK[b.kind]);
+  const layered = [...types].sort((a, b) => describeType(a).rank - describeType(b).rank);
   const layerIndex = new Map(layered.map(({ id }, layer) => [id, layer]));
   let last = { records: [] as Timeline, table: emptyTable(0) };
 

@@ -1,7 +1,7 @@
 import type { SkPicture } from "@shopify/react-native-skia";
 import { useLayoutEffect } from "react";
 import { useAnimatedReaction, useSharedValue, type SharedValue } from "react-native-reanimated";
-import type { MapCamera } from "../camera/use-map-camera";
+import type { MapCamera } from "../camera/use-live-camera";
 import { drawMap, type MapFrame } from "./draw-map";
 import { recordPicture } from "./record-picture";
 import type { SymbolMemory } from "./symbol-layer";

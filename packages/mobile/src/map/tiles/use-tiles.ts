@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from "react";
 import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
 import type { Viewport } from "../camera/camera-math";
-import type { MapCamera } from "../camera/use-map-camera";
+import type { MapCamera } from "../camera/use-live-camera";
 import { tileRangeOf, tilesIn, type Tile, type TileRange } from "./tile-grid";
 import {
   createTileLoader,

@@ -44,7 +44,7 @@ describe.each([
       [],
       [],
     ]);
-    await expect(store.photoFiles.uriOf(photo)).rejects.toThrow("missing");
+    await expect(store.photoFiles.uriOf("ridge", photo)).rejects.toThrow("missing");
     await expect(store.records.save(record("b"))).rejects.toThrow("no longer exists");
     expect(await namesOf(store.records.list("valley"))).toEqual(["a"]);
   });
@@ -65,10 +65,7 @@ describe.each([
     [{ dipAmount: 95 }, "Dip must be 0–90"],
     [{ formationId: "gone" }, "formation of a no longer exists"],
     [{ typeId: "gone" }, "type of a no longer exists"],
-    [
-      { photos: [{ id: "p", recordId: "a", localUri: "areas/ridge/photos/none.jpg" }] },
-      "file is missing",
-    ],
+    [{ photos: [{ id: "p", recordId: "a", localUri: "none.jpg" }] }, "file is missing"],
   ])("refuses a batch with a record of %j, and stores none of it", async (values, message) => {
     await expect(
       store.saveBatch("ridge", { records: [record("good"), record("a", values)] }),
@@ -175,15 +172,15 @@ describe.each([
     const photo = await store.photos.get("ridge", "a", "3");
     await store.photos.delete("ridge", "a", "3");
     expect(await store.photos.list("ridge", "a")).toHaveLength(9);
-    await expect(store.photoFiles.uriOf(photo)).rejects.toThrow("missing");
+    await expect(store.photoFiles.uriOf("ridge", photo)).rejects.toThrow("missing");
   });
 
   test("releases only the photo files that no saved record has", async () => {
     const [kept, stray] = [await addPhoto(store, "a", "kept"), await addPhoto(store, "a", "stray")];
     await store.records.save(record("a", { photos: [kept] }));
     await store.photoFiles.release("ridge", [kept, stray]);
-    expect(await store.photoFiles.uriOf(kept)).toMatch(/kept\.jpg$/);
-    await expect(store.photoFiles.uriOf(stray)).rejects.toThrow("missing");
+    expect(await store.photoFiles.uriOf("ridge", kept)).toMatch(/kept\.jpg$/);
+    await expect(store.photoFiles.uriOf("ridge", stray)).rejects.toThrow("missing");
   });
 
   test("keeps the latest draft until it is deleted", async () => {

@@ -45,7 +45,7 @@ test("a file that has gone missing is reported", async () => {
 });
 
 test("an area with a file of a newer format can be read, and nothing in it is written", async () => {
-  await files.write("areas/ridge/journal/0/4.json", '{"format":2,"content":"new"}');
+  await files.write("areas/ridge/journal/0/4.json", '{"format":3,"content":"new"}');
   const asFound = filesIn(folder);
   const store = createFileRepository(files);
   await expect(store.areas.delete("ridge")).rejects.toThrow("newer version");
@@ -90,7 +90,7 @@ test("photos are found after the app's folder has moved", async () => {
   await files.remove("");
   const store = createFileRepository(folderFiles(moved));
   const [photo] = await store.photos.list("ridge", "a");
-  expect(await store.photoFiles.uriOf(photo)).toBe(
+  expect(await store.photoFiles.uriOf("ridge", photo)).toBe(
     await folderFiles(moved).uriOf("areas/ridge/photos/a.jpg"),
   );
 });

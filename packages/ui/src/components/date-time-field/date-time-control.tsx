@@ -5,7 +5,7 @@ import { Button } from "../button";
 import { DialogFrame } from "../dialog";
 import { Pressable } from "../pressable";
 import { Text } from "../text";
-import { useLabelClearance } from "../text-field";
+import { useLabelClearance } from "../text-box";
 import type { DateTimeProps } from "./date-time-props";
 
 /** The pickers are run in UTC, so that they show the reading itself wherever the tablet is. */

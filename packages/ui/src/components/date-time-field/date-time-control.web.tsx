@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useLabelClearance } from "../text-field";
+import { useLabelClearance } from "../text-box";
 import type { DateTimeProps } from "./date-time-props";
 
 export function DateTimeControl({ label, clock, onChange }: DateTimeProps) {

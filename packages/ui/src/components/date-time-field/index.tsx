@@ -1,4 +1,4 @@
-import { FieldBox } from "../text-field";
+import { FieldBox } from "../text-box";
 import { DateTimeControl } from "./date-time-control";
 import type { DateTimeProps } from "./date-time-props";
 

@@ -6,7 +6,7 @@ import { Icon } from "../icon";
 import { Pressable } from "../pressable";
 import type { ChoiceProps } from "../segments";
 import { Text } from "../text";
-import { FieldBox, useLabelClearance } from "../text-field";
+import { FieldBox, useLabelClearance } from "../text-box";
 import { Checkbox } from "../toggles";
 
 /** A field that opens a list of any length to choose from. */

@@ -6,8 +6,10 @@ import {
   LABEL_FONT_DP,
   LABEL_HALO_DP,
   LIGHT_HALO,
+  type Glyph,
   type SymbolGeometry,
   type SymbolLabel,
+  type TurnedGlyph,
 } from "@outcrop/geology";
 import { G, Path, Text } from "react-native-svg";
 import { LABEL_FONT_FAMILY } from "../../theme";
@@ -39,6 +41,25 @@ export interface SymbolShapeProps {
   readonly hasNumber?: boolean;
 }
 
+function Coat({ glyph, paint, spreadDp }: { glyph: Glyph; paint: string; spreadDp: number }) {
+  return (
+    <>
+      {glyph.strokes.map(({ path, widthDp }) => (
+        <Path
+          key={widthDp}
+          d={path}
+          fill="none"
+          stroke={paint}
+          strokeWidth={widthDp + 2 * spreadDp}
+        />
+      ))}
+      {glyph.fillPath ? (
+        <Path d={glyph.fillPath} fill={paint} stroke={paint} strokeWidth={2 * spreadDp} />
+      ) : null}
+    </>
+  );
+}
+
 /** A symbol in SVG about the origin, from the same geometry as the map's. */
 export function SymbolShape({
   symbol,
@@ -46,23 +67,16 @@ export function SymbolShape({
   hasHalo = true,
   hasNumber = false,
 }: SymbolShapeProps) {
-  const { strokePath, fillPath, strokeDp } = symbol.glyph;
-  const coat = (paint: string, spreadDp: number) => (
-    <>
-      {strokePath ? (
-        <Path d={strokePath} fill="none" stroke={paint} strokeWidth={strokeDp + 2 * spreadDp} />
-      ) : null}
-      {fillPath ? (
-        <Path d={fillPath} fill={paint} stroke={paint} strokeWidth={2 * spreadDp} />
-      ) : null}
-    </>
+  const draw = ({ glyph, rotationDeg }: TurnedGlyph) => (
+    <G transform={`rotate(${rotationDeg})`} strokeLinecap="round" strokeLinejoin="round">
+      {hasHalo && <Coat glyph={glyph} paint={haloColorOf(color)} spreadDp={HALO_DP} />}
+      <Coat glyph={glyph} paint={color} spreadDp={0} />
+    </G>
   );
   return (
     <>
-      <G transform={`rotate(${symbol.rotationDeg})`} strokeLinecap="round" strokeLinejoin="round">
-        {hasHalo && coat(haloColorOf(color), HALO_DP)}
-        {coat(color, 0)}
-      </G>
+      {symbol.slipLine && draw(symbol.slipLine)}
+      {draw(symbol)}
       {hasNumber && symbol.dipLabel && <Label {...symbol.dipLabel} />}
       {symbol.typeLabel && <Label {...symbol.typeLabel} />}
     </>

@@ -1,5 +1,5 @@
 import { ErrorText } from "@outcrop/ui/text";
-import { TextField } from "@outcrop/ui/text-field";
+import { TextBox } from "@outcrop/ui/text-box";
 import { useRef, useState, type Dispatch, type Ref, type SetStateAction } from "react";
 import { Platform, View, type TextInput } from "react-native";
 import { afterKey, type AngleInput } from "../keypad-entry";
@@ -29,7 +29,7 @@ function AngleField({ input, cursor, setCursor, onEnter, ...props }: AngleFieldP
   const isWrong = useProblem(input) !== undefined;
   const startAfresh = () => setCursor({ input, isFirstKey: true });
   return (
-    <TextField
+    <TextBox
       {...props}
       isReading
       className="flex-1"

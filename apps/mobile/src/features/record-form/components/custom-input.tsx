@@ -1,6 +1,6 @@
 import { customKeyOf, fieldInSlot, slotLabelOf, type FieldSlot } from "@outcrop/geology";
 import { Select } from "@outcrop/ui/select";
-import { SIGNED_NUMBER_KEYBOARD, TextField } from "@outcrop/ui/text-field";
+import { SIGNED_NUMBER_KEYBOARD, TextBox } from "@outcrop/ui/text-box";
 import { changedCustom, customText } from "../draft-values";
 import { useDraft, useDraftType, useFormSession, useProblem } from "../use-form";
 
@@ -26,7 +26,7 @@ export function CustomInput({ slot }: { readonly slot: FieldSlot }) {
     );
   }
   return (
-    <TextField
+    <TextBox
       label={label}
       keyboardType={field?.kind === "number" ? SIGNED_NUMBER_KEYBOARD : "default"}
       value={value}

@@ -2,7 +2,7 @@ import { formatLatLon, formatPositionSource, type Axis } from "@outcrop/geology"
 import { Button } from "@outcrop/ui/button";
 import { Notice } from "@outcrop/ui/notice";
 import { Text } from "@outcrop/ui/text";
-import { TextField } from "@outcrop/ui/text-field";
+import { TextBox } from "@outcrop/ui/text-box";
 import { Keyboard, Platform, View } from "react-native";
 import { useStore } from "zustand";
 import { positions } from "../../../state/services";
@@ -17,7 +17,7 @@ function CoordinateInput({ axis, label }: { readonly axis: Axis; readonly label:
   const { setPlace } = useFormSession();
   const typed = useDraft(({ place }) => (place.source === "manual" ? place : NOTHING_TYPED));
   return (
-    <TextField
+    <TextBox
       label={label}
       className="flex-1"
       // Coordinates need a minus sign, spaces and hemisphere letters, which no number pad has.

@@ -1,7 +1,7 @@
 import { clockOf, formatDayAndTime, observedTimeFromClock, observedTimeOf } from "@outcrop/geology";
 import { DateTimeField } from "@outcrop/ui/date-time-field";
 import { Segments } from "@outcrop/ui/segments";
-import { TextField } from "@outcrop/ui/text-field";
+import { TextBox } from "@outcrop/ui/text-box";
 import { TypeSymbol } from "../../../components/type-symbol";
 import { useRecordTypes } from "../../../state/record-types";
 import { changedType } from "../draft-values";
@@ -29,7 +29,7 @@ export function NameInput() {
   const { change } = useFormSession();
   const value = useDraft(({ name }) => name);
   return (
-    <TextField
+    <TextBox
       label="Name"
       value={value}
       error={useProblem("name")}
@@ -42,7 +42,7 @@ export function NotesInput() {
   const { change } = useFormSession();
   const value = useDraft(({ notes }) => notes);
   return (
-    <TextField
+    <TextBox
       label="Notes"
       multiline
       className="grow"

@@ -1,4 +1,4 @@
-import { canBeOverturned, formatReading, symbolColorOf } from "@outcrop/geology";
+import { formatReading, symbolColorOf, takesDetail } from "@outcrop/geology";
 import { CompassRose } from "@outcrop/ui/symbol";
 import { Text } from "@outcrop/ui/text";
 import { Switch } from "@outcrop/ui/toggles";
@@ -36,7 +36,7 @@ export function SymbolPreview({ roseDp }: { readonly roseDp?: number }) {
           aria-live="polite"
           tone={plotted.dipAmount === undefined ? "muted" : "ink"}
         >
-          {formatReading(plotted) || "Not measured"}
+          {formatReading(plotted, "strike-dip") || "Not measured"}
         </Text>
         <Text variant="caption" tone="muted">
           strike / dip, from true north
@@ -44,8 +44,8 @@ export function SymbolPreview({ roseDp }: { readonly roseDp?: number }) {
         {type.kind === "bedding" && (
           <Switch
             label="Overturned"
-            isOn={plotted.overturned === true}
-            disabled={!canBeOverturned(type.kind, plotted)}
+            isOn={plotted.wayUp === "overturned"}
+            disabled={!takesDetail(type, "wayUp", plotted)}
             onChange={(overturned) => change({ overturned })}
           />
         )}

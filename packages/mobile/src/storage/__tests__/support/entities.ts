@@ -55,7 +55,8 @@ export async function addPhoto(repository, recordId, id) {
 
 /** All that a user could see of a notebook, with each photo's content in place of its row. */
 export async function everythingIn(repository, files) {
-  const picturesAt = (uris) => Promise.all(uris.map((uri) => files.readText(uri)));
+  const picturesAt = (uris) =>
+    Promise.all(uris.map((uri) => files.readText(`areas/ridge/photos/${uri}`)));
   const areas = {};
   for (const { id, name, recordCount, photoCount } of await repository.areas.list()) {
     const listed = await repository.records.list(id);

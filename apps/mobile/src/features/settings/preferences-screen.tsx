@@ -1,15 +1,14 @@
-import { BUILT_IN, formatReading, FORMATION_PALETTE, symbolOf } from "@outcrop/geology";
 import { Notice } from "@outcrop/ui/notice";
 import { Section } from "@outcrop/ui/rows";
 import { Screen } from "@outcrop/ui/screen";
 import { Segments } from "@outcrop/ui/segments";
-import { CompassRose } from "@outcrop/ui/symbol";
 import { Text } from "@outcrop/ui/text";
+import { Switch } from "@outcrop/ui/toggles";
 import { router } from "expo-router";
 import { useState } from "react";
-import { View } from "react-native";
 import { messageOf } from "../../lib/error-message";
 import { changeSettings, tileTemplateOf, useSettings, type Settings } from "../../state/settings";
+import { CompassSection } from "./compass-section";
 import { TileAddress } from "./tile-address";
 import { TileCacheRow } from "./tile-cache-row";
 
@@ -24,10 +23,15 @@ const DISTANCES = [
 const COORDINATES = [
   { value: "decimal", label: "Decimal degrees" },
   { value: "dms", label: "Degrees, minutes, seconds" },
+  { value: "utm", label: "UTM" },
 ] as const;
-const EXAMPLE = { dipAmount: 30, dipDirection: 120 };
+const SYMBOL_SIZES = [
+  { value: "small", label: "Small" },
+  { value: "medium", label: "Medium" },
+  { value: "large", label: "Large" },
+] as const;
 
-export function SettingsScreen() {
+export function PreferencesScreen() {
   const settings = useSettings();
   const [error, setError] = useState<string>();
   const change = (values: Partial<Settings>) =>
@@ -42,6 +46,19 @@ export function SettingsScreen() {
           options={STYLES}
           value={settings.mapStyle}
           onChange={(mapStyle) => change({ mapStyle })}
+        />
+      </Section>
+      <Section title="Symbols">
+        <Segments
+          label="Symbol size"
+          options={SYMBOL_SIZES}
+          value={settings.symbolSize}
+          onChange={(symbolSize) => change({ symbolSize })}
+        />
+        <Switch
+          label="Record names on the map"
+          isOn={settings.showsNames}
+          onChange={(showsNames) => change({ showsNames })}
         />
       </Section>
       <Section title="Units">
@@ -61,18 +78,7 @@ export function SettingsScreen() {
           These change what is shown. Exports are always in metres and decimal degrees.
         </Text>
       </Section>
-      <Section title="Strike convention">
-        <View className="flex-row items-center gap-4 rounded-large border border-line p-3">
-          <CompassRose
-            size={120}
-            symbol={symbolOf(BUILT_IN.bedding, EXAMPLE)}
-            color={FORMATION_PALETTE[0].hex}
-          />
-          <Text variant="small" className="flex-1">
-            {`Right-hand rule: looking along strike, the plane dips to your right. You enter dip and dip direction from true north, and strike is the dip direction less 90°. A dip of 30 toward 120 reads ${formatReading(EXAMPLE)}.`}
-          </Text>
-        </View>
-      </Section>
+      <CompassSection onChange={change} />
       <Section title="Map tiles">
         {STYLES.map(({ value: style, label }) => (
           <TileAddress

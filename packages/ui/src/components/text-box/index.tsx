@@ -46,7 +46,7 @@ export function useLabelClearance() {
   return { paddingTop: 4 + 18 * useWindowDimensions().fontScale };
 }
 
-export interface TextFieldProps extends TextInputProps {
+export interface TextBoxProps extends TextInputProps {
   readonly label: string;
   readonly error?: string;
   /** Sets the value large, as a reading. */
@@ -56,7 +56,7 @@ export interface TextFieldProps extends TextInputProps {
   readonly ref?: Ref<TextInput>;
 }
 
-export function TextField({
+export function TextBox({
   label,
   error,
   isReading,
@@ -65,7 +65,7 @@ export function TextField({
   onFocus,
   onBlur,
   ...props
-}: TextFieldProps) {
+}: TextBoxProps) {
   const [isFocused, setIsFocused] = useState(false);
   const clearance = useLabelClearance();
   const type = isReading ? "font-display text-[26px]" : "font-plain text-[18px]";

@@ -2,17 +2,17 @@
  * Called between the steps of long work, with the fraction done. The work waits for it, and is
  * abandoned if it throws.
  */
-export type Pace = (fraction: number) => void | Promise<void>;
+export type OnProgress = (fraction: number) => void | Promise<void>;
 
 const ITEMS_PER_STEP = 500;
 
-export async function forEachPaced<Item>(
+export async function forEachWithProgress<Item>(
   items: readonly Item[],
-  pace: Pace | undefined,
+  onProgress: OnProgress | undefined,
   visit: (item: Item, index: number) => void,
 ): Promise<void> {
   for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
-    await pace?.(start / items.length);
+    await onProgress?.(start / items.length);
     items
       .slice(start, start + ITEMS_PER_STEP)
       .forEach((item, offset) => visit(item, start + offset));

@@ -34,7 +34,7 @@ export function glide(target: Camera, durationMs?: number): Camera {
 }
 
 /** Gives the camera, and where it last came to rest. */
-export function useMapCamera(initial: Camera): readonly [MapCamera, Camera] {
+export function useLiveCamera(initial: Camera): readonly [MapCamera, Camera] {
   const live = useSharedValue(initial);
   const restingZoom = useSharedValue(initial.zoom);
   const holds = useSharedValue(0);

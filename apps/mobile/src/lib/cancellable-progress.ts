@@ -1,12 +1,15 @@
-import type { Pace } from "@outcrop/geology";
+import type { OnProgress } from "@outcrop/geology";
 
 /** How long work may hold the thread before the screen gets a turn. */
 const SLICE_MS = 40;
 
 export class Cancelled extends Error {}
 
-/** A pace that keeps the screen responsive, and stops the work once `signal` is aborted. */
-export function politePace(signal: AbortSignal, onProgress?: (fraction: number) => void): Pace {
+/** Reports progress, keeps the screen responsive, and stops the work once `signal` is aborted. */
+export function cancellableProgress(
+  signal: AbortSignal,
+  onProgress?: (fraction: number) => void,
+): OnProgress {
   let sliceStart = Date.now();
   return async (fraction) => {
     if (Date.now() - sliceStart > SLICE_MS) {
