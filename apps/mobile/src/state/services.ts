@@ -1,7 +1,7 @@
 /* The one place where the device's services are put together. */
 import { openDeviceFiles } from "@outcrop/mobile/files";
 import { createPositionTracker, devicePositions } from "@outcrop/mobile/location";
-import { createHttpTileSource, createTileCache } from "@outcrop/mobile/map";
+import { createHttpTileSource, createTileCache } from "@outcrop/mobile/tiles";
 import { createFileRepository } from "@outcrop/mobile/storage";
 import Constants from "expo-constants";
 import { Platform } from "react-native";

@@ -1,5 +1,5 @@
 import { COORDINATE_FORMATS, NOTATIONS } from "@outcrop/geology";
-import { DEFAULT_PROVIDERS, MAP_STYLES, type MapStyle } from "@outcrop/mobile/map";
+import { DEFAULT_PROVIDERS, MAP_STYLES, type MapStyle } from "@outcrop/mobile/tiles";
 import { z } from "zod";
 import { createStore, useStore } from "zustand";
 import { preference } from "./preferences";

@@ -1,4 +1,4 @@
-import { DEFAULT_PROVIDERS, templateProblem, type MapStyle } from "@outcrop/mobile/map";
+import { DEFAULT_PROVIDERS, templateProblem, type MapStyle } from "@outcrop/mobile/tiles";
 import { Button } from "@outcrop/ui/button";
 import { TextBox } from "@outcrop/ui/text-box";
 import { useState } from "react";

@@ -1,9 +1,9 @@
 import { afterEach, beforeEach, expect, jest, test } from "@jest/globals";
 import { createMemoryFiles } from "../../storage";
-import { createTileCache } from "../tiles/tile-cache";
-import { tileRangeOf, tilesIn } from "../tiles/tile-grid";
-import { createTileLoader } from "../tiles/tile-loader";
-import { NoSuchTileError } from "../tiles/tile-source";
+import { createTileCache } from "../tile-cache";
+import { tileRangeOf, tilesIn } from "../tile-grid";
+import { createTileLoader } from "../tile-loader";
+import { NoSuchTileError } from "../tile-source";
 import { createLocalTileSource } from "./support/local-tile-source";
 
 const TILE = { z: 10, x: 200, y: 400 };

@@ -1,8 +1,8 @@
 import { afterAll, beforeAll, expect, test } from "@jest/globals";
 import { answers, GRID_TILE, serveTiles } from "../../../../../e2e/support/tile-server";
-import { createHttpTileSource } from "../tiles/http-tile-source";
-import { templateProblem } from "../tiles/tile-providers";
-import { NoSuchTileError } from "../tiles/tile-source";
+import { createHttpTileSource } from "../http-tile-source";
+import { templateProblem } from "../tile-providers";
+import { NoSuchTileError } from "../tile-source";
 
 let server;
 beforeAll(async () => (server = await serveTiles()));
