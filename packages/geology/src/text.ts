@@ -3,6 +3,34 @@ export function nameKey(name: string): string {
   return name.normalize("NFC").trim().replace(/\s+/g, " ").toLowerCase();
 }
 
+/** Letters and dashes that Unicode does not split into a plain one and an accent. */
+const PLAIN_FORMS: Readonly<Record<string, string>> = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ð: "d",
+  þ: "th",
+  ı: "i",
+  ς: "σ",
+  "‐": "-",
+  "–": "-",
+  "—": "-",
+  "−": "-",
+};
+
+/** Text as a search compares it: with no case, accents, apostrophes or quotation marks. */
+export function searchKey(text: string): string {
+  return text
+    .replace(/['"`´‘’ʻʼ“”„]/g, "")
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/[^ -~]/g, (character) => PLAIN_FORMS[character] ?? character);
+}
+
 /** `50,000`, in every locale. */
 export function formatCount(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ",");

@@ -1,32 +1,55 @@
 import {
+  countVariants,
   filterRecords,
+  filterWithin,
+  indexRecords,
   isFiltering,
   legendIdsOf,
+  nameKey,
   NO_FILTER,
-  NO_FORMATION_ID,
+  NO_FORMATION,
   passesFilter,
+  stationsOf,
   timelineReplacing,
   toTimeline,
   type Formation,
   type FormationsById,
   type OutcropRecord,
   type RecordFilter,
+  type RecordIndex,
+  type Stations,
+  type SymbolVariants,
   type Timeline,
 } from "@outcrop/geology";
+
+/** Past this many changes at once, starting afresh is quicker than making them one by one. */
+const MOST_SINGLE_CHANGES = 100;
 
 /** An open area as its screens need it. */
 export interface AreaData {
   readonly formations: readonly Formation[];
   readonly formationsById: FormationsById;
   readonly records: Timeline;
+  readonly stations: Stations;
+  readonly recordsById: RecordIndex<string>;
+  /** By `nameKey`. */
+  readonly recordsByName: RecordIndex<string>;
   readonly filter: RecordFilter;
-  /** The records that pass the filter, and how many of them each formation has. */
+  /** The records that pass the filter, how many of them each formation has, and their symbols. */
   readonly shown: Timeline;
   readonly shownCounts: ReadonlyMap<string, number>;
+  readonly shownVariants: SymbolVariants;
   /** The last record entered on this device, which the next one starts from. */
   readonly lastEntered?: OutcropRecord;
   /** What the last import brought, for the map to show. */
   readonly arrivals?: readonly OutcropRecord[];
+}
+
+export function recordById(
+  { recordsById }: Pick<AreaData, "recordsById">,
+  id: string | undefined,
+): OutcropRecord | undefined {
+  return id === undefined ? undefined : recordsById.get(id)[0];
 }
 
 function addToCounts(counts: Map<string, number>, record: OutcropRecord, step: 1 | -1): void {
@@ -41,13 +64,25 @@ function narrowed(records: Timeline, filter: RecordFilter) {
   const shown = filterRecords(records, filter);
   const shownCounts = new Map<string, number>();
   for (const record of shown) addToCounts(shownCounts, record, 1);
-  return { filter, shown, shownCounts };
+  return { filter, shown, shownCounts, shownVariants: countVariants(shown) };
 }
 
-function indexed(formations: readonly Formation[]) {
+function indexedFormations(formations: readonly Formation[]) {
   return {
     formations,
     formationsById: new Map(formations.map((formation) => [formation.id, formation])),
+  };
+}
+
+function indexedRecords(stored: readonly OutcropRecord[], filter: RecordFilter) {
+  const records = toTimeline(stored);
+  return {
+    records,
+    stations: stationsOf(records),
+    recordsById: indexRecords(records, ({ id }) => id),
+    recordsByName: indexRecords(records, ({ name }) => nameKey(name)),
+    lastEntered: stored.reduce(laterEntered, undefined),
+    ...narrowed(records, filter),
   };
 }
 
@@ -55,27 +90,18 @@ export function areaDataOf(
   formations: readonly Formation[],
   stored: readonly OutcropRecord[],
 ): AreaData {
-  const records = toTimeline(stored);
-  return {
-    ...indexed(formations),
-    records,
-    ...narrowed(records, NO_FILTER),
-    lastEntered: stored.reduce(laterEntered, undefined),
-  };
+  return { ...indexedFormations(formations), ...indexedRecords(stored, NO_FILTER) };
 }
 
 export function withFilter(data: AreaData, filter: RecordFilter): AreaData {
-  return { ...data, ...narrowed(data.records, filter) };
+  return filter === data.filter ? data : { ...data, ...narrowed(data.records, filter) };
 }
 
 export function withFormations(data: AreaData, formations: readonly Formation[]): AreaData {
-  const next = { ...data, ...indexed(formations) };
-  const kept = [...data.filter.formationIds].filter(
-    (id) => id === NO_FORMATION_ID || next.formationsById.has(id),
+  return withFilter(
+    { ...data, ...indexedFormations(formations) },
+    filterWithin(data.filter, "formationIds", [...formations, NO_FORMATION]),
   );
-  return kept.length === data.filter.formationIds.size
-    ? next
-    : withFilter(next, { ...data.filter, formationIds: new Set(kept) });
 }
 
 /** Adds, replaces or removes one record without going through the others. */
@@ -85,17 +111,45 @@ export function withRecordChange(
   after: OutcropRecord | undefined,
 ): AreaData {
   const records = timelineReplacing(data.records, before, after);
-  const lastEntered =
-    !after && before === data.lastEntered
-      ? records.reduce(laterEntered, undefined)
-      : laterEntered(data.lastEntered, after);
-  // A record must never seem to vanish as it is saved.
-  if (after && !passesFilter(after, data.filter))
-    return withFilter({ ...data, records, lastEntered }, NO_FILTER);
-
+  const ifShown = (record?: OutcropRecord) =>
+    record && passesFilter(record, data.filter) ? [record] : [];
+  const [leaving, arriving] = [ifShown(before), ifShown(after)];
   const shownCounts = new Map(data.shownCounts);
-  if (before && passesFilter(before, data.filter)) addToCounts(shownCounts, before, -1);
-  if (after) addToCounts(shownCounts, after, 1);
-  const shown = isFiltering(data.filter) ? timelineReplacing(data.shown, before, after) : records;
-  return { ...data, records, shown, shownCounts, lastEntered };
+  for (const record of leaving) addToCounts(shownCounts, record, -1);
+  for (const record of arriving) addToCounts(shownCounts, record, 1);
+
+  return {
+    ...data,
+    records,
+    stations: data.stations.replacing(before, after),
+    recordsById: data.recordsById.replacing(before, after),
+    recordsByName: data.recordsByName.replacing(before, after),
+    shown: isFiltering(data.filter)
+      ? timelineReplacing(data.shown, leaving[0], arriving[0])
+      : records,
+    shownCounts,
+    shownVariants: countVariants(arriving, 1, countVariants(leaving, -1, data.shownVariants)),
+    lastEntered:
+      !after && before === data.lastEntered
+        ? records.reduce(laterEntered, undefined)
+        : laterEntered(data.lastEntered, after),
+  };
+}
+
+/** Saves and deletes any number of records. The filter stays as it is. */
+export function withRecords(
+  data: AreaData,
+  saved: readonly OutcropRecord[],
+  deletedIds: readonly string[] = [],
+): AreaData {
+  if (saved.length + deletedIds.length > MOST_SINGLE_CHANGES) {
+    const byId = new Map(data.records.map((record) => [record.id, record]));
+    for (const record of saved) byId.set(record.id, record);
+    for (const id of deletedIds) byId.delete(id);
+    return { ...data, ...indexedRecords([...byId.values()], data.filter) };
+  }
+  let next = data;
+  for (const record of saved) next = withRecordChange(next, recordById(next, record.id), record);
+  for (const id of deletedIds) next = withRecordChange(next, recordById(next, id), undefined);
+  return next;
 }

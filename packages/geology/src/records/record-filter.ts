@@ -1,24 +1,44 @@
-import type { OutcropRecord } from "../entities";
+import type { ObservedTime, OutcropRecord } from "../entities";
+import { clockOf } from "../time";
 import { legendIdsOf } from "./record-formations";
+import { formatOrigin } from "./record-origin";
 
-/** An empty set does not narrow. */
+/** A record must be in every set. An empty set does not narrow. */
 export interface RecordFilter {
   readonly typeIds: ReadonlySet<string>;
   readonly formationIds: ReadonlySet<string>;
+  /** As `dayOf` gives them. */
+  readonly days: ReadonlySet<string>;
+  /** As `formatOrigin` gives them. */
+  readonly origins: ReadonlySet<string>;
 }
 
-export const NO_FILTER: RecordFilter = { typeIds: new Set(), formationIds: new Set() };
+export const NO_FILTER: RecordFilter = {
+  typeIds: new Set(),
+  formationIds: new Set(),
+  days: new Set(),
+  origins: new Set(),
+};
 
-export function isFiltering({ typeIds, formationIds }: RecordFilter): boolean {
-  return typeIds.size > 0 || formationIds.size > 0;
+/** The date at the outcrop, `2027-06-14`. Empty with no time. */
+export function dayOf(time: ObservedTime): string {
+  return clockOf(time)?.slice(0, 10) ?? "";
+}
+
+export function isFiltering(filter: RecordFilter): boolean {
+  return Object.values(filter).some(({ size }) => size > 0);
 }
 
 export function passesFilter(
   record: OutcropRecord,
-  { typeIds, formationIds }: RecordFilter,
+  { typeIds, formationIds, days, origins }: RecordFilter,
 ): boolean {
-  if (typeIds.size > 0 && !typeIds.has(record.typeId)) return false;
-  return formationIds.size === 0 || legendIdsOf(record).some((id) => formationIds.has(id));
+  return (
+    (typeIds.size === 0 || typeIds.has(record.typeId)) &&
+    (formationIds.size === 0 || legendIdsOf(record).some((id) => formationIds.has(id))) &&
+    (origins.size === 0 || origins.has(formatOrigin(record.origin))) &&
+    (days.size === 0 || days.has(dayOf(record)))
+  );
 }
 
 export function filterRecords(
@@ -28,15 +48,12 @@ export function filterRecords(
   return isFiltering(filter) ? records.filter((record) => passesFilter(record, filter)) : records;
 }
 
-/** The records whose name and notes hold every word of the query, in any case. */
-export function searchRecords(
-  records: readonly OutcropRecord[],
-  query: string,
-): readonly OutcropRecord[] {
-  const words = query.toLowerCase().split(/\s+/).filter(Boolean);
-  if (words.length === 0) return records;
-  return records.filter(({ name, notes = "" }) => {
-    const text = `${name} ${notes}`.toLowerCase();
-    return words.every((word) => text.includes(word));
-  });
+/** Drops the ids of types or formations that are gone. With none gone, it is the same filter. */
+export function filterWithin(
+  filter: RecordFilter,
+  key: keyof RecordFilter,
+  existing: readonly { readonly id: string }[],
+): RecordFilter {
+  const kept = existing.map(({ id }) => id).filter((id) => filter[key].has(id));
+  return kept.length === filter[key].size ? filter : { ...filter, [key]: new Set(kept) };
 }

@@ -1,4 +1,11 @@
-import { toTimeline, type LatLon, type OutcropRecord, type Timeline } from "@outcrop/geology";
+import {
+  NO_FILTER,
+  passesFilter,
+  toTimeline,
+  type LatLon,
+  type OutcropRecord,
+  type Timeline,
+} from "@outcrop/geology";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { createStore } from "zustand/vanilla";
 import { messageOf } from "../../lib/error-message";
@@ -38,6 +45,7 @@ export function createMapSession(opened: OpenArea, services: Omit<FormServices, 
     ...services,
     onSaved(record) {
       void notificationAsync(NotificationFeedbackType.Success);
+      if (!passesFilter(record, opened.data.getState().filter)) opened.setFilter(NO_FILTER);
       const wasSelected = store.getState().selected?.id === record.id;
       store.setState({
         panel: LIST,

@@ -1,4 +1,4 @@
-import { countOf, searchRecords, type OutcropRecord } from "@outcrop/geology";
+import { countOf, searchFor, type OutcropRecord } from "@outcrop/geology";
 import { IconButton } from "@outcrop/ui/button";
 import { EmptyState } from "@outcrop/ui/empty-state";
 import { Icon } from "@outcrop/ui/icon";
@@ -8,6 +8,7 @@ import { TextInput, View } from "react-native";
 import { PanelHeader } from "../../components/panel-header";
 import { useAfterFrames } from "../../lib/use-after-frames";
 import { useAreaData } from "../../state/open-area-context";
+import { useRecordTypes } from "../../state/record-types";
 import { RecordRows } from "./record-rows";
 
 /** The rows come a moment after the rest, so that the map shows its symbols first. */
@@ -26,7 +27,9 @@ export function RecordList({ query, onQueryChange, selected, onPress, onClose }:
   const isAreaEmpty = useAreaData("records").length === 0;
   const settledQuery = useDeferredValue(query);
   const areRowsDue = useAfterFrames(MAP_FIRST_FRAMES);
-  const found = searchRecords(useAreaData("shown"), settledQuery);
+  const shown = useAreaData("shown");
+  const matches = searchFor(settledQuery, useRecordTypes().types, useAreaData("formations"));
+  const found = matches ? shown.filter(matches) : shown;
 
   return (
     <View className={onClose ? "flex-1" : "flex-1 pt-2"}>
