@@ -15,6 +15,13 @@ test.each([
   [30, 60, 0, 30, 0],
   [30, 60, 180, 210, 0],
   [30, 90, 150, 210, 30],
+  // The rakes of mplstereonet's tests, with the lines that it gives for them.
+  [315, 40, 10, 322.7, 6.4],
+  [135, 30, 160, 297.5, 9.8],
+  [45, 80, 80, 89.6, 75.9],
+  [210, 45, 170, 22.9, 7.1],
+  [260, 20, 100, 0.6, 19.7],
+  [100, 30, 30, 126.6, 14.5],
 ])("on %p / %p a rake of %p trends %p and plunges %p", (strike, dip, rake, trend, plunge) => {
   expect(slipLineOf(fault(strike, dip, { rake }))).toEqual({ trend, plunge });
 });

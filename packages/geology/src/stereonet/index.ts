@@ -1,0 +1,4 @@
+export * from "./directions";
+export * from "./fit";
+export * from "./net-points";
+export * from "./projection";
