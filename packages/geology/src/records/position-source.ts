@@ -1,9 +1,9 @@
 import { formatDistance, type DistanceUnit } from "../distance";
 import type { Position } from "../entities";
 
-const SOURCE_NAMES = { gps: "GPS", manual: "Manual", none: "Imported" } as const;
+const SOURCE_NAMES = { gps: "GPS", manual: "Manual", none: "Unknown" } as const;
 
-/** How a position was got: `GPS ±4 m`, `Manual`, `Imported`. */
+/** How a position was got: `GPS ±4 m`, `Manual`, `Unknown`. */
 export function formatPositionSource(
   source: Position["locationSource"],
   accuracyM: number | undefined,

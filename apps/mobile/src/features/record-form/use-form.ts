@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { useRecordTypes } from "../../state/record-types";
 import type { Draft } from "./draft";
-import { draftProblems } from "./draft-values";
+import { draftProblems, latLonOfPlace, previewOf } from "./draft-values";
 import type { FormSession } from "./session/form-session";
 import type { FormState } from "./session/form-state";
 
@@ -46,4 +46,33 @@ export function useProblem(input: RecordInput): string | undefined {
       Number.isFinite(parseTypedNumber(draft[input]));
     return hasTriedSaving || isTypedAngle ? draftProblems(draft, type)[input]?.message : undefined;
   });
+}
+
+export function useIsFormOpen(): boolean {
+  return useStore(useFormSession().store, ({ entry }) => entry !== undefined);
+}
+
+export function useIsPlacing(): boolean {
+  return useFormState("isPlacing") === true;
+}
+
+/** The record in the form, as far as the map can draw it. */
+export function useFormPreview() {
+  const { typeOf } = useRecordTypes();
+  const draft = useFormState("entry")?.draft;
+  if (!draft || !latLonOfPlace(draft.place)) return undefined;
+  return {
+    plotted: previewOf(draft, typeOf(draft.typeId)),
+    replacesId: draft.editing && draft.recordId,
+  };
+}
+
+export function useFormPlace() {
+  return useStore(
+    useFormSession().store,
+    useShallow(({ entry }) => {
+      const at = entry && latLonOfPlace(entry.draft.place);
+      return at && { lat: at.lat, lon: at.lon, isTyped: entry.draft.place.source === "manual" };
+    }),
+  );
 }

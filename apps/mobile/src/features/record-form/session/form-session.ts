@@ -29,7 +29,10 @@ export interface FormServices {
   readonly positions: PositionTracker;
   readonly newId: () => string;
   readonly typeOf: (typeId: string) => RecordType;
-  readonly onSaved: (record: OutcropRecord) => void;
+  readonly onSaved: (
+    record: OutcropRecord,
+    undo?: () => Promise<{ records: readonly OutcropRecord[]; notice?: string }>,
+  ) => void;
 }
 
 export type FormSession = ReturnType<typeof createFormSession>;
@@ -94,8 +97,19 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
   const nextDraft = (place?: Place) =>
     draftAfter(opened.data.getState().lastEntered, fresh(), place);
 
-  return {
+  const session = {
     store: form,
+    isOpen: () => form.draft() !== undefined,
+    addHere: whenClosed((record: OutcropRecord) => show(draftBeside(record, fresh()))),
+    stopPlacing: () => form.setState({ isPlacing: false }),
+    takesLongPress: () =>
+      form.getState().isPlacing || (form.draft()?.place.source ?? "pending") === "pending",
+    stepBack(): boolean {
+      if (!form.draft()) return false;
+      if (form.getState().isPlacing) session.stopPlacing();
+      else session.cancel();
+      return true;
+    },
     change: endingWait(form.change),
     setPlace,
     photos: { ...photos, take: endingWait(photos.take), choose: endingWait(photos.choose) },
@@ -160,4 +174,5 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
       return () => stops.forEach((stop) => stop());
     },
   };
+  return session;
 }

@@ -1,0 +1,1 @@
+export { entrySchema as storedFormSchema } from "./draft";
