@@ -50,9 +50,11 @@ function luminanceOf(colorHex: string): number {
 }
 
 /** White while white gives a contrast of 3:1, and dark for lighter colours. */
-export function haloColorOf(colorHex: string): string {
+export function contrastColorOf(colorHex: string): string {
   return luminanceOf(colorHex) > 0.3 ? DARK_HALO : LIGHT_HALO;
 }
+
+export const haloColorOf = contrastColorOf;
 
 /** Steps hue, brightness and saturation by irrational fractions, so the series spreads evenly. */
 function spreadColor(step: number): string {

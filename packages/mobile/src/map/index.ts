@@ -1,13 +1,8 @@
-export { clampZoom, metresPerDp, type Camera, type Viewport } from "./camera/camera-math";
-export { cameraOn, cameraOnAll, isFramed, WHOLE_WORLD } from "./camera/framing";
-export { scaleBarOf } from "./camera/scale-bar";
+export * from "./camera";
+export { cameraOn, cameraOnAll, isFramed } from "./camera/old-framing";
 export { useLiveCamera, type MapCamera } from "./camera/use-live-camera";
 export { MapCanvas, type MapCanvasProps } from "./render/map-canvas";
 export type { SpriteSheet } from "./render/sprite-sheet";
 export { useSpriteSheet } from "./render/use-symbol-scene";
-export { createHttpTileSource } from "./tiles/http-tile-source";
-export { createTileCache } from "./tiles/tile-cache";
-export { DEFAULT_PROVIDERS, templateProblem } from "./tiles/tile-providers";
-export { MAP_STYLES, type MapStyle } from "./tiles/tile-source";
 export { useTiles } from "./tiles/use-tiles";
 export { MapStandby } from "./render/map-standby";

@@ -7,7 +7,7 @@ import {
   worldPointOf,
   zoomedAbout,
 } from "../camera/camera-math";
-import { cameraOnAll } from "../camera/framing";
+import { cameraOnAll } from "../camera/old-framing";
 import { scaleBarOf } from "../camera/scale-bar";
 
 const SCREEN = { width: 800, height: 800 };

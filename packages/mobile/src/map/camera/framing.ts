@@ -1,98 +1,106 @@
 import type { LatLon } from "@outcrop/geology";
+import { boundsOf } from "./bounds";
 import {
   clampZoom,
-  eastOf,
-  latLonOf,
   panned,
   toScreen,
-  toWorld,
   worldPointOf,
   worldSizeDp,
   type Camera,
+  type Point,
   type Viewport,
 } from "./camera-math";
+
+export interface Rect extends Point, Viewport {}
+
+/** The map, and the rectangles of it that controls and panels hide. */
+export interface MapWindow {
+  readonly viewport: Viewport;
+  readonly covered: readonly Rect[];
+}
 
 export const WHOLE_WORLD: Camera = { x: 0.5, y: 0.45, zoom: 2.5 };
 /** About a metre to the dp. */
 const OUTCROP_ZOOM = 17;
 /** Further out than this, a tablet shows more ground than anyone maps on foot. */
 const MAPPING_AREA_ZOOM = 13;
-/** Keeps what is framed clear of the floating controls. */
-const FRAME_DP = { x: 88, y: 112 };
+/** Room for a symbol and its number. */
+const CLEARANCE_DP = 44;
 
-function frameOf({ width, height }: Viewport): Viewport {
-  return {
-    width: Math.max(width - 2 * FRAME_DP.x, width * 0.75),
-    height: Math.max(height - 2 * FRAME_DP.y, height / 2),
-  };
+function grown({ x, y, width, height }: Rect, byDp: number): Rect {
+  return { x: x - byDp, y: y - byDp, width: width + 2 * byDp, height: height + 2 * byDp };
 }
 
-export function cameraOn(place: LatLon, current: Camera): Camera {
-  return {
-    ...worldPointOf(place),
-    zoom: current.zoom < MAPPING_AREA_ZOOM ? OUTCROP_ZOOM : current.zoom,
-  };
-}
-
-export function isFramed(place: LatLon, camera: Camera, viewport: Viewport): boolean {
-  const frame = frameOf(viewport);
-  const { x, y } = toScreen(worldPointOf(place), camera, frame);
-  return x >= 0 && x <= frame.width && y >= 0 && y <= frame.height;
-}
-
-/** The middle and size of the world's box round some places, across the 180° meridian if shorter. */
-function extentOf(places: readonly LatLon[]) {
-  let [south, west, pacificWest] = [Infinity, Infinity, Infinity];
-  let [north, east, pacificEast] = [-Infinity, -Infinity, -Infinity];
-  for (const { lat, lon } of places) {
-    const pacificLon = lon < 0 ? lon + 360 : lon;
-    if (lat < south) south = lat;
-    if (lat > north) north = lat;
-    if (lon < west) west = lon;
-    if (lon > east) east = lon;
-    if (pacificLon < pacificWest) pacificWest = pacificLon;
-    if (pacificLon > pacificEast) pacificEast = pacificLon;
-  }
-  if (pacificEast - pacificWest < east - west) [west, east] = [pacificWest, pacificEast];
-  const top = worldPointOf({ lat: north, lon: (west + east) / 2 });
-  const bottom = worldPointOf({ lat: south, lon: (west + east) / 2 });
-  return {
-    x: top.x,
-    y: (top.y + bottom.y) / 2,
-    width: (east - west) / 360,
-    height: bottom.y - top.y,
-  };
-}
-
-/** The closest view of all the places with none under `legend`, the screen's bottom left corner. */
-export function cameraOnAll(
-  places: readonly LatLon[],
-  viewport: Viewport,
-  legend?: Viewport,
-): Camera | undefined {
-  if (places.length === 0) return undefined;
-  const extent = extentOf(places);
-  const frame = frameOf(viewport);
-
-  function fitted(lessLeftDp: number, lessBottomDp: number): Camera {
-    const sizeDp = Math.min(
-      (frame.width - lessLeftDp) / extent.width,
-      (frame.height - lessBottomDp) / extent.height,
-    );
-    const zoom = clampZoom(
-      Math.min(Math.log2(Math.max(1, sizeDp) / worldSizeDp(0)), OUTCROP_ZOOM + 1),
-    );
-    return panned({ x: extent.x, y: extent.y, zoom }, lessLeftDp / 2, -lessBottomDp / 2);
-  }
-
-  const whole = fitted(0, 0);
-  if (!legend) return whole;
-  const corner = latLonOf(
-    toWorld({ x: legend.width, y: viewport.height - legend.height }, whole, viewport),
+function contains(outer: Rect, { x, y, width, height }: Rect): boolean {
+  return (
+    x >= outer.x &&
+    y >= outer.y &&
+    x + width <= outer.x + outer.width &&
+    y + height <= outer.y + outer.height
   );
-  if (!places.some(({ lat, lon }) => lat < corner.lat && eastOf(lon / 360, corner.lon / 360) < 0))
-    return whole;
-  const beside = fitted(legend.width - (viewport.width - frame.width) / 2, 0);
-  const above = fitted(0, legend.height - (viewport.height - frame.height) / 2);
-  return beside.zoom >= above.zoom ? beside : above;
+}
+
+/** What is left of `free` to each side of `cover`. The parts overlap. */
+function partsBeside(free: Rect, cover: Rect): Rect[] {
+  const [right, bottom] = [cover.x + cover.width, cover.y + cover.height];
+  const parts = [
+    { ...free, width: cover.x - free.x },
+    { ...free, x: right, width: free.x + free.width - right },
+    { ...free, height: cover.y - free.y },
+    { ...free, y: bottom, height: free.y + free.height - bottom },
+  ];
+  const isMissed = parts.some(({ width, height }) => width >= free.width && height >= free.height);
+  return isMissed ? [free] : parts.filter(({ width, height }) => width > 0 && height > 0);
+}
+
+/** The largest rectangles in which a symbol shows whole, or the whole map if there are none. */
+function freeRectsOf({ viewport, covered }: MapWindow): Rect[] {
+  const whole = { x: 0, y: 0, ...viewport };
+  let free = [grown(whole, -CLEARANCE_DP)];
+  for (const cover of covered.filter(({ width, height }) => width > 0 && height > 0)) {
+    const parts = free.flatMap((rect) => partsBeside(rect, grown(cover, CLEARANCE_DP)));
+    free = parts
+      .sort((a, b) => b.width * b.height - a.width * a.height)
+      .filter((part, index) => !parts.slice(0, index).some((larger) => contains(larger, part)));
+  }
+  return free.length > 0 ? free : [whole];
+}
+
+/** Puts a box of the world as near to the middle of the map as the best free rectangle allows. */
+function framed(middle: Point, size: Viewport, closestZoom: number, screen: MapWindow): Camera {
+  const shiftInto = (from: number, room: number, needed: number, whole: number) =>
+    Math.max(from + needed / 2, Math.min(from + room - needed / 2, whole / 2)) - whole / 2;
+  const choices = freeRectsOf(screen).map(({ x, y, width, height }) => {
+    const fittingDp = Math.min(Math.max(1, width) / size.width, Math.max(1, height) / size.height);
+    const zoom = clampZoom(Math.min(Math.log2(fittingDp / worldSizeDp(0)), closestZoom));
+    const rightDp = shiftInto(x, width, size.width * worldSizeDp(zoom), screen.viewport.width);
+    const downDp = shiftInto(y, height, size.height * worldSizeDp(zoom), screen.viewport.height);
+    return { zoom, rightDp, downDp, shiftDp: Math.hypot(rightDp, downDp) };
+  });
+  const best = choices.sort((a, b) => b.zoom - a.zoom || a.shiftDp - b.shiftDp)[0]!;
+  return panned({ ...middle, zoom: best.zoom }, best.rightDp, best.downDp);
+}
+
+/** Centres a place, or puts it at the nearest free spot if the centre is covered. */
+export function framePlace(place: LatLon, current: Camera, screen: MapWindow): Camera {
+  const zoom = current.zoom < MAPPING_AREA_ZOOM ? OUTCROP_ZOOM : current.zoom;
+  return framed(worldPointOf(place), { width: 0, height: 0 }, zoom, screen);
+}
+
+/** The closest view in which none of the places is covered. */
+export function frameAll(places: readonly LatLon[], screen: MapWindow): Camera | undefined {
+  if (places.length === 0) return undefined;
+  const { south, west, north, east } = boundsOf(places);
+  const widthDeg = east - west + (east < west ? 360 : 0);
+  const top = worldPointOf({ lat: north, lon: west + widthDeg / 2 });
+  const height = worldPointOf({ lat: south, lon: west }).y - top.y;
+  const middle = { x: top.x, y: top.y + height / 2 };
+  return framed(middle, { width: widthDeg / 360, height }, OUTCROP_ZOOM + 1, screen);
+}
+
+/** Whether a symbol at this place would show whole. */
+export function isUncovered(place: LatLon, camera: Camera, screen: MapWindow): boolean {
+  const spot = { ...toScreen(worldPointOf(place), camera, screen.viewport), width: 0, height: 0 };
+  // A place that has just been framed may lie on the very edge.
+  return freeRectsOf(screen).some((free) => contains(grown(free, 0.5), spot));
 }

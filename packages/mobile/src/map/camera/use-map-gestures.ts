@@ -23,12 +23,13 @@ export type Touch = Camera;
 export interface TouchHandlers {
   readonly onTap: (touch: Touch) => void;
   readonly onLongPress: (touch: Touch) => void;
+  readonly onPan: () => void;
 }
 
 export function useMapGestures(
   { live, holds }: MapCamera,
   viewport: Viewport,
-  { onTap, onLongPress }: TouchHandlers,
+  { onTap, onLongPress, onPan }: TouchHandlers,
 ) {
   const hasPinched = useSharedValue(false);
 
@@ -48,6 +49,7 @@ export function useMapGestures(
     .onStart(() => {
       "worklet";
       holds.set(holds.get() + 1);
+      scheduleOnRN(onPan);
     })
     .onChange(({ changeX, changeY }) => {
       "worklet";

@@ -1,18 +1,17 @@
-import { ClipOp, type SkCanvas, type SkImage } from "@shopify/react-native-skia";
+import { ClipOp, type SkCanvas } from "@shopify/react-native-skia";
 import type { Camera } from "../camera/camera-math";
-import type { LoadedTile } from "../tiles/tile-loader";
 import { drawGrid } from "./grid-layer";
 import { drawHighlight, type Highlight } from "./highlight-layer";
 import type { MapPaints } from "./paints";
 import { drawOwnPosition, type OwnPosition } from "./position-layer";
 import { drawSymbols, type SymbolMemory, type SymbolScene } from "./symbol-layer";
-import { drawTiles } from "./tile-layer";
+import { drawTiles, type MapTile } from "./tile-layer";
 
 export interface MapFrame {
   readonly camera: Camera;
   readonly isZooming: boolean;
   readonly paints: MapPaints;
-  readonly tiles: readonly LoadedTile<SkImage>[];
+  readonly tiles: readonly MapTile[];
   readonly ownPosition?: OwnPosition;
   readonly scene: SymbolScene;
   readonly highlight?: Highlight;

@@ -1,4 +1,4 @@
-import type { LatLon, OutcropRecord } from "@outcrop/geology";
+import type { LatLon, OutcropRecord, SymbolSize } from "@outcrop/geology";
 import { useEffect, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -12,25 +12,35 @@ import { MapSurface } from "./map-surface";
 import { createMapPaints, type MapColors } from "./paints";
 import { hidesSymbols, rowsUnder } from "./symbols-in-view";
 import { useMapPicture } from "./use-map-picture";
-import { useSymbolScene, type MapSymbols } from "./use-symbol-scene";
+import { useSpriteSheet, useSymbolScene, type MapSymbols } from "./use-symbol-scene";
 
-export interface MapCanvasProps extends MapSymbols {
+export interface MapCanvasProps extends Omit<MapSymbols, "sheet"> {
+  readonly sheet?: MapSymbols["sheet"];
+  readonly symbolSize?: SymbolSize;
+  readonly showsNames?: boolean;
+  readonly justSaved?: OutcropRecord;
+  readonly onPan?: () => void;
   readonly camera: MapCamera;
   readonly restingCamera: Camera;
   /** The part in view, from the top left. */
   readonly viewport: Viewport;
   /** The largest that the viewport gets, so that no panel resizes the canvas. */
   readonly canvasSize: Viewport;
-  readonly tiles: SharedValue<MapFrame["tiles"]>;
+  readonly tiles: Pick<SharedValue<MapFrame["tiles"]>, "get">;
   readonly colors: MapColors;
   readonly fix?: LatLon & { readonly accuracyM?: number };
   /** Gets the records under the finger, nearest first; none for a tap on bare ground. */
   readonly onTap: (records: OutcropRecord[]) => void;
   readonly onLongPress: (place: LatLon) => void;
-  readonly onThinningChange: (hidesSome: boolean) => void;
+  readonly onThinningChange?: (hidesSome: boolean) => void;
 }
 
 export function MapCanvas(props: MapCanvasProps) {
+  const sheet = useSpriteSheet(props.types);
+  return sheet && <ReadyCanvas {...props} sheet={sheet} />;
+}
+
+function ReadyCanvas(props: MapCanvasProps & MapSymbols) {
   const {
     camera,
     restingCamera,
@@ -55,11 +65,12 @@ export function MapCanvas(props: MapCanvasProps) {
   useWheelZoom(touchArea, camera, viewport);
   const gestures = useMapGestures(camera, viewport, {
     onTap: (touch) => onTap(rowsUnder(table, touch).map((row) => records[row]!)),
+    onPan: () => props.onPan?.(),
     onLongPress: (touch) => onLongPress(latLonOf(touch)),
   });
 
   useEffect(() => {
-    onThinningChange(hidesSymbols(table, restingCamera, viewport));
+    onThinningChange?.(hidesSymbols(table, restingCamera, viewport));
   }, [onThinningChange, table, restingCamera, viewport]);
 
   return (

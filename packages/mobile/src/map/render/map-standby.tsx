@@ -1,4 +1,4 @@
-import { BUILT_IN, BUILT_IN_TYPES } from "@outcrop/geology";
+import { BUILT_IN, BUILT_IN_TYPES, type SymbolSize } from "@outcrop/geology";
 import type { SkPicture } from "@shopify/react-native-skia";
 import { useEffect, useState } from "react";
 import { worldPointOf, type Viewport } from "../camera/camera-math";
@@ -9,6 +9,7 @@ import { createMapPaints } from "./paints";
 import { recordPicture } from "./record-picture";
 import type { SpriteSheet } from "./sprite-sheet";
 import { colorsOf, createTabulator } from "./symbol-table";
+import { useSpriteSheet } from "./use-symbol-scene";
 import { useSharedPicture } from "./use-shared-picture";
 
 /** The first screen is drawn by then, and the user is still reading it. */
@@ -24,7 +25,7 @@ function rehearsalOf(sheet: SpriteSheet): SkPicture {
     camera: { ...worldPointOf(plotted), zoom: 0 },
     isZooming: false,
     paints: createMapPaints({ ground: "transparent", gridLine: "#FFFFFF", accent: "#FFFFFF" }),
-    tiles: [{ z: 0, x: 0, y: 0, image: sheet.image, fetchedAt: 0 }],
+    tiles: [{ z: 0, x: 0, y: 0, image: sheet.image }],
     ownPosition: worldPointOf(plotted),
     scene: { table, kit, viewport: SPECK, highlightedRow: -1 },
     highlight: { table, isDraft: true },
@@ -33,16 +34,19 @@ function rehearsalOf(sheet: SpriteSheet): SkPicture {
 }
 
 interface MapStandbyProps {
-  readonly sheet: SpriteSheet;
+  readonly sheet?: SpriteSheet;
+  readonly symbolSize?: SymbolSize;
   /** The `canvasSize` that a map would have now. */
   readonly canvasSize: Viewport;
 }
 
 /** Lies under the screens from launch, so that no map waits for the GPU to compile its shaders. */
-export function MapStandby({ sheet, canvasSize }: MapStandbyProps) {
+export function MapStandby({ canvasSize }: MapStandbyProps) {
+  const sheet = useSpriteSheet(BUILT_IN_TYPES);
   const picture = useSharedPicture();
   const [hasBegun, setHasBegun] = useState(false);
   useEffect(() => {
+    if (!sheet) return;
     const timer = setTimeout(() => {
       picture.set(rehearsalOf(sheet));
       setHasBegun(true);

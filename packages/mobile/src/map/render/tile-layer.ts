@@ -1,12 +1,18 @@
 import { FilterMode, MipmapMode, type SkCanvas, type SkImage } from "@shopify/react-native-skia";
 import { toScreen, worldSizeDp, type Camera, type Viewport } from "../camera/camera-math";
-import type { LoadedTile } from "../tiles/tile-loader";
 import type { MapPaints } from "./paints";
+
+export interface MapTile {
+  readonly z: number;
+  readonly x: number;
+  readonly y: number;
+  readonly image: SkImage;
+}
 
 /** `tiles` come coarsest first, so a parent shows only where a sharper tile is missing. */
 export function drawTiles(
   canvas: SkCanvas,
-  tiles: readonly LoadedTile<SkImage>[],
+  tiles: readonly MapTile[],
   camera: Camera,
   viewport: Viewport,
   paints: MapPaints,

@@ -20,7 +20,7 @@ function useOnUiThread<Value>(value: Value): SharedValue<Value | undefined> {
 /** The map as a picture that the UI thread redraws whenever the camera or the content changes. */
 export function useMapPicture(
   { live, restingZoom }: MapCamera,
-  tiles: SharedValue<MapFrame["tiles"]>,
+  tiles: Pick<SharedValue<MapFrame["tiles"]>, "get">,
   content: MapContent,
 ): SharedValue<SkPicture> {
   const scene = useOnUiThread(content.scene);

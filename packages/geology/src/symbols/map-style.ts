@@ -1,0 +1,54 @@
+/* How things are inked, alike on the map, in its key and on a map sheet. Lengths are in dp. */
+
+export const SYMBOL_SCALES = { small: 0.8, medium: 1, large: 1.3 } as const;
+export type SymbolSize = keyof typeof SYMBOL_SCALES;
+
+const BLACK = "#141414";
+const WHITE = "#FFFFFF";
+
+/** One pass over a glyph, reaching this far beyond its ink on each side. */
+export interface Coat {
+  readonly color: string;
+  readonly opacity: number;
+  readonly spreadDp: number;
+}
+
+export const CASING_DP = 1.3;
+
+/**
+ * From the bottom up. Every colour has the same casing: a dark hairline, which shows a pale symbol
+ * on snow, in a faint pale rim, which shows a dark one on forest.
+ */
+export function coatsOf(color: string): Coat[] {
+  return [
+    { color: WHITE, opacity: 0.7, spreadDp: CASING_DP },
+    { color: BLACK, opacity: 1, spreadDp: 0.6 },
+    { color, opacity: 1, spreadDp: 0 },
+  ];
+}
+
+/** All text is upright, in Source Sans 3 Bold. Its baseline lies `baselineDp` below its middle. */
+export interface MapTextStyle {
+  readonly fontDp: number;
+  readonly baselineDp: number;
+  readonly color: string;
+  readonly haloDp: number;
+  readonly haloColor: string;
+}
+
+/** Dips, plunges and the marks of custom types. */
+export const LABEL_STYLE = {
+  fontDp: 15,
+  baselineDp: 5,
+  color: BLACK,
+  haloDp: 1.6,
+  haloColor: WHITE,
+};
+export const NAME_STYLE = { ...LABEL_STYLE, fontDp: 11.5, baselineDp: 3.5, color: "#3A3A3A" };
+/** On a pill of the colour `fill`. */
+export const COUNT_STYLE = { fontDp: 11, baselineDp: 3.6, color: WHITE, fill: "#505050" };
+
+/** A disc of its formation's colour, in a casing. */
+export const SPECK = { radiusDp: 1.5, casingDp: 0.5 };
+/** This grey shows on both pale and dark ground. */
+export const LEADER = { color: "#8C8C8C", widthDp: 0.9 };
