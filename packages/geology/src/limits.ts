@@ -5,6 +5,7 @@ export const LIMITS = {
   typeNameLength: 40,
   typeMarkLength: 3,
   fieldLabelLength: 40,
+  notesLength: 20_000,
   customTypes: 5,
   fieldsPerType: 5,
   photosPerRecord: 10,

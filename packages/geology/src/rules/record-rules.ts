@@ -8,9 +8,10 @@ import {
   type RecordType,
 } from "../entities";
 import { LIMITS } from "../limits";
+import { formatCount } from "../text";
 import type { DescribedType } from "../type-descriptions";
 import { measurementProblems, tidyMeasurement } from "./measurement-rules";
-import { isWithin, nameProblem, type Problems } from "./problems";
+import { isWithin, nameProblem, type Problem, type Problems } from "./problems";
 import { fieldHolds } from "./type-rules";
 
 export type RecordInput = "name" | "lat" | "lon" | "photos" | AttributeKey | CustomKey;
@@ -28,6 +29,18 @@ export function positionProblems({ lat, lon }: Partial<LatLon>): Problems<"lat" 
   if (!isWithin(lon, -180, 180))
     problems.lon = { code: "invalid", message: "Longitude must be −180 to 180" };
   return problems;
+}
+
+/**
+ * The limit on notes, and on a field's text, as they are typed or imported. Text that is already
+ * stored past the limit stays whole and can be edited, so this is not among `recordProblems`.
+ */
+export function notesProblem(text: string, stored = "", label = "Notes"): Problem | undefined {
+  if (text.length <= LIMITS.notesLength || stored.length > LIMITS.notesLength) return undefined;
+  return {
+    code: "too-long",
+    message: `${label} must be at most ${formatCount(LIMITS.notesLength)} characters, not ${formatCount(text.length)}`,
+  };
 }
 
 /**
