@@ -1,5 +1,5 @@
 export { exportStem, photoFileNames } from "./export/file-names";
-export { formationsCsv, recordsCsv } from "./export/tables";
+export { formationsCsv, needsDetailColumns, recordsCsv } from "./export/tables";
 export {
   FORMATION_TARGETS,
   guessColumns,

@@ -1,44 +1,36 @@
 import {
   BUILT_IN,
-  fieldHolds,
-  fieldInSlot,
   forEachWithProgress,
-  formatIsoTime,
-  formatPlainNumber,
-  strikeOf,
-  tidyCustomValue,
-  typeNameOf,
-  type FieldSlot,
+  utmOf,
   type Formation,
   type MappingArea,
-  type OutcropRecord,
   type OnProgress,
+  type OutcropRecord,
+  type Photo,
   type RecordType,
+  type UtmPosition,
 } from "@outcrop/geology";
+import {
+  DETAIL_COLUMNS,
+  MAIN_COLUMNS,
+  RECORD_COLUMNS,
+  type CellContext,
+  type Column,
+} from "../record-columns";
 import { writeTextCell } from "../text/cell-text";
 import { photoFileNames } from "./file-names";
 
-const RECORD_HEADER =
-  "id,area,type,name,latitude,longitude,accuracy_m,observed_at,dip,dip_direction,strike," +
-  "formation,lower_formation,upper_formation,notes,custom1,custom2,custom3,custom4,custom5,photos";
-const FORMATION_HEADER = "name,color,description,order";
+const FORMATION_COLUMNS: Record<string, (formation: Formation, index: number) => string | number> =
+  {
+    name: ({ name }) => writeTextCell(name),
+    color: ({ colorHex }) => colorHex,
+    description: ({ description }) => writeTextCell(description),
+    order: (_, index) => index + 1,
+  };
 
 /** The byte-order mark makes Excel read the file as UTF-8. */
-function fileOf(header: string, lines: readonly string[]): string {
-  return [`\uFEFF${header}`].concat(lines, "").join("\r\n");
-}
-
-/** A number field's `-5` is a number, and must not get the apostrophe that text would. */
-function customCell(
-  value: string | undefined,
-  type: RecordType,
-  slot: FieldSlot,
-): string | undefined {
-  if (value === undefined) return "";
-  const field = fieldInSlot(type, slot);
-  return field?.kind === "number" && fieldHolds(field, value)
-    ? tidyCustomValue(value, field)
-    : writeTextCell(value);
+function fileOf(header: readonly string[], lines: readonly string[]): string {
+  return [`\uFEFF${header.join(",")}`].concat(lines, "").join("\r\n");
 }
 
 export interface ExportSource {
@@ -46,54 +38,67 @@ export interface ExportSource {
   readonly formations: readonly Formation[];
   readonly types: readonly RecordType[];
   readonly records: readonly OutcropRecord[];
+  /** By default, as `needsDetailColumns` says. */
+  readonly hasDetailColumns?: boolean;
+  /** By default, as `photoFileNames` names them. */
+  readonly photoNameOf?: (photo: Photo) => string;
 }
 
-export async function recordsCsv(
-  { area, formations, types, records }: ExportSource,
-  onProgress?: OnProgress,
-): Promise<string> {
-  const areaCell = writeTextCell(area.name);
-  const formationCells = new Map<string | undefined, string>(
-    formations.map(({ id, name }) => [id, writeTextCell(name)]),
-  );
+function typeLookup(types: readonly RecordType[]): (record: OutcropRecord) => RecordType {
   const typesById = new Map(types.map((type) => [type.id, type]));
-  const photoNames = photoFileNames(records);
-  const lines: string[] = [];
+  return ({ typeId }) => typesById.get(typeId) ?? BUILT_IN.other;
+}
 
-  await forEachWithProgress(records, onProgress, (record) => {
-    const type = typesById.get(record.typeId) ?? BUILT_IN.other;
-    const { dipDirection } = record;
-    const cells = [
-      writeTextCell(record.id),
-      areaCell,
-      type.builtIn ? typeNameOf(type, record).toLowerCase() : writeTextCell(type.name),
-      writeTextCell(record.name),
-      formatPlainNumber(record.lat),
-      formatPlainNumber(record.lon),
-      formatPlainNumber(record.accuracyM),
-      formatIsoTime(record),
-      record.dipAmount,
-      dipDirection,
-      dipDirection === undefined ? "" : strikeOf(dipDirection),
-      formationCells.get(record.formationId),
-      formationCells.get(record.lowerFormationId),
-      formationCells.get(record.upperFormationId),
-      writeTextCell(record.notes),
-      customCell(record.custom1, type, 1),
-      customCell(record.custom2, type, 2),
-      customCell(record.custom3, type, 3),
-      customCell(record.custom4, type, 4),
-      customCell(record.custom5, type, 5),
-      writeTextCell(record.photos?.map((photo) => photoNames.get(photo)).join(";")),
-    ];
-    lines.push(cells.join(","));
+/** Whether any record has a detail that the main columns would lose. Elevation does not count. */
+export function needsDetailColumns({
+  records,
+  types,
+}: Pick<ExportSource, "records" | "types">): boolean {
+  const typeOf = typeLookup(types);
+  const checks = Object.values<Column>(DETAIL_COLUMNS).flatMap((each) => each.isNeededBy ?? []);
+  return records.some((record) => {
+    const type = typeOf(record);
+    return checks.some((isNeededBy) => isNeededBy(record, type));
   });
-  return fileOf(RECORD_HEADER, lines);
+}
+
+function cellContextOf({ area, formations, records, photoNameOf }: ExportSource): CellContext {
+  const photoNames = photoNameOf ? undefined : photoFileNames(records);
+  let last: { record?: OutcropRecord; utm?: UtmPosition } = {};
+  return {
+    areaCell: writeTextCell(area.name),
+    formationCells: new Map(formations.map(({ id, name }) => [id, writeTextCell(name)])),
+    photoNameOf: photoNameOf ?? ((photo) => photoNames?.get(photo)),
+    // A row's three UTM cells share one projection.
+    utmOf(record) {
+      if (last.record !== record) last = { record, utm: utmOf(record) };
+      return last.utm;
+    },
+  };
+}
+
+export async function recordsCsv(source: ExportSource, onProgress?: OnProgress): Promise<string> {
+  const { records, types, hasDetailColumns = needsDetailColumns(source) } = source;
+  const columns = Object.values<Column>(hasDetailColumns ? RECORD_COLUMNS : MAIN_COLUMNS);
+  const cells = columns.map(({ cell }) => cell);
+  const context = cellContextOf(source);
+  const typeOf = typeLookup(types);
+  const lines: string[] = [];
+  await forEachWithProgress(records, onProgress, (record) => {
+    const type = typeOf(record);
+    lines.push(cells.map((cell) => cell(record, type, context)).join(","));
+  });
+  return fileOf(
+    columns.map(({ header }) => header),
+    lines,
+  );
 }
 
 /** `formations` are in their order, which the file numbers from 1. */
 export function formationsCsv(formations: readonly Formation[]): string {
-  const lineOf = ({ name, colorHex, description }: Formation, index: number) =>
-    [writeTextCell(name), colorHex, writeTextCell(description), index + 1].join(",");
-  return fileOf(FORMATION_HEADER, formations.map(lineOf));
+  const cells = Object.values(FORMATION_COLUMNS);
+  return fileOf(
+    Object.keys(FORMATION_COLUMNS),
+    formations.map((formation, index) => cells.map((cell) => cell(formation, index)).join(",")),
+  );
 }
