@@ -5,7 +5,7 @@ jest.mock("expo-location", () => require("./fakes/location"));
 jest.mock("expo-image-picker", () => require("./fakes/image-picker"));
 jest.mock("expo-sharing", () => require("./fakes/sharing"));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("expo-crypto", () => require("node:crypto"));
+jest.mock("expo-crypto", () => require("./fakes/crypto"));
 jest.mock("expo-network", () => ({ useNetworkState: () => ({ isConnected: false }) }));
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),

@@ -29,17 +29,18 @@ export function TaskDialog({
   onClose,
   children,
 }: TaskDialogProps) {
-  const [showsProblems, setShowsProblems] = useState(false);
+  const [attempts, setAttempts] = useState(0);
   const task = useTask();
 
   function submit(): void {
-    setShowsProblems(true);
+    setAttempts(attempts + 1);
     if (!hasProblems) void task.run(() => action().then(onClose));
   }
 
   return (
     <Dialog
       title={title}
+      attempts={attempts}
       onClose={onClose}
       actions={
         <>
@@ -59,7 +60,7 @@ export function TaskDialog({
         </>
       }
     >
-      {children({ showsProblems, submit })}
+      {children({ showsProblems: attempts > 0, submit })}
     </Dialog>
   );
 }

@@ -53,3 +53,25 @@
   --font-plain: SourceSans3_400Regular;
   --font-strong: SourceSans3_600SemiBold;
 }
+
+/* The browser's checkbox or radio: its unseen input covers the label, which shows its state. */
+@utility choice {
+  @variant web {
+    & > :has(> input) {
+      display: contents;
+    }
+    & input {
+      @apply absolute inset-0 z-10 m-0 size-full cursor-pointer appearance-none opacity-0;
+    }
+    &:active {
+      opacity: 0.6;
+    }
+    &:has(:disabled) {
+      opacity: 0.4;
+    }
+    &:has(:focus-visible) {
+      outline: 2px solid var(--color-accent-ink);
+      outline-offset: -2px;
+    }
+  }
+}

@@ -116,6 +116,7 @@ export function FormationDialog({ formation, onSaved, onClose }: FormationDialog
           <TextBox
             label="Description"
             multiline
+            className="min-h-24"
             value={typed.description ?? ""}
             onChangeText={(description) => change({ description })}
           />

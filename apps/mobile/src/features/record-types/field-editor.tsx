@@ -46,6 +46,7 @@ export function FieldEditor({ field, problems, onChange, onRemove }: FieldEditor
         <TextBox
           label={`${name} choices, one to a line`}
           multiline
+          className="min-h-32"
           value={field.choices?.join("\n") ?? ""}
           error={problems.choices?.message}
           onChangeText={(text) => onChange({ ...field, choices: text.split("\n") })}

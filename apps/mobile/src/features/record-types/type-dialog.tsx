@@ -93,6 +93,7 @@ export function TypeDialog({
             label="Add field"
             icon="plus"
             variant="tonal"
+            isRepeatable
             disabled={!freeSlot}
             onPress={() =>
               freeSlot &&

@@ -1,9 +1,10 @@
 import { MapStandby, useSpriteSheet, type SpriteSheet } from "@outcrop/mobile/map";
+import { TapWatcher } from "@outcrop/ui/double-tap";
 import { EmptyState } from "@outcrop/ui/empty-state";
 import { SplashScreen, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useCallback, useEffect, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -68,9 +69,9 @@ export function AppShell() {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <View role="main" className="flex-1 bg-ground">
+        <TapWatcher role="main" className="flex-1 bg-ground">
           <Launcher />
-        </View>
+        </TapWatcher>
         <StatusBar style="auto" />
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,7 +1,7 @@
 import { tva } from "@gluestack-ui/utils/nativewind-utils";
-import type { GestureResponderEvent, PressableProps } from "react-native";
+import type { GestureResponderEvent } from "react-native";
 import { Icon, type IconName } from "../icon";
-import { Pressable } from "../pressable";
+import { Pressable, type PressableProps } from "../pressable";
 import { Text, type Tone } from "../text";
 
 const buttonClass = tva({

@@ -1,17 +1,42 @@
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { createModal, ModalContext } from "@gluestack-ui/core/modal/creator";
+import { use, useRef, type ReactNode } from "react";
+import { Modal, View, type TextInput, type ViewProps } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Pressable } from "../pressable";
 import { Text } from "../text";
+import { DialogBody, type DialogBodyProps } from "./dialog-body";
+import { FirstInputContext, RevealErrorContext } from "./dialog-contexts";
+
+/** The overlay round it is already the dialog to a screen reader. */
+function Card(props: ViewProps) {
+  return <View {...props} role={undefined} aria-modal={undefined} aria-label={undefined} />;
+}
+
+const BaseModal = createModal({
+  Root: View,
+  Backdrop: View,
+  Content: Card,
+  Header: View,
+  Body: DialogBody,
+  Footer: View,
+  CloseButton: Pressable,
+});
 
 interface OverlayProps {
   readonly label: string;
-  /** For Escape and Android's back button. A stray tap outside closes nothing. */
+  /** For Escape, Android's back button and VoiceOver's scrub. A stray tap outside closes nothing. */
   readonly onClose: () => void;
   readonly children: ReactNode;
 }
 
-/** Covers the whole window for as long as it is mounted. */
+/**
+ * Covers the whole window for as long as it is mounted. It stands in for the root of gluestack's
+ * modal, whose portal loses the screen's contexts, and whose native window has no name and does not turn.
+ */
 export function Overlay({ label, onClose, children }: OverlayProps) {
+  const initialFocusRef = useRef<TextInput>(null);
+  const modal = { ...use(ModalContext), visible: true, handleClose: onClose, initialFocusRef };
   return (
     <Modal
       transparent
@@ -21,7 +46,11 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
       supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       onRequestClose={onClose}
     >
-      {children}
+      <ModalContext value={modal}>
+        <FirstInputContext value={initialFocusRef}>
+          <RevealErrorContext value={null}>{children}</RevealErrorContext>
+        </FirstInputContext>
+      </ModalContext>
     </Modal>
   );
 }
@@ -36,35 +65,37 @@ export function DialogFrame({ title, onClose, actions, children }: DialogProps) 
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose}>
+      <BaseModal.Backdrop className="absolute inset-0 bg-black/50" />
       <KeyboardAvoidingView
         behavior="padding"
-        className="flex-1 items-center justify-center bg-black/50 px-4"
+        style={{ flex: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: 16 }}
       >
-        <View
+        <BaseModal.Content
+          // The overlay keeps the focus inside, and gives it back.
+          focusScope={false}
+          aria-label={title}
           style={{ marginTop: top + 16, marginBottom: bottom + 16 }}
-          className="w-full max-w-[520px] shrink gap-4 rounded-panel border border-line bg-ground py-6"
+          className="w-full max-w-[520px] shrink gap-4 rounded-panel border border-line bg-ground py-6 web:outline-none"
         >
-          <Text role="heading" variant="title" className="px-6">
-            {title}
-          </Text>
+          <BaseModal.Header className="px-6">
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+          </BaseModal.Header>
           {children}
-          <View className="flex-row flex-wrap justify-end gap-2 px-6">{actions}</View>
-        </View>
+          <BaseModal.Footer className="flex-row flex-wrap justify-end gap-2 px-6">
+            {actions}
+          </BaseModal.Footer>
+        </BaseModal.Content>
       </KeyboardAvoidingView>
     </Overlay>
   );
 }
 
-export function Dialog({ children, ...frame }: DialogProps) {
+export function Dialog({ attempts, children, ...frame }: DialogProps & DialogBodyProps) {
   return (
     <DialogFrame {...frame}>
-      <ScrollView
-        className="shrink grow-0"
-        contentContainerClassName="gap-3 px-6"
-        keyboardShouldPersistTaps="handled"
-      >
-        {children}
-      </ScrollView>
+      <BaseModal.Body attempts={attempts}>{children}</BaseModal.Body>
     </DialogFrame>
   );
 }

@@ -1,7 +1,28 @@
 import { createPressable } from "@gluestack-ui/core/pressable/creator";
-import { Pressable as NativePressable, type PressableProps } from "react-native";
+import {
+  Pressable as NativePressable,
+  type PressableProps as NativePressableProps,
+} from "react-native";
+import { acceptTap, isTap } from "../double-tap";
 
-const StatefulPressable = createPressable<PressableProps>({ Root: NativePressable });
+export interface PressableProps extends NativePressableProps {
+  /** Quick taps on it each count, as on a digit, backspace or zoom. */
+  readonly isRepeatable?: boolean;
+}
+
+/** A surface that takes taps, with no look or role. To it, a double tap is one tap. */
+export function TapArea({ isRepeatable, onPress, ...props }: PressableProps) {
+  return (
+    <NativePressable
+      {...props}
+      onPress={(event) => {
+        if (!isTap(event) || acceptTap(isRepeatable)) onPress?.(event);
+      }}
+    />
+  );
+}
+
+const StatefulPressable = createPressable<PressableProps>({ Root: TapArea });
 
 /** Anything that can be tapped: big enough for a glove, and dimmed while pressed or disabled. */
 export function Pressable({ className = "", ...props }: PressableProps) {

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from "react";
-import { Pressable as NativePressable, View } from "react-native";
-import { Pressable } from "../pressable";
+import { View } from "react-native";
+import { Pressable, TapArea } from "../pressable";
 import { Text } from "../text";
 
 export function SectionTitle({
@@ -52,6 +52,7 @@ export function RowGroup({ children }: { readonly children: ReactNode }) {
 interface RowProps {
   readonly title: string;
   readonly detail?: string;
+  readonly warning?: string;
   readonly picture?: ReactNode;
   readonly onPress?: () => void;
   /** Controls of their own, at the end of the row. */
@@ -59,11 +60,11 @@ interface RowProps {
 }
 
 /** The whole row takes a tap, but the button that a screen reader finds is the title alone. */
-export function Row({ title, detail, picture, onPress, children }: RowProps) {
+export function Row({ title, detail, warning, picture, onPress, children }: RowProps) {
   const heading = <Text variant="strong">{title}</Text>;
   return (
     <View className="min-h-16 grow flex-row items-center pr-2">
-      <NativePressable
+      <TapArea
         accessible={false}
         tabIndex={-1}
         onPress={onPress}
@@ -83,8 +84,13 @@ export function Row({ title, detail, picture, onPress, children }: RowProps) {
               {detail}
             </Text>
           ) : null}
+          {warning ? (
+            <Text variant="label" tone="caution">
+              {warning}
+            </Text>
+          ) : null}
         </View>
-      </NativePressable>
+      </TapArea>
       {children}
     </View>
   );

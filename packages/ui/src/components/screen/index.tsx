@@ -7,6 +7,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../button";
 import { Text } from "../text";
+import { ToastOutlet } from "../toast-outlet";
 
 interface ScrollingFormProps {
   readonly children: ReactNode;
@@ -31,13 +32,15 @@ export function ScrollingForm({ children, scrollRef }: ScrollingFormProps) {
 interface ScreenProps extends ScrollingFormProps {
   readonly title: string;
   readonly onBack?: () => void;
+  /** At the end of the title's row. */
+  readonly headerAction?: ReactNode;
   /** Stays in reach below the scrolling content. */
   readonly footer?: ReactNode;
 }
 
 const COLUMN = "w-full max-w-[820px] self-center px-4";
 
-export function Screen({ title, onBack, footer, children, scrollRef }: ScreenProps) {
+export function Screen({ title, onBack, headerAction, footer, children, scrollRef }: ScreenProps) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
     <View
@@ -53,10 +56,13 @@ export function Screen({ title, onBack, footer, children, scrollRef }: ScreenPro
         <Text role="heading" variant="reading" className="flex-1">
           {title}
         </Text>
+        {headerAction}
       </View>
       <ScrollingForm scrollRef={scrollRef}>
-        <View className={`${COLUMN} grow gap-6 pb-6`}>{children}</View>
+        {/* The last row can be scrolled clear of a toast. */}
+        <View className={`${COLUMN} grow gap-6 pb-18`}>{children}</View>
       </ScrollingForm>
+      <ToastOutlet isFloating />
       {footer && (
         <View className="border-t border-line">
           <View className={`${COLUMN} gap-2 py-3`}>{footer}</View>

@@ -1,27 +1,32 @@
+import { createSelect } from "@gluestack-ui/core/select/creator";
 import { useState } from "react";
-import { FlatList, View } from "react-native";
-import { Button } from "../button";
-import { DialogFrame } from "../dialog";
+import { View } from "react-native";
 import { Icon } from "../icon";
 import { Pressable } from "../pressable";
 import type { ChoiceProps } from "../segments";
 import { Text } from "../text";
 import { FieldBox, useLabelClearance } from "../text-box";
-import { Checkbox } from "../toggles";
+import { OptionDialog } from "./option-dialog";
+
+const BaseSelect = createSelect(
+  { Root: View, Trigger: Pressable, Input: Text, Icon },
+  // In a browser gluestack's own list is the system's menu, with no pictures and small rows.
+  {} as Parameters<typeof createSelect>[1],
+);
 
 /** A field that opens a list of any length to choose from. */
-export function Select<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+export function Select<Value>(props: ChoiceProps<Value>) {
+  const { label, options, value } = props;
   const [isOpen, setIsOpen] = useState(false);
   const clearance = useLabelClearance();
   const chosen = options.find((option) => option.value === value)?.label ?? "";
-  const close = () => setIsOpen(false);
 
   return (
-    <View>
+    <BaseSelect onOpen={() => setIsOpen(true)}>
       <FieldBox label={label}>
-        <Pressable
+        <BaseSelect.Trigger
           aria-label={`${label}: ${chosen}`}
-          onPress={() => setIsOpen(true)}
+          tabIndex={0}
           className="grow flex-row items-center gap-2 px-3"
         >
           <Text
@@ -32,36 +37,10 @@ export function Select<Value>({ label, options, value, onChange }: ChoiceProps<V
           >
             {chosen}
           </Text>
-          <Icon name="chevron-down" tone="muted" />
-        </Pressable>
+          <BaseSelect.Icon name="chevron-down" tone="muted" />
+        </BaseSelect.Trigger>
       </FieldBox>
-      {isOpen && (
-        <DialogFrame
-          title={label}
-          onClose={close}
-          actions={<Button label="Cancel" onPress={close} />}
-        >
-          <FlatList
-            role="radiogroup"
-            aria-label={label}
-            className="shrink grow-0 px-2"
-            data={options}
-            initialNumToRender={30}
-            renderItem={({ item }) => (
-              <Checkbox
-                role="radio"
-                label={item.label}
-                picture={item.picture}
-                isOn={item.value === value}
-                onChange={() => {
-                  close();
-                  onChange(item.value);
-                }}
-              />
-            )}
-          />
-        </DialogFrame>
-      )}
-    </View>
+      {isOpen && <OptionDialog {...props} onClose={() => setIsOpen(false)} />}
+    </BaseSelect>
   );
 }

@@ -1,22 +1,31 @@
 import BottomSheet, {
   BottomSheetBackdrop,
+  useBottomSheet,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { TapArea } from "../pressable";
 
 const WIDEST_DP = 640;
 
 function Backdrop(props: BottomSheetBackdropProps) {
+  const { close } = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...props}
-      accessibilityLabel="Dismiss"
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      // Its own tap would close the sheet that a double tap has just opened.
+      pressBehavior="none"
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.25}
-    />
+    >
+      <TapArea role="button" aria-label="Dismiss" className="flex-1" onPress={() => close()} />
+    </BottomSheetBackdrop>
   );
 }
 

@@ -1,6 +1,8 @@
 import { tva } from "@gluestack-ui/utils/nativewind-utils";
-import { useState, type ReactNode, type Ref } from "react";
+import { use, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
 import { Platform, TextInput, useWindowDimensions, View, type TextInputProps } from "react-native";
+import { FirstInputContext } from "../dialog/dialog-contexts";
+import { noteOtherInput } from "../double-tap";
 import { ErrorText, Text } from "../text";
 
 /** The number pads of iOS and of browsers have no minus key. */
@@ -62,24 +64,37 @@ export function TextBox({
   isReading,
   state,
   className = "",
+  ref,
+  onChangeText,
   onFocus,
   onBlur,
   ...props
 }: TextBoxProps) {
   const [isFocused, setIsFocused] = useState(false);
   const clearance = useLabelClearance();
+  const input = useRef<TextInput>(null);
+  const firstInput = use(FirstInputContext);
+  useImperativeHandle(ref, () => input.current!, []);
+  useImperativeHandle(props.autoFocus ? firstInput : null, () => input.current!, []);
+  const outline = state ?? (error ? "wrong" : isFocused ? "active" : "idle");
   const type = isReading ? "font-display text-[26px]" : "font-plain text-[18px]";
   return (
     <View className={`gap-1 ${className}`}>
-      <FieldBox label={label} state={state ?? (error ? "wrong" : isFocused ? "active" : "idle")}>
+      <FieldBox label={label} state={outline}>
         <TextInput
+          ref={input}
           aria-label={label}
-          className={`w-full grow px-3 pb-1 text-ink web:outline-none ${type} ${props.multiline ? "min-h-24 web:resize-none" : ""}`}
+          aria-invalid={outline === "wrong"}
+          className={`w-full grow px-3 pb-1 text-ink web:outline-none ${type} ${props.multiline ? "web:resize-none" : ""}`}
           style={clearance}
           placeholderTextColorClassName="accent-muted-ink"
           textAlignVertical={props.multiline ? "top" : "center"}
           autoCorrect={props.multiline === true}
           autoComplete="off"
+          onChangeText={(text) => {
+            noteOtherInput();
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -1,4 +1,6 @@
+import type { Ref } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { useRevealedError } from "../dialog/dialog-contexts";
 
 export const TONES = {
   ink: "text-ink",
@@ -26,6 +28,7 @@ const VARIANTS = {
 export interface TextProps extends NativeTextProps {
   readonly variant?: keyof typeof VARIANTS;
   readonly tone?: Tone;
+  readonly ref?: Ref<NativeText>;
 }
 
 export function Text({ variant = "body", tone = "ink", className = "", ...props }: TextProps) {
@@ -40,9 +43,10 @@ export function ErrorText({
   readonly children?: string;
   readonly className?: string;
 }) {
+  const ref = useRevealedError(!!children);
   if (!children) return null;
   return (
-    <Text role="alert" variant="label" tone="danger" className={className}>
+    <Text ref={ref} role="alert" variant="label" tone="danger" className={className}>
       {children}
     </Text>
   );

@@ -1,8 +1,10 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
-import { Icon } from "../icon";
+import { createCheckbox } from "@gluestack-ui/core/checkbox/creator";
+import { createSwitch } from "@gluestack-ui/core/switch/creator";
+import { View, type ViewProps } from "react-native";
 import { Pressable } from "../pressable";
+import { ChoiceRoot } from "../pressable/choice-root";
 import { Text } from "../text";
+import { INDICATOR_CLASS, Tick, TICK_ROW_CLASS, TickLabel, type TickLabelProps } from "./tick-row";
 
 interface ToggleProps {
   readonly label: string;
@@ -11,66 +13,61 @@ interface ToggleProps {
   readonly disabled?: boolean;
 }
 
-interface CheckboxProps extends ToggleProps {
-  readonly role?: "checkbox" | "radio";
-  readonly detail?: string;
-  readonly picture?: ReactNode;
-}
+const BaseCheckbox = createCheckbox<ViewProps, ViewProps, object, TickLabelProps, ViewProps>({
+  Root: ChoiceRoot,
+  Indicator: View,
+  Icon: Tick,
+  Label: TickLabel,
+  Group: View,
+});
 
-/** A row to tick. With the role `radio` it is one of a set. */
-export function Checkbox({
-  label,
-  detail,
-  picture,
-  isOn,
-  onChange,
-  disabled,
-  role = "checkbox",
-}: CheckboxProps) {
-  const shape = role === "radio" ? "rounded-full" : "rounded-small";
+/** A row to tick. */
+export function Checkbox({ isOn, onChange, disabled, ...text }: ToggleProps & TickLabelProps) {
   return (
-    <Pressable
-      role={role}
-      aria-label={label}
-      aria-checked={isOn}
-      disabled={disabled}
-      onPress={() => onChange(!isOn)}
-      className="flex-row items-center gap-3 px-4 py-3"
+    <BaseCheckbox
+      aria-label={text.label}
+      value={text.label}
+      isChecked={isOn}
+      isDisabled={disabled}
+      onChange={onChange}
+      className={TICK_ROW_CLASS}
     >
-      <View
-        className={`size-6 items-center justify-center ${shape} ${isOn ? "bg-accent" : "border-2 border-muted-ink"}`}
-      >
-        {isOn && <Icon name="check" tone="white" size={16} />}
-      </View>
-      {picture}
-      <View className="flex-1">
-        <Text>{label}</Text>
-        {detail !== undefined && (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        )}
-      </View>
-    </Pressable>
+      <BaseCheckbox.Indicator className={`${INDICATOR_CLASS} rounded-small`}>
+        <BaseCheckbox.Icon />
+      </BaseCheckbox.Indicator>
+      <BaseCheckbox.Label {...text} />
+    </BaseCheckbox>
   );
 }
 
-export function Switch({ label, isOn, onChange, disabled }: ToggleProps) {
+interface LabelledTrackProps extends Pick<ToggleProps, "label" | "disabled"> {
+  readonly value: boolean;
+  readonly onValueChange?: (value: boolean) => void;
+}
+
+/** The system's switch is too small for a glove, so the label and the track are one target. */
+function LabelledTrack({ label, value, onValueChange, disabled }: LabelledTrackProps) {
   return (
     <Pressable
       role="switch"
       aria-label={label}
-      aria-checked={isOn}
+      aria-checked={value}
       disabled={disabled}
-      onPress={() => onChange(!isOn)}
+      onPress={() => onValueChange?.(!value)}
       className="flex-row items-center justify-between gap-3 self-stretch"
     >
-      <Text>{label}</Text>
+      <Text className="shrink">{label}</Text>
       <View
-        className={`h-8 w-13 rounded-full p-1 ${isOn ? "items-end bg-accent" : "items-start bg-muted-ink/50"}`}
+        className={`h-8 w-13 rounded-full p-1 ${value ? "items-end bg-accent" : "items-start bg-muted-ink/50"}`}
       >
         <View className="size-6 rounded-full bg-white" />
       </View>
     </Pressable>
   );
+}
+
+const BaseSwitch = createSwitch({ Root: LabelledTrack });
+
+export function Switch({ label, isOn, onChange, disabled }: ToggleProps) {
+  return <BaseSwitch label={label} value={isOn} isDisabled={disabled} onToggle={onChange} />;
 }

@@ -1,0 +1,2 @@
+/** What gluestack builds a checkbox or a radio on. */
+export { Pressable as ChoiceRoot } from ".";

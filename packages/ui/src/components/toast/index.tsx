@@ -1,0 +1,48 @@
+/* What is being said in passing. It needs no React, so that a session or a store can speak. */
+import { createStore } from "zustand/vanilla";
+import type { IconName } from "../icon";
+
+export interface ToastAction {
+  readonly label: string;
+  /** If it throws, the toast stays and shows the error's message. */
+  readonly run: () => unknown;
+}
+
+export interface ToastContent {
+  readonly text: string;
+  readonly icon?: IconName;
+  /** With one, the toast has no time limit: a wrong tap in the sun may not be noticed at once. */
+  readonly action?: ToastAction;
+  /** Actions of one topic wait behind each other, as the Undos of several deletions do. */
+  readonly topic?: string;
+}
+
+export interface ShownToast extends ToastContent {
+  readonly id: number;
+}
+
+/** Oldest first. On screen are the newest with an action, and the one without. */
+export const toastStore = createStore<readonly ShownToast[]>(() => []);
+
+let lastId = 0;
+
+function keepToasts(keeps: (toast: ShownToast) => boolean, ...added: ShownToast[]): void {
+  toastStore.setState((toasts) => [...toasts.filter(keeps), ...added], true);
+}
+
+export function showToast(content: ToastContent): void {
+  const { action, topic } = content;
+  keepToasts(
+    (old) => (action ? !old.action || (topic !== undefined && old.topic === topic) : !!old.action),
+    { ...content, id: ++lastId },
+  );
+}
+
+export function removeToast({ id }: ShownToast): void {
+  keepToasts((toast) => toast.id !== id);
+}
+
+/** Those of one topic, or all. */
+export function dismissToasts(topic?: string): void {
+  keepToasts((toast) => topic !== undefined && toast.topic !== topic);
+}
