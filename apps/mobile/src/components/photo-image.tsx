@@ -5,7 +5,6 @@ import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLoaded } from "../lib/use-loaded";
 import { useOpenArea } from "../state/open-area-context";
-import { repository } from "../state/services";
 
 interface PhotoImageProps {
   readonly photo: Photo;
@@ -14,12 +13,25 @@ interface PhotoImageProps {
   readonly size: "thumbnail" | "full";
 }
 
+/** The address is released once the photo leaves the screen. */
+function usePhotoUri({ localUri }: Photo) {
+  const { photos } = useOpenArea();
+  return useLoaded(
+    useCallback(
+      async (leaving: AbortSignal) => {
+        const { uri, release } = await photos.open({ localUri });
+        if (leaving.aborted) release();
+        else leaving.addEventListener("abort", release);
+        return uri;
+      },
+      [photos, localUri],
+    ),
+  );
+}
+
 /** Fills its parent. */
 export function PhotoImage({ photo, label, size }: PhotoImageProps) {
-  const areaId = useOpenArea().area.id;
-  const { value: uri, error } = useLoaded(
-    useCallback(() => repository.photoFiles.uriOf(areaId, photo), [areaId, photo]),
-  );
+  const { value: uri, error } = usePhotoUri(photo);
   const [isUnreadable, setIsUnreadable] = useState(false);
   const isThumbnail = size === "thumbnail";
 

@@ -1,9 +1,9 @@
-/** How browsers, Android and iOS say it. */
-const STORAGE_FULL =
-  /^QuotaExceededError|No space left on device|” is out of space|there isn’t enough space/;
+import { isStorageFull } from "@outcrop/mobile/errors";
+import { ZodError } from "zod";
 
+/** What to tell the user. */
 export function messageOf(error: unknown): string {
-  if (STORAGE_FULL.test(String(error)))
-    return "The device's storage is full. Free some space and try again.";
+  if (isStorageFull(error)) return "The device's storage is full. Free some space and try again.";
+  if (error instanceof ZodError) return "What was stored is damaged.";
   return error instanceof Error ? error.message : String(error);
 }

@@ -1,4 +1,5 @@
 import type { OnProgress } from "@outcrop/geology";
+import { logError } from "@outcrop/mobile/errors";
 import { useEffect, useState } from "react";
 import { createStore, useStore } from "zustand";
 import { messageOf } from "./error-message";
@@ -34,10 +35,9 @@ function createTask() {
         await work(stage);
         state.setState({ isBusy: false }, true);
       } catch (error) {
-        state.setState(
-          { isBusy: false, error: error instanceof Cancelled ? undefined : messageOf(error) },
-          true,
-        );
+        const isCancelled = error instanceof Cancelled;
+        if (!isCancelled) logError(state.getState().progress?.label ?? "Running an action", error);
+        state.setState({ isBusy: false, error: isCancelled ? undefined : messageOf(error) }, true);
       }
     },
     cancel: () => running.abort(),

@@ -1,63 +1,154 @@
-import type { Formation, OutcropRecord, OnProgress, RecordFilter } from "@outcrop/geology";
-import type { Batch, Repository } from "@outcrop/mobile/storage";
+import {
+  formationIdsOf,
+  NO_FILTER,
+  type Formation,
+  type Instant,
+  type OutcropRecord,
+  type OnProgress,
+  type Photo,
+  type RecordFilter,
+} from "@outcrop/geology";
+import { logging } from "@outcrop/mobile/errors";
+import {
+  refuseIfInUse,
+  type AppliedChange,
+  type AreaChange,
+  type ChangeOptions,
+  type ChangeOutcome,
+  type Repository,
+  type StoredDraft,
+} from "@outcrop/mobile/storage";
 import { createStore } from "zustand/vanilla";
-import { areaDataOf, withFilter, withFormations, withRecordChange } from "./area-data";
+import { areaDataOf, withFilter, withFormations, withRecords, type AreaData } from "./area-data";
+
+export interface PutBack {
+  readonly records: readonly OutcropRecord[];
+  /** For the user: what could not be put back just as it was. */
+  readonly notice?: string;
+}
+
+export interface Undoable {
+  /** Those saved, as stored. */
+  readonly records: readonly OutcropRecord[];
+  /** Leaves alone what has been edited since. */
+  readonly undo: () => Promise<PutBack>;
+}
 
 export type OpenArea = Awaited<ReturnType<typeof openArea>>;
 
-/** Loads an area. Each action changes what the screens show only once the repository has it. */
-export async function openArea(repository: Repository, areaId: string) {
+/**
+ * Loads an area. Each action changes what the screens show only once the repository has it.
+ * `reloadTypes` is called after a change that may have added or removed a record type.
+ */
+export async function openArea(
+  repository: Repository,
+  areaId: string,
+  reloadTypes: () => Promise<void> = async () => {},
+) {
+  const loadData = async () =>
+    areaDataOf(await repository.formations.list(areaId), await repository.records.list(areaId));
   const area = await repository.areas.get(areaId);
   if (!area) throw new Error("This mapping area is not on this device.");
-  const load = async () =>
-    areaDataOf(await repository.formations.list(areaId), await repository.records.list(areaId));
-  const loaded = await load();
-  const data = createStore(() => loaded);
+  const loaded = await loadData();
+  const data = createStore<AreaData>(() => loaded);
 
-  async function reloadFormations(): Promise<void> {
-    const formations = await repository.formations.list(areaId);
-    data.setState((state) => withFormations(state, formations));
+  function show({ records, formations }: ChangeOutcome, isArrival = false): OutcropRecord[] {
+    const saved: OutcropRecord[] = [];
+    const deletedIds: string[] = [];
+    records.forEach(({ id, after }) => (after ? saved.push(after) : deletedIds.push(id)));
+    data.setState((state) => {
+      let next = isArrival ? { ...withFilter(state, NO_FILTER), arrivals: saved } : state;
+      if (formations) next = withFormations(next, formations);
+      return withRecords(next, saved, deletedIds);
+    });
+    return saved;
   }
 
-  function replace(id: string | undefined, after: OutcropRecord | undefined): void {
-    data.setState((state) => {
-      const before =
-        id === undefined ? undefined : state.records.findLast((record) => record.id === id);
-      return withRecordChange(state, before, after);
-    });
+  const refreshTypes = () => reloadTypes().catch(logging("Reloading the record types"));
+
+  async function showPutBack(outcome: ChangeOutcome): Promise<PutBack> {
+    await refreshTypes();
+    return { records: show(outcome), notice: outcome.notice };
+  }
+
+  const undoOf =
+    ({ undo }: AppliedChange) =>
+    () =>
+      undo().then(showPutBack);
+
+  /** `isArrival` is for an import or a merge, whose records the map goes to. */
+  async function applyChange(
+    change: AreaChange,
+    { isArrival, ...options }: ChangeOptions & { readonly isArrival?: boolean } = {},
+  ): Promise<Undoable> {
+    const applied = await repository.applyChange(areaId, change, options);
+    if (change.types?.length) await refreshTypes();
+    return { records: show(applied, isArrival), undo: undoOf(applied) };
   }
 
   return {
     area,
     data,
+    applyChange,
     setFilter: (filter: RecordFilter) => data.setState((state) => withFilter(state, filter)),
+    getRecord: (id: string) => repository.records.get(areaId, id),
 
     /** What `onSaved` changes joins the same render, so the map places its symbols once. */
     async saveRecord(
       record: OutcropRecord,
-      onSaved: (saved: OutcropRecord) => void,
+      onSaved: (saved: OutcropRecord, undo: Undoable["undo"]) => void,
+      alongWith: readonly OutcropRecord[] = [],
     ): Promise<void> {
-      const existing = await repository.records.get(areaId, record.id);
-      const saved = await repository.records.save(record);
-      replace(existing?.id, saved);
-      onSaved(saved);
+      const applied = await repository.applyChange(areaId, { records: [...alongWith, record] });
+      onSaved(show(applied).at(-1) ?? record, undoOf(applied));
     },
-    async deleteRecord(id: string): Promise<void> {
-      await repository.records.delete(areaId, id);
-      replace(id, undefined);
-    },
-    async saveFormations(formations: readonly Formation[]): Promise<void> {
-      await repository.saveBatch(areaId, { formations });
-      await reloadFormations();
-    },
+
+    /** Throws if records use it. */
     async deleteFormation(id: string) {
-      const outcome = await repository.formations.delete(areaId, id);
-      await reloadFormations();
-      return outcome;
+      const { formationsById, records } = data.getState();
+      const recordCount = records.filter((record) => formationIdsOf(record).includes(id)).length;
+      if (recordCount > 0)
+        refuseIfInUse(formationsById.get(id)?.name ?? "It", { status: "in-use", recordCount });
+      return { status: "deleted" as const, ...(await applyChange({ deletedFormationIds: [id] })) };
     },
-    async saveImport(batch: Batch, onProgress: OnProgress): Promise<void> {
-      await repository.saveBatch(areaId, batch, onProgress);
-      data.setState({ ...(await load()), arrivals: batch.records }, true);
+    deleteRecord: (id: string) => applyChange({ deletedRecordIds: [id] }),
+    saveFormations: (formations: readonly Formation[]) => applyChange({ formations }),
+    saveImport: (change: AreaChange, onProgress: OnProgress) =>
+      applyChange(change, { onProgress, isArrival: true }),
+
+    /** For when records have changed by another way than these actions, or could not all be read. */
+    async reload(): Promise<void> {
+      const fresh = await loadData();
+      await refreshTypes();
+      data.setState(({ filter }) => withFilter(fresh, filter));
+    },
+    faults: () => repository.faults(areaId),
+    snapshot: () => repository.areas.snapshot(areaId),
+    markBackedUp: (revision: number, at: Instant) =>
+      repository.areas.markBackedUp(areaId, revision, at),
+
+    recentlyDeleted: {
+      list: () => repository.recentlyDeleted.list(areaId),
+      restore: (ids: readonly string[]) =>
+        repository.recentlyDeleted.restore(areaId, ids).then(showPutBack),
+      erase: (ids: readonly string[]) => repository.recentlyDeleted.erase(areaId, ids),
+    },
+    drafts: {
+      get: () => repository.drafts.get(areaId),
+      save: (draft: StoredDraft) => repository.drafts.save(areaId, draft),
+      delete: () => repository.drafts.delete(areaId),
+      setAside: () => repository.drafts.setAside(areaId),
+    },
+    photos: {
+      add: (sourceUri: string, fileName: string) =>
+        repository.photoFiles.add(areaId, sourceUri, fileName),
+      /** A file that cannot be removed now is cleared away on a later run of the app. */
+      discard: (photos: readonly Photo[]) =>
+        repository.photoFiles.discard(areaId, photos).catch(logging("Discarding photos")),
+      open: ({ localUri }: Pick<Photo, "localUri">) =>
+        repository.photoFiles.addressOf(areaId, localUri),
+      sizeOf: ({ localUri }: Photo) => repository.photoFiles.sizeOf(areaId, localUri),
+      read: ({ localUri }: Photo) => repository.photoFiles.read(areaId, localUri),
     },
   };
 }

@@ -18,6 +18,7 @@ export function openDeviceFiles(rootName: string): FileStore {
       return folder.exists ? folder.list().map((child) => child.name) : [];
     },
     exists: async (path) => fileAt(path).exists,
+    sizeOf: async (path) => (fileAt(path).exists ? fileAt(path).size : undefined),
     readText: async (path) => fileAt(path).text(),
     readBytes: async (path) => fileAt(path).bytes(),
     write: async (path, content) => newFileAt(path).write(content),
@@ -29,6 +30,6 @@ export function openDeviceFiles(rootName: string): FileStore {
       if (folder.exists) folder.delete();
       else if (fileAt(path).exists) fileAt(path).delete();
     },
-    uriOf: async (path) => fileAt(path).uri,
+    addressOf: async (path) => ({ uri: fileAt(path).uri, release() {} }),
   };
 }

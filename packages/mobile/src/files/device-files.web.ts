@@ -29,15 +29,11 @@ export function openDeviceFiles(rootName: string): FileStore {
     },
   });
 
-  const objectUrls = new Map<string, string>();
   return {
     ...files,
-    async uriOf(path) {
-      const url =
-        objectUrls.get(path) ??
-        URL.createObjectURL(new Blob([(await files.readBytes(path)).slice()]));
-      objectUrls.set(path, url);
-      return url;
+    async addressOf(path) {
+      const uri = URL.createObjectURL(new Blob([(await files.readBytes(path)) as BlobPart]));
+      return { uri, release: () => URL.revokeObjectURL(uri) };
     },
   };
 }

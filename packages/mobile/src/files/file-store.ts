@@ -1,8 +1,18 @@
+import { logging } from "../errors";
+
+/** An address for an image view. A browser keeps the file in memory until it is released. */
+export interface FileAddress {
+  readonly uri: string;
+  release(): void;
+}
+
 /** A folder of files. Paths are relative to it, joined by `/`, with names of `A-Za-z0-9._-`. */
 export interface FileStore {
   /** The names in a folder, in no order. A folder that does not exist is empty. */
   list(folder: string): Promise<string[]>;
   exists(path: string): Promise<boolean>;
+  /** In bytes. Absent for a file that does not exist. */
+  sizeOf(path: string): Promise<number | undefined>;
   readText(path: string): Promise<string>;
   readBytes(path: string): Promise<Uint8Array>;
   /** Writes in place, making folders as needed. A crash can leave the file cut short. */
@@ -13,8 +23,7 @@ export interface FileStore {
   rename(from: string, to: string): Promise<void>;
   /** Removes a file or a whole folder, if it exists. */
   remove(path: string): Promise<void>;
-  /** An address for an image view or a share sheet. It is good for this run of the app only. */
-  uriOf(path: string): Promise<string>;
+  addressOf(path: string): Promise<FileAddress>;
 }
 
 const TEMPORARY_SUFFIX = ".tmp";
@@ -25,6 +34,12 @@ export async function publish(
   path: string,
   content: string | Uint8Array,
 ): Promise<void> {
-  await files.write(path + TEMPORARY_SUFFIX, content);
-  await files.rename(path + TEMPORARY_SUFFIX, path);
+  const temporary = path + TEMPORARY_SUFFIX;
+  try {
+    await files.write(temporary, content);
+    await files.rename(temporary, path);
+  } catch (error) {
+    await files.remove(temporary).catch(logging("Removing a half-written file"));
+    throw error;
+  }
 }

@@ -14,11 +14,15 @@ export interface FlatStore {
 }
 
 /** Folders and files on top of a store that has neither. */
-export function createFlatFiles(store: FlatStore): Omit<FileStore, "uriOf"> {
+export function createFlatFiles(store: FlatStore): Omit<FileStore, "addressOf"> {
   async function read(path: string): Promise<FlatContent> {
     const content = await store.get(path);
     if (content === undefined) throw new Error(`${path} does not exist`);
     return content;
+  }
+  async function readBytes(path: string): Promise<Uint8Array> {
+    const content = await read(path);
+    return typeof content === "string" ? new TextEncoder().encode(content) : content;
   }
   const prefixOf = (folder: string) => (folder === "" ? "" : `${folder}/`);
 
@@ -29,14 +33,12 @@ export function createFlatFiles(store: FlatStore): Omit<FileStore, "uriOf"> {
       return [...new Set(paths.map((path) => path.slice(prefix.length).replace(/\/.*/, "")))];
     },
     exists: store.has,
+    sizeOf: async (path) => ((await store.has(path)) ? (await readBytes(path)).length : undefined),
     async readText(path) {
       const content = await read(path);
       return typeof content === "string" ? content : new TextDecoder().decode(content);
     },
-    async readBytes(path) {
-      const content = await read(path);
-      return typeof content === "string" ? new TextEncoder().encode(content) : content;
-    },
+    readBytes,
     write: store.put,
     async copyIn(sourceUri, path) {
       const source = await fetch(sourceUri);

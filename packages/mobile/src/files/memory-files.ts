@@ -16,5 +16,5 @@ export function createMemoryFiles(contents = new Map<string, FlatContent>()): Fi
     },
     delete: async (paths) => paths.forEach((path) => contents.delete(path)),
   });
-  return { ...files, uriOf: async (path) => `memory:${path}` };
+  return { ...files, addressOf: async (path) => ({ uri: `memory:${path}`, release() {} }) };
 }

@@ -1,91 +1,83 @@
-import {
-  areaProblems,
-  formationIdsOf,
-  withItem,
-  type OutcropRecord,
-  type OnProgress,
-  type Photo,
-} from "@outcrop/geology";
-import type { AreaShelf } from "./area-shelf";
-import { checkedBatch, refuseProblems } from "./checks";
-import { areaFolders, photoPath } from "./format";
-import type { Batch, Repository } from "./repository";
+import { BUILT_IN, formationIdsOf, withItem, type OutcropRecord } from "@outcrop/geology";
+import type { AreaChanges } from "./area-changes";
+import { liveRecord, liveRecords, orderedFormations } from "./area-contents";
+import { removeUnnamedPhotos } from "./photo-files";
+import type { AreaSnapshot, Repository } from "./repository";
+import type { StoredAreas } from "./stored-areas";
 import type { StoredFiles } from "./stored-files";
-
-type AreaCollections = Pick<
-  Repository,
-  "areas" | "formations" | "records" | "photos" | "photoFiles" | "saveBatch"
->;
 
 export function areaCollections(
   stored: StoredFiles,
-  shelf: AreaShelf,
-  recordTypes: Repository["recordTypes"],
-): AreaCollections {
-  const { files } = stored;
-  const getRecord = async (areaId: string, id: string) =>
-    (await shelf.open(areaId)).records.get(id);
+  areas: StoredAreas,
+  changes: AreaChanges,
+): Pick<Repository, "areas" | "formations" | "records" | "photos"> {
+  const contentsOf = async (areaId: string) => (await areas.open(areaId)).contents;
+  const getRecord = async (areaId: string, id: string) => liveRecord(await contentsOf(areaId), id);
   const listPhotos = async (areaId: string, recordId: string) =>
     (await getRecord(areaId, recordId))?.photos ?? [];
 
   async function existingRecord(areaId: string, id: string): Promise<OutcropRecord> {
-    const record = await getRecord(areaId, id);
+    const record = liveRecord((await areas.openWhole(areaId)).contents, id);
     if (!record) throw new Error("This record no longer exists");
     return record;
   }
 
-  async function saveBatch(areaId: string, batch: Batch, onProgress?: OnProgress): Promise<void> {
-    const area = await shelf.open(areaId);
-    const target = { areaId, area, types: await recordTypes.list(), files };
-    await area.commit(await checkedBatch(batch, target, onProgress), onProgress);
-  }
-
-  async function release(areaId: string, photos: readonly Photo[]): Promise<void> {
-    for (const { recordId, localUri } of photos) {
-      const isSaved = (await listPhotos(areaId, recordId)).some(
-        (saved) => saved.localUri === localUri,
-      );
-      if (!isSaved && !stored.hasFaultUnder(areaFolders(areaId).root))
-        await files.remove(photoPath(areaId, localUri));
-    }
+  async function snapshot(id: string): Promise<AreaSnapshot> {
+    const area = await areas.openWhole(id);
+    const { name, createdAt, updatedAt } = area.existingHeader().summary;
+    const types = await changes.customTypesOf(area);
+    const typeIds = new Set([...Object.keys(BUILT_IN), ...types.map((type) => type.id)]);
+    return {
+      area: { id, name, createdAt, updatedAt },
+      formations: orderedFormations(area.contents),
+      types,
+      // A record whose type was lost with a damaged file goes as the Other that it shows as.
+      records: liveRecords(area.contents).map((record) =>
+        typeIds.has(record.typeId) ? record : { ...record, typeId: BUILT_IN.other.id },
+      ),
+      revision: area.revision(),
+    };
   }
 
   return {
-    saveBatch,
     areas: {
-      list: shelf.summaries,
-      get: async (id) => (await shelf.summaries()).find((area) => area.id === id),
-      async save(area) {
-        refuseProblems(areaProblems(area));
-        await (await shelf.open(area.id)).saveArea({ ...area, name: area.name.trim() });
-      },
-      delete: shelf.remove,
+      list: async () =>
+        (await areas.headers())
+          .map(({ summary }) => summary)
+          .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt)),
+      get: async (id) => (await areas.header(id))?.summary,
+      save: changes.saveArea,
+      delete: areas.remove,
+      create: changes.createArea,
+      snapshot,
+      markBackedUp: async (id, backedUpEntry, backedUpAt) =>
+        (await areas.openWhole(id)).commit({ backedUpEntry }, { summary: { backedUpAt } }),
     },
     formations: {
-      list: async (areaId) =>
-        [...(await shelf.open(areaId)).formations.values()].sort(
-          (a, b) => a.sortOrder - b.sortOrder,
-        ),
-      get: async (areaId, id) => (await shelf.open(areaId)).formations.get(id),
-      save: (formation) => saveBatch(formation.areaId, { formations: [formation] }),
+      list: async (areaId) => orderedFormations(await contentsOf(areaId)),
+      get: async (areaId, id) => (await contentsOf(areaId)).formations.get(id),
+      async save(formation) {
+        await changes.apply(formation.areaId, { formations: [formation] });
+      },
       async delete(areaId, id) {
-        const area = await shelf.open(areaId);
-        const users = [...area.records.values()].filter((record) =>
+        const users = liveRecords(await contentsOf(areaId)).filter((record) =>
           formationIdsOf(record).includes(id),
         );
         if (users.length > 0) return { status: "in-use", recordCount: users.length };
-        await area.commit({ deletedFormationId: id });
+        await changes.apply(areaId, { deletedFormationIds: [id] });
         return { status: "deleted" };
       },
     },
     records: {
-      list: async (areaId) => Array.from((await shelf.open(areaId)).records.values()),
+      list: async (areaId) => liveRecords(await contentsOf(areaId)),
       get: getRecord,
       async save(record) {
-        await saveBatch(record.areaId, { records: [record] });
+        await changes.apply(record.areaId, { records: [record] });
         return existingRecord(record.areaId, record.id);
       },
-      delete: async (areaId, id) => (await shelf.open(areaId)).commit({ deletedRecordId: id }),
+      async delete(areaId, id) {
+        await changes.apply(areaId, { deletedRecordIds: [id] });
+      },
     },
     photos: {
       list: listPhotos,
@@ -93,39 +85,15 @@ export function areaCollections(
         (await listPhotos(areaId, recordId)).find((photo) => photo.id === id),
       async save(areaId, photo) {
         const record = await existingRecord(areaId, photo.recordId);
-        await saveBatch(areaId, {
-          records: [{ ...record, photos: withItem(record.photos ?? [], photo) }],
-        });
+        const photos = withItem(record.photos ?? [], photo);
+        await changes.apply(areaId, { records: [{ ...record, photos }] });
       },
       async delete(areaId, recordId, id) {
         const record = await existingRecord(areaId, recordId);
-        const photos = record.photos ?? [];
-        await saveBatch(areaId, {
-          records: [{ ...record, photos: photos.filter((photo) => photo.id !== id) }],
-        });
-        await release(areaId, photos);
-      },
-    },
-    photoFiles: {
-      async add(areaId, sourceUri, fileName) {
-        // Opening first gets the area's leftovers cleared before this file could look like one.
-        await shelf.open(areaId);
-        stored.assertWritable(areaFolders(areaId).root);
-        const path = photoPath(areaId, fileName);
-        if (await files.exists(path)) throw new Error(`There is already a photo named ${fileName}`);
-        try {
-          await files.copyIn(sourceUri, path);
-        } catch (error) {
-          await files.remove(path);
-          throw error;
-        }
-        return fileName;
-      },
-      release,
-      async uriOf(areaId, { localUri }) {
-        const path = photoPath(areaId, localUri);
-        if (!(await files.exists(path))) throw new Error("The photo's file is missing");
-        return files.uriOf(path);
+        const photos = record.photos?.filter((photo) => photo.id !== id);
+        await changes.apply(areaId, { records: [{ ...record, photos }] });
+        const names = record.photos?.map(({ localUri }) => localUri) ?? [];
+        await removeUnnamedPhotos(stored, await areas.open(areaId), names);
       },
     },
   };

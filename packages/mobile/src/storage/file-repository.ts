@@ -1,50 +1,84 @@
+import { logging } from "../errors";
 import type { FileStore } from "../files/file-store";
 import { createMemoryFiles } from "../files/memory-files";
+import { createAreaChanges } from "./area-changes";
 import { areaCollections } from "./area-collections";
-import { createAreaShelf } from "./area-shelf";
 import { draftCollection } from "./draft-collection";
-import type { Repository } from "./repository";
+import { areaFolders, TYPES_FOLDER } from "./format/paths";
+import { photoFileCollection } from "./photo-files";
+import { recentlyDeletedCollection } from "./recently-deleted";
+import type { ChangeOutcome, Repository } from "./repository";
+import { createSharedTypes, type SharedTypes } from "./shared-types";
+import { createStoredAreas } from "./stored-areas";
 import { createStoredFiles } from "./stored-files";
 import { typeCollections } from "./type-collections";
+import { isSame, type PastChange } from "./undo";
 
 type Call = (...args: never[]) => Promise<unknown>;
 
-/** Gives a function that makes every call of a collection wait for all the calls made before it. */
+/** Makes every call wait for all the calls made before it. */
 function createQueue() {
   let last: Promise<unknown> = Promise.resolve();
-  const inTurn =
-    (call: Call): Call =>
-    (...args) => {
-      const result = last.then(() => call(...args));
-      last = Promise.allSettled([result]);
-      return result;
-    };
-  return <Calls extends Record<string, Call>>(calls: Calls) =>
-    Object.fromEntries(Object.entries(calls).map(([name, call]) => [name, inTurn(call)])) as Calls;
+  function inTurn<Result>(call: () => Promise<Result>): Promise<Result> {
+    const result = last.then(call);
+    // The queue keeps no result alive: one can be a photo, or a whole area.
+    last = Promise.allSettled([result]).then(() => {});
+    return result;
+  }
+  function queued<Calls extends Record<string, Call>>(calls: Calls): Calls {
+    const pairs = Object.entries(calls).map(([name, call]): [string, Call] => [
+      name,
+      (...args) => inTurn(() => call(...args)),
+    ]);
+    return Object.fromEntries(pairs) as Calls;
+  }
+  return { inTurn, queued };
 }
 
 /** The repository as JSON files. Nothing is read until it is asked for. */
 export function createFileRepository(files: FileStore): Repository {
   const stored = createStoredFiles(files);
-  const shelf = createAreaShelf(stored);
-  const { recordTypes, fieldDefs } = typeCollections(stored, shelf);
-  const { areas, formations, records, photos, photoFiles, saveBatch } = areaCollections(
-    stored,
-    shelf,
-    recordTypes,
-  );
-  const queued = createQueue();
+  const shared: SharedTypes = createSharedTypes(stored, () => storedAreas.headers());
+  const storedAreas = createStoredAreas(stored, shared.renamings);
+  const changes = createAreaChanges(stored, storedAreas, shared);
+  const { recordTypes, fieldDefs } = typeCollections(stored, storedAreas, shared);
+  const { areas, formations, records, photos } = areaCollections(stored, storedAreas, changes);
+  const { inTurn, queued } = createQueue();
+
+  /** A type that has been edited or used since stays. */
+  async function removeAddedTypes(areaId: string, { types }: PastChange): Promise<void> {
+    for (const type of types) {
+      if (isSame(type, await recordTypes.get(type.id, areaId)))
+        await recordTypes.delete(type.id, areaId);
+    }
+  }
+
+  async function undo(areaId: string, past: PastChange): Promise<ChangeOutcome> {
+    const outcome = await changes.undo(areaId, past);
+    await removeAddedTypes(areaId, past).catch(logging("Removing the types of an undone change"));
+    return outcome;
+  }
+
   return {
     areas: queued(areas),
     formations: queued(formations),
     recordTypes: queued(recordTypes),
     fieldDefs: queued(fieldDefs),
     records: queued(records),
+    recentlyDeleted: queued(recentlyDeletedCollection(stored, storedAreas, changes)),
     photos: queued(photos),
-    photoFiles: queued(photoFiles),
+    photoFiles: queued(photoFileCollection(stored, storedAreas)),
     drafts: queued(draftCollection(stored)),
-    ...queued({ saveBatch }),
-    faults: stored.faults,
+    async applyChange(areaId, change, options) {
+      const past = await inTurn(() => changes.apply(areaId, change, options));
+      return { ...past.outcome, undo: () => inTurn(() => undo(areaId, past)) };
+    },
+    saveBatch: (areaId, batch, onProgress) =>
+      inTurn(() => changes.apply(areaId, batch, { onProgress })),
+    faults: (areaId) =>
+      areaId === undefined
+        ? stored.faults()
+        : [areaFolders(areaId).root, TYPES_FOLDER].flatMap(stored.faultsUnder),
   };
 }
 

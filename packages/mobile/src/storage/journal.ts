@@ -1,92 +1,163 @@
-import { z } from "zod";
-import type { FileKind, StoredFiles } from "./stored-files";
+import { logging } from "../errors";
+import type { FileKind, Reading } from "./format/file-kinds";
+import { numbersAmong, type StoredFiles } from "./stored-files";
 
 const ENTRIES_PER_VOLUME = 200;
+const PACK_NAME = "pack.json";
+const LENGTH_MARKER = /^length-(\d{1,9})$/;
+
+/** The last entries of a full volume: all those since the area's checkpoint. */
+interface Pack<Entry> {
+  readonly entries: readonly Entry[];
+}
 
 export interface Journal<Entry> {
-  /** Every entry that can be read, oldest first. */
-  readAll(): Promise<Entry[]>;
-  /** The newest entry that can be read, at a cost that does not grow with the journal. */
-  readLast(): Promise<Entry | undefined>;
+  /** The number that the next entry gets. */
+  length(): Promise<number>;
+  has(number: number): Promise<boolean>;
+  /** Entry `first` and all after it. One that is lost leaves a gap. */
+  readFrom(first: number): Promise<(Entry | undefined)[]>;
+  /** The newest sound entry, then what is left of any after it. It reads no others. */
+  readNewest(): Promise<Entry[]>;
   append(entry: Entry): Promise<void>;
+  removeBefore(first: number): Promise<void>;
 }
 
 /**
- * A list of changes that only grows. Each is a file, `<volume>/<number>.json`, so a save costs
- * the same however many came before. A full volume also gets a `pack.json`: a copy of its
- * entries in one file, which is much quicker to open.
+ * A list of changes. Each is a file, `<volume>/<number>.json`, so a save costs the same however
+ * many came before. A full volume also gets a `pack.json`: a copy of its entries in one file, which
+ * is much quicker to open. An empty file, `length-<number>`, shows when the newest has gone missing.
  */
-export function openJournal<Entry>(
+export function openJournal<Entry extends object>(
   stored: StoredFiles,
   folder: string,
-  schema: FileKind<Entry>,
+  kind: FileKind<Entry>,
 ): Journal<Entry> {
-  const packSchema: FileKind<Entry[]> = {
-    shape: z.array(schema.shape).length(ENTRIES_PER_VOLUME),
-    fromFormat1: (entries) => entries.map((entry) => schema.fromFormat1?.(entry) ?? entry),
+  const { files } = stored;
+  const packKind: FileKind<Pack<Entry>> = {
+    fromFormat1(content) {
+      const entries = Array.isArray(content)
+        ? content.flatMap((entry) => kind.fromFormat1(entry) ?? [])
+        : [];
+      return entries.length === ENTRIES_PER_VOLUME ? { entries } : undefined;
+    },
   };
+  const startOf = (number: number) => number - (number % ENTRIES_PER_VOLUME);
   const volumeOf = (number: number) => `${folder}/${Math.floor(number / ENTRIES_PER_VOLUME)}`;
   const pathOf = (number: number) => `${volumeOf(number)}/${number}.json`;
+  const packPathOf = (number: number) => `${volumeOf(number)}/${PACK_NAME}`;
+  const markerOf = (length: number) => `${folder}/length-${length}`;
   let knownLength: number | undefined;
+  let markedLength = 0;
 
   async function findLength(): Promise<number> {
-    for (const volume of (await stored.numbersIn(folder)).reverse()) {
-      const last = (await stored.numbersIn(`${folder}/${volume}`)).at(-1);
-      if (last !== undefined) return last + 1;
+    const names = await files.list(folder);
+    markedLength = Math.max(0, ...names.map((name) => Number(LENGTH_MARKER.exec(name)?.[1] ?? 0)));
+    for (const volume of numbersAmong(names).reverse()) {
+      const inVolume = await files.list(`${folder}/${volume}`);
+      const last = inVolume.includes(PACK_NAME)
+        ? (volume + 1) * ENTRIES_PER_VOLUME - 1
+        : numbersAmong(inVolume).at(-1);
+      if (last !== undefined) return Math.max(last + 1, markedLength);
     }
-    return 0;
+    return markedLength;
   }
 
-  async function readEntries(first: number, count: number): Promise<Entry[]> {
-    const reads = Array.from({ length: count }, (_, offset) =>
-      stored.read(pathOf(first + offset), schema),
-    );
-    return (await Promise.all(reads)).filter((entry) => entry !== undefined);
+  const length = async () => (knownLength ??= await findLength());
+
+  async function markLength(newLength: number): Promise<void> {
+    if (markedLength > 0) await files.rename(markerOf(markedLength), markerOf(newLength));
+    else await files.write(markerOf(newLength), "");
+    markedLength = newLength;
+  }
+
+  function noted(reading: Reading<Entry>): Entry | undefined {
+    if (reading.fault) stored.noteFault(reading.fault);
+    return reading.content;
+  }
+
+  function readFiles(first: number, end: number): Promise<(Entry | undefined)[]> {
+    const numbers = Array.from({ length: end - first }, (_, offset) => first + offset);
+    return Promise.all(numbers.map((number) => stored.inspect(pathOf(number), kind).then(noted)));
+  }
+
+  async function writePack(path: string, entries: readonly unknown[]): Promise<void> {
+    await files.remove(path);
+    await stored.create(path, { entries });
   }
 
   /** Packs the volume if need be. That is left until now so that no save ever waits for it. */
-  async function readFullVolume(first: number): Promise<Entry[]> {
-    const packPath = `${volumeOf(first)}/pack.json`;
-    const packed = await stored.readCopy(packPath, packSchema);
-    if (packed) return packed;
-    const entries = await readEntries(first, ENTRIES_PER_VOLUME);
-    if (stored.hasFaultUnder(folder)) return entries;
-    try {
-      await stored.files.remove(packPath);
-      await stored.create(packPath, entries);
-    } catch {
-      // A full disk must not stop the area from opening. The next opening tries again.
-    }
+  async function readFullVolume(first: number, end: number): Promise<(Entry | undefined)[]> {
+    const { content, fault } = await stored.inspect(packPathOf(first), packKind);
+    if (content && content.entries.length >= end - first) return content.entries.slice(first - end);
+    const entries = await readFiles(first, end);
+    if (fault?.kind === "newer" || (fault?.kind === "unread" && stored.hasFault(folder)))
+      stored.noteFault(fault);
+    if (fault?.kind !== "unread" && !stored.hasFault(folder))
+      await writePack(packPathOf(first), entries).catch(logging("Packing a journal's volume"));
     return entries;
   }
 
+  async function inspectEntry(number: number): Promise<Reading<Entry>> {
+    const reading = await stored.inspect(pathOf(number), kind);
+    const end = startOf(number) + ENTRIES_PER_VOLUME;
+    if (reading.fault?.kind !== "damaged" || end > (await length())) return reading;
+    const pack = await stored.inspect(packPathOf(number), packKind);
+    const content = pack.content?.entries.at(number - end);
+    return content ? { content } : reading;
+  }
+
   return {
-    async readAll() {
-      const length = (knownLength = await findLength());
-      const loose = length % ENTRIES_PER_VOLUME;
+    length,
+    has: (number) => files.exists(pathOf(number)),
+
+    async readFrom(first) {
+      const volumes: (Entry | undefined)[][] = [];
       // The newest are read first: they would show a newer format, which forbids packing.
-      const volumes = [await readEntries(length - loose, loose)];
-      for (let end = length - loose; end > 0; end -= ENTRIES_PER_VOLUME) {
-        volumes.push(await readFullVolume(end - ENTRIES_PER_VOLUME));
+      for (let end = await length(); end > first; end = startOf(end - 1)) {
+        const read = end % ENTRIES_PER_VOLUME === 0 ? readFullVolume : readFiles;
+        volumes.unshift(await read(Math.max(first, startOf(end - 1)), end));
       }
-      return volumes.reverse().flat();
+      return volumes.flat();
     },
 
-    async readLast() {
-      for (let number = (await findLength()) - 1; number >= 0; number--) {
-        const entry = await stored.read(pathOf(number), schema);
-        if (entry !== undefined) return entry;
+    async readNewest() {
+      stored.forgetFaults(folder);
+      const entries: Entry[] = [];
+      for (let number = (await length()) - 1; number >= 0; number--) {
+        const reading = await inspectEntry(number);
+        const entry = noted(reading);
+        if (entry) entries.unshift(entry);
+        if (!reading.fault) break;
       }
-      return undefined;
+      return entries;
     },
 
     async append(entry) {
-      stored.assertWritable(folder);
-      const number = knownLength ?? (await findLength());
-      // If the write throws, only the disk can say whether the number was used.
-      knownLength = undefined;
-      await stored.create(pathOf(number), entry);
+      stored.requireKnown(folder);
+      const number = await length();
+      try {
+        await stored.create(pathOf(number), entry);
+      } catch (error) {
+        // Only the disk can say whether the entry was stored all the same.
+        knownLength = undefined;
+        if (!(await files.exists(pathOf(number)))) throw error;
+      }
       knownLength = number + 1;
+      await markLength(knownLength).catch(logging("Marking a journal's length"));
+    },
+
+    /** The oldest goes first, so that while it is there, so are all the others. */
+    async removeBefore(first) {
+      for (const volume of await stored.numbersIn(folder)) {
+        const start = volume * ENTRIES_PER_VOLUME;
+        if (start >= first) return;
+        const isWhollyBefore = start < startOf(first);
+        const old = (await stored.numbersIn(volumeOf(start))).filter((number) => number < first);
+        for (const number of isWhollyBefore ? old.slice(0, 1) : old)
+          await files.remove(pathOf(number));
+        if (isWhollyBefore) await files.remove(volumeOf(start));
+      }
     },
   };
 }

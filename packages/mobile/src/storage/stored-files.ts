@@ -1,85 +1,94 @@
-import type { ZodType } from "zod";
+import { FailedRead, readWithRetries } from "../errors";
 import { publish, type FileStore } from "../files/file-store";
+import { readingOf, type FileKind, type Reading } from "./format/file-kinds";
+import { fileTextOf } from "./format/file-text";
 import type { FileFault } from "./repository";
-
-const FORMAT_VERSION = 2;
 
 const NEWER_FORMAT_MESSAGE =
   "This was saved by a newer version of the app. Update the app to change it.";
 
-export interface FileKind<Content> {
-  readonly shape: ZodType<Content>;
-  readonly fromFormat1?: (content: Content) => Content;
+function withRetries(files: FileStore): FileStore {
+  return {
+    ...files,
+    list: (folder) => readWithRetries(folder, () => files.list(folder)),
+    exists: (path) => readWithRetries(path, () => files.exists(path)),
+    sizeOf: (path) => readWithRetries(path, () => files.sizeOf(path)),
+    readBytes: (path) => readWithRetries(path, () => files.readBytes(path)),
+    addressOf: (path) => readWithRetries(path, () => files.addressOf(path)),
+  };
 }
 
-type Reading<Content> =
-  | { readonly content: Content; readonly fault?: undefined }
-  | { readonly content?: undefined; readonly fault: FileFault["kind"] };
+/** The numbers of the `7.json` files or `7` folders among these names, in order. */
+export function numbersAmong(names: readonly string[]): number[] {
+  return names
+    .filter((name) => /^\d{1,9}(\.json)?$/.test(name))
+    .map((name) => Number.parseInt(name, 10))
+    .sort((a, b) => a - b);
+}
 
 export type StoredFiles = ReturnType<typeof createStoredFiles>;
 
-/** JSON files of the form `{ "format": 2, "content": … }`, and the faults found in them. */
-export function createStoredFiles(files: FileStore) {
+/** The notebook's JSON files, and the faults found in them. */
+export function createStoredFiles(device: FileStore) {
+  const files = withRetries(device);
   const faults = new Map<string, FileFault>();
   const faultsUnder = (folder: string) =>
-    [...faults.values()].filter(({ path }) => path.startsWith(`${folder}/`));
+    [...faults.values()].filter(({ path }) => `${path}/`.startsWith(`${folder}/`));
+  const hasFault = (folder: string, kind?: FileFault["kind"]) =>
+    faultsUnder(folder).some((fault) => kind === undefined || fault.kind === kind);
 
-  async function inspect<Content>(
-    path: string,
-    schema: FileKind<Content>,
-  ): Promise<Reading<Content>> {
+  /** A missing file reads as an empty one. */
+  async function textOf(path: string): Promise<string> {
     try {
-      const { format, content } = JSON.parse(await files.readText(path)) as {
-        format: unknown;
-        content: unknown;
-      };
-      if (format === FORMAT_VERSION) return { content: schema.shape.parse(content) };
-      if (format === 1) {
-        const old = schema.shape.parse(content);
-        return { content: schema.fromFormat1?.(old) ?? old };
-      }
-      return { fault: typeof format === "number" && format > FORMAT_VERSION ? "newer" : "damaged" };
-    } catch {
-      return { fault: "damaged" };
+      return await device.readText(path);
+    } catch (error) {
+      if (!(await device.exists(path))) return "";
+      // iOS gives no text for bytes that are not UTF-8. That is damage, and no failed read.
+      const text = new TextDecoder().decode(await device.readBytes(path));
+      if (text.includes("\uFFFD")) return text;
+      throw error;
     }
+  }
+
+  /** Reads a file without noting its fault. */
+  function inspect<Content>(path: string, kind: FileKind<Content>): Promise<Reading<Content>> {
+    return readWithRetries(path, () => textOf(path)).then(
+      (text) => readingOf(path, text, kind),
+      () => ({ fault: { kind: "unread", path } }),
+    );
+  }
+
+  function refuseIfNewer(folder: string): void {
+    if (hasFault(folder, "newer")) throw new Error(NEWER_FORMAT_MESSAGE);
   }
 
   return {
     files,
+    inspect,
     faults: () => [...faults.values()],
-    hasFaultUnder: (folder: string) => faultsUnder(folder).length > 0,
-    forgetFaultsUnder: (folder: string) =>
+    faultsUnder,
+    hasFault,
+    noteFault: (fault: FileFault) => void faults.set(fault.path, fault),
+    forgetFaults: (folder: string) =>
       faultsUnder(folder).forEach(({ path }) => faults.delete(path)),
+    refuseIfNewer,
 
-    assertWritable(folder: string): void {
-      if (faultsUnder(folder).some(({ kind }) => kind === "newer"))
-        throw new Error(NEWER_FORMAT_MESSAGE);
+    /** Throws unless all that the folder holds is known. What damage took is known to be gone. */
+    requireKnown(folder: string): void {
+      refuseIfNewer(folder);
+      if (hasFault(folder, "unread")) throw new FailedRead();
     },
 
-    /** Gives `undefined` for a file that cannot be used, and notes the fault. */
-    async read<Content>(path: string, schema: FileKind<Content>): Promise<Content | undefined> {
-      const { content, fault } = await inspect(path, schema);
-      if (fault) faults.set(path, { kind: fault, path });
+    async read<Content>(path: string, kind: FileKind<Content>): Promise<Reading<Content>> {
+      const reading = await inspect(path, kind);
+      if (reading.fault) faults.set(path, reading.fault);
       else faults.delete(path);
-      return content;
-    },
-
-    /** For a file that only repeats what others hold, so that damage to it loses nothing. */
-    async readCopy<Content>(path: string, schema: FileKind<Content>): Promise<Content | undefined> {
-      const { content, fault } = await inspect(path, schema);
-      if (fault === "newer") faults.set(path, { kind: fault, path });
-      return content;
+      return reading;
     },
 
     /** `path` must be new: a stored file is never rewritten. */
-    create(path: string, content: unknown): Promise<void> {
-      return publish(files, path, JSON.stringify({ format: FORMAT_VERSION, content }));
-    },
+    create: (path: string, content: object) => publish(files, path, fileTextOf(content)),
 
-    /** The numbers of a folder's `7.json` files or `7` subfolders, in order. */
-    async numbersIn(folder: string): Promise<number[]> {
-      const names = (await files.list(folder)).filter((name) => /^\d{1,9}(\.json)?$/.test(name));
-      return names.map((name) => Number.parseInt(name, 10)).sort((a, b) => a - b);
-    },
+    numbersIn: async (folder: string) => numbersAmong(await files.list(folder)),
   };
 }

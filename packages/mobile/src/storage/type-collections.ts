@@ -1,94 +1,138 @@
 import {
   BUILT_IN_TYPES,
   changeOrphansValue,
-  countOf,
   customKeyOf,
+  describeType,
   FIELD_SLOTS,
-  typeProblems,
+  fieldInSlot,
   withItem,
+  type OutcropRecord,
   type RecordType,
 } from "@outcrop/geology";
-import type { AreaShelf } from "./area-shelf";
-import { refuseProblems } from "./checks";
-import { TYPES_FOLDER, typesEntrySchema } from "./format";
-import { openJournal } from "./journal";
-import type { Repository } from "./repository";
+import { liveRecords, withRenamedChoices } from "./area-contents";
+import { checkedType, refuseBuiltIn } from "./checks";
+import type { Renaming } from "./format/contents";
+import { areaFolders } from "./format/paths";
+import type { AreaUse, DeleteOutcome, RenamedChoice, Repository } from "./repository";
+import type { SharedTypes } from "./shared-types";
+import type { StoredAreas } from "./stored-areas";
 import type { StoredFiles } from "./stored-files";
+import { formatUse } from "./in-use";
 
-function assertCustom(id: string): void {
-  if (BUILT_IN_TYPES.some((type) => type.id === id))
-    throw new Error("Built-in types cannot be changed");
-}
+/** The area whose own list of types is meant, or `null` for the shared list. */
+type Owner = RecordType["areaId"];
 
-function tidyType(type: RecordType): RecordType {
-  const fields = type.fields.map(({ id, slot, label, kind, choices }) => ({
-    id,
-    typeId: type.id,
-    slot,
-    label: label.trim(),
-    kind,
-    choices: kind === "choice" ? choices?.map((choice) => choice.trim()) : undefined,
-  }));
-  fields.sort((a, b) => a.slot - b.slot);
-  return { ...type, name: type.name.trim(), builtIn: false, kind: "custom", areaId: null, fields };
+function outcomeOf(uses: readonly AreaUse[]): DeleteOutcome {
+  const areas = uses.filter(({ recordCount }) => recordCount > 0);
+  const recordCount = areas.reduce((sum, area) => sum + area.recordCount, 0);
+  areas.sort((a, b) => b.recordCount - a.recordCount);
+  return recordCount > 0 ? { status: "in-use", recordCount, areas } : { status: "deleted" };
 }
 
 export function typeCollections(
   stored: StoredFiles,
-  shelf: AreaShelf,
+  areas: StoredAreas,
+  shared: SharedTypes,
 ): Pick<Repository, "recordTypes" | "fieldDefs"> {
-  const journal = openJournal(stored, TYPES_FOLDER, typesEntrySchema);
-  let held: readonly RecordType[] | undefined;
-  const customTypes = async () => (held ??= (await journal.readLast()) ?? []);
-  const list = async () => [...BUILT_IN_TYPES, ...(await customTypes())];
-  const get = async (id: string) => (await list()).find((type) => type.id === id);
-  const areasUsing = async (typeId: string) =>
-    (await shelf.summaries()).filter(({ typeCounts }) => typeCounts[typeId]);
+  const ownTypesOf = async (areaId?: string) =>
+    areaId === undefined ? undefined : (await areas.header(areaId))?.summary.ownTypes;
+  const list = async (areaId?: string) => [
+    ...BUILT_IN_TYPES,
+    ...((await ownTypesOf(areaId)) ?? (await shared.list())),
+  ];
+  const get = async (id: string, areaId?: string) =>
+    (await list(areaId)).find((type) => type.id === id);
 
-  async function store(types: readonly RecordType[]): Promise<void> {
-    await journal.append(types);
-    held = types;
+  /** The list that an area uses, for a change to build on. */
+  async function listToChange(areaId?: Owner) {
+    const area = areaId ? await areas.openWhole(areaId) : undefined;
+    const ownTypes = area?.existingHeader().summary.ownTypes;
+    if (!area || !ownTypes)
+      return { owner: null, types: await shared.listWhole(), store: shared.store };
+    const store = (types: readonly RecordType[], renaming?: Renaming) =>
+      area.commit({ renamings: renaming && [renaming] }, { summary: { ownTypes: types } });
+    return { owner: area.id, types: ownTypes, store };
   }
 
-  async function existing(id: string): Promise<RecordType> {
-    const type = await get(id);
-    if (!type) throw new Error("This record type no longer exists");
-    return type;
+  /** Throws if an area that may have such records cannot be read. */
+  async function summariesUsing({ id: typeId, areaId: owner }: Pick<RecordType, "id" | "areaId">) {
+    const summaries = (await areas.headers())
+      .map(({ summary }) => summary)
+      .filter(({ id, ownTypes }) => (ownTypes ? id : null) === owner);
+    summaries.forEach(({ id }) => stored.requireKnown(areaFolders(id).root));
+    return summaries.filter(({ typeCounts }) => typeCounts[typeId]);
   }
 
-  /** The first field whose change would leave values in records with no place, in any area. */
-  async function findOrphans(type: RecordType) {
-    const saved = await get(type.id);
-    for (const slot of FIELD_SLOTS) {
-      const [before, after] = [saved, type].map((each) =>
-        each?.fields.find((field) => field.slot === slot),
+  /** For each test, which areas have records of the type that pass it. It reads each area once. */
+  async function findUses(
+    type: RecordType,
+    tests: readonly ((record: OutcropRecord) => boolean)[],
+  ): Promise<DeleteOutcome[]> {
+    const uses = tests.map((): AreaUse[] => []);
+    for (const { id, name } of tests.length > 0 ? await summariesUsing(type) : []) {
+      const { contents } = await areas.peek(id);
+      stored.requireKnown(areaFolders(id).root);
+      const records = liveRecords(contents).filter(({ typeId }) => typeId === type.id);
+      tests.forEach((test, index) =>
+        uses[index]?.push({ name, recordCount: records.filter(test).length }),
       );
-      if (JSON.stringify({ ...before, label: "" }) === JSON.stringify({ ...after, label: "" }))
-        continue;
-      let recordCount = 0;
-      for (const { id } of await areasUsing(type.id)) {
-        for (const record of (await shelf.open(id)).records.values()) {
-          const value = record[customKeyOf(slot)];
-          if (record.typeId === type.id && value && changeOrphansValue(before, after, value))
-            recordCount++;
-        }
-      }
-      if (recordCount > 0) return { label: (before ?? after)?.label, recordCount };
+    }
+    return uses.map(outcomeOf);
+  }
+
+  /** The first field whose change would leave values in records with no place. */
+  async function findOrphans(
+    saved: RecordType | undefined,
+    type: RecordType,
+    renamed: readonly RenamedChoice[] = [],
+  ) {
+    const changes = FIELD_SLOTS.map((slot) => ({
+      key: customKeyOf(slot),
+      before: saved && fieldInSlot(saved, slot),
+      after: fieldInSlot(type, slot),
+    })).filter(
+      ({ before, after }) =>
+        JSON.stringify({ ...before, label: "" }) !== JSON.stringify({ ...after, label: "" }),
+    );
+    const outcomes = await findUses(
+      type,
+      changes.map(({ key, before, after }) => (record) => {
+        const value = withRenamedChoices(record, renamed)[key];
+        return Boolean(value && changeOrphansValue(before, after, value));
+      }),
+    );
+    for (const [index, { before, after }] of changes.entries()) {
+      const use = outcomes[index];
+      if (use?.status === "in-use") return { label: (before ?? after)?.label, use };
     }
     return undefined;
   }
 
-  async function save(untidy: RecordType): Promise<void> {
-    assertCustom(untidy.id);
-    const type = tidyType(untidy);
-    refuseProblems(typeProblems(type, await list()));
-    const orphans = await findOrphans(type);
+  async function save(edited: RecordType, renamedChoices: readonly RenamedChoice[] = []) {
+    const { owner, types, store } = await listToChange(edited.areaId);
+    const type = checkedType(edited, owner, types);
+    const choices = renamedChoices
+      .map(({ slot, from, to }) => ({ slot, from, to: to.trim() }))
+      .filter(
+        ({ slot, from, to }) => from !== to && fieldInSlot(type, slot)?.choices?.includes(to),
+      );
+    const saved = types.find(({ id }) => id === type.id);
+    const orphans = saved && (await findOrphans(saved, type, choices));
     if (orphans) {
       throw new Error(
-        `${orphans.label} has values in ${countOf(orphans.recordCount, "record")} that would no longer fit. Change those records first.`,
+        `${orphans.label} has values in ${formatUse(orphans.use)} that would no longer fit. Change those records first.`,
       );
     }
-    await store(withItem(await customTypes(), type));
+    await store(
+      withItem(types, type),
+      choices.length > 0 ? { typeId: type.id, choices } : undefined,
+    );
+  }
+
+  async function existing(id: string, areaId?: Owner): Promise<RecordType> {
+    const type = (await listToChange(areaId)).types.find((each) => each.id === id);
+    if (!type) throw new Error("This record type no longer exists");
+    return type;
   }
 
   return {
@@ -96,29 +140,39 @@ export function typeCollections(
       list,
       get,
       save,
-      async delete(id) {
-        assertCustom(id);
-        const recordCount = (await areasUsing(id)).reduce(
-          (sum, area) => sum + (area.typeCounts[id] ?? 0),
-          0,
+      async delete(id, areaId) {
+        refuseBuiltIn(id);
+        const { owner, types, store } = await listToChange(areaId);
+        const outcome = outcomeOf(
+          (await summariesUsing({ id, areaId: owner })).map(({ name, typeCounts }) => ({
+            name,
+            recordCount: typeCounts[id] ?? 0,
+          })),
         );
-        if (recordCount > 0) return { status: "in-use", recordCount };
-        await store((await customTypes()).filter((type) => type.id !== id));
-        return { status: "deleted" };
+        if (outcome.status === "deleted") await store(types.filter((type) => type.id !== id));
+        return outcome;
+      },
+      async countHiddenMeasurements(edited) {
+        const saved = (await listToChange(edited.areaId)).types.find(({ id }) => id === edited.id);
+        const shown = saved && describeType(saved).angles;
+        if (!shown || shown === describeType(edited).angles) return 0;
+        const [use] = await findUses(saved, [(record) => record[shown[0]] !== undefined]);
+        return use?.status === "in-use" ? use.recordCount : 0;
       },
     },
     fieldDefs: {
-      list: async (typeId) => (await get(typeId))?.fields ?? [],
-      get: async (typeId, id) => (await get(typeId))?.fields.find((field) => field.id === id),
-      async save(field) {
-        const type = await existing(field.typeId);
+      list: async (typeId, areaId) => (await get(typeId, areaId))?.fields ?? [],
+      get: async (typeId, id, areaId) =>
+        (await get(typeId, areaId))?.fields.find((field) => field.id === id),
+      async save(field, areaId) {
+        const type = await existing(field.typeId, areaId);
         await save({ ...type, fields: withItem(type.fields, field) });
       },
-      async delete(typeId, id) {
-        const type = await existing(typeId);
+      async delete(typeId, id, areaId) {
+        const type = await existing(typeId, areaId);
         const without = { ...type, fields: type.fields.filter((field) => field.id !== id) };
-        const orphans = await findOrphans(without);
-        if (orphans) return { status: "in-use", recordCount: orphans.recordCount };
+        const orphans = await findOrphans(type, without);
+        if (orphans) return orphans.use;
         await save(without);
         return { status: "deleted" };
       },

@@ -32,7 +32,7 @@ describe.each([
 
   test("deletes an area with all that is in it, and nothing of another", async () => {
     const photo = await addPhoto(store, "a", "p");
-    await store.saveBatch("ridge", {
+    await store.applyChange("ridge", {
       formations: [formation("Madison")],
       records: [record("a", { photos: [photo] })],
     });
@@ -44,7 +44,7 @@ describe.each([
       [],
       [],
     ]);
-    await expect(store.photoFiles.uriOf("ridge", photo)).rejects.toThrow("missing");
+    await expect(store.photoFiles.addressOf("ridge", photo.localUri)).rejects.toThrow("missing");
     await expect(store.records.save(record("b"))).rejects.toThrow("no longer exists");
     expect(await namesOf(store.records.list("valley"))).toEqual(["a"]);
   });
@@ -68,7 +68,7 @@ describe.each([
     [{ photos: [{ id: "p", recordId: "a", localUri: "none.jpg" }] }, "file is missing"],
   ])("refuses a batch with a record of %j, and stores none of it", async (values, message) => {
     await expect(
-      store.saveBatch("ridge", { records: [record("good"), record("a", values)] }),
+      store.applyChange("ridge", { records: [record("good"), record("a", values)] }),
     ).rejects.toThrow(message);
     expect(await store.records.list("ridge")).toEqual([]);
   });
@@ -82,7 +82,9 @@ describe.each([
     const cancelHalfWay = (fraction) =>
       fraction > 0.5 ? Promise.reject(new Error("Cancelled")) : undefined;
     const batch = { formations: [formation("Madison")], records: records(5000) };
-    await expect(store.saveBatch("ridge", batch, cancelHalfWay)).rejects.toThrow("Cancelled");
+    await expect(store.applyChange("ridge", batch, { onProgress: cancelHalfWay })).rejects.toThrow(
+      "Cancelled",
+    );
     expect([await store.records.list("ridge"), await store.formations.list("ridge")]).toEqual([
       [],
       [],
@@ -105,14 +107,14 @@ describe.each([
       { lowerFormationId: "M" },
       { upperFormationId: "M", lowerFormationId: "M" },
     ];
-    await store.saveBatch("ridge", {
+    await store.applyChange("ridge", {
       records: links.map((link, index) => record(`r${index}`, link)),
     });
     expect(await store.formations.delete("ridge", "M")).toEqual({
       status: "in-use",
       recordCount: 3,
     });
-    await store.saveBatch("ridge", { records: records(3) });
+    await store.applyChange("ridge", { records: records(3) });
     expect(await store.formations.delete("ridge", "M")).toEqual({ status: "deleted" });
     expect(await store.formations.get("ridge", "M")).toBeUndefined();
   });
@@ -140,7 +142,10 @@ describe.each([
     await store.areas.save(area("valley"));
     for (const areaId of ["ridge", "valley"])
       await store.records.save(record("a", { areaId, typeId: "Vein" }));
-    expect(await store.recordTypes.delete("Vein")).toEqual({ status: "in-use", recordCount: 2 });
+    expect(await store.recordTypes.delete("Vein")).toMatchObject({
+      status: "in-use",
+      recordCount: 2,
+    });
   });
 
   test("lets a field be renamed, and blocks each change that would strand its values", async () => {
@@ -153,7 +158,7 @@ describe.each([
     await expect(
       store.recordTypes.save(customType("Vein", [field(2, { id: "new" })])),
     ).rejects.toThrow(blocked);
-    expect(await store.fieldDefs.delete("Vein", fill.id)).toEqual({
+    expect(await store.fieldDefs.delete("Vein", fill.id)).toMatchObject({
       status: "in-use",
       recordCount: 1,
     });
@@ -172,15 +177,15 @@ describe.each([
     const photo = await store.photos.get("ridge", "a", "3");
     await store.photos.delete("ridge", "a", "3");
     expect(await store.photos.list("ridge", "a")).toHaveLength(9);
-    await expect(store.photoFiles.uriOf("ridge", photo)).rejects.toThrow("missing");
+    await expect(store.photoFiles.addressOf("ridge", photo.localUri)).rejects.toThrow("missing");
   });
 
-  test("releases only the photo files that no saved record has", async () => {
+  test("discards only the photo files that no saved record has", async () => {
     const [kept, stray] = [await addPhoto(store, "a", "kept"), await addPhoto(store, "a", "stray")];
     await store.records.save(record("a", { photos: [kept] }));
-    await store.photoFiles.release("ridge", [kept, stray]);
-    expect(await store.photoFiles.uriOf("ridge", kept)).toMatch(/kept\.jpg$/);
-    await expect(store.photoFiles.uriOf("ridge", stray)).rejects.toThrow("missing");
+    await store.photoFiles.discard("ridge", [kept, stray]);
+    expect(await store.photoFiles.sizeOf("ridge", kept.localUri)).toBe("picture-kept".length);
+    await expect(store.photoFiles.addressOf("ridge", stray.localUri)).rejects.toThrow("missing");
   });
 
   test("keeps the latest draft until it is deleted", async () => {

@@ -32,7 +32,7 @@ test.each([
     await store.records.save(record("d"));
     expect(await idsIn(store)).toEqual(["a", "c", "d"]);
     expect(await store.areas.get("ridge")).toMatchObject({ recordCount: 3 });
-    expect(store.faults()).toEqual([{ kind: "damaged", path: ENTRY_OF_B }]);
+    expect(store.faults()).toMatchObject([{ kind: "damaged", path: ENTRY_OF_B }]);
     expect(filesIn(folder)).toMatchObject(asFound);
   },
 );
@@ -90,9 +90,8 @@ test("photos are found after the app's folder has moved", async () => {
   await files.remove("");
   const store = createFileRepository(folderFiles(moved));
   const [photo] = await store.photos.list("ridge", "a");
-  expect(await store.photoFiles.uriOf("ridge", photo)).toBe(
-    await folderFiles(moved).uriOf("areas/ridge/photos/a.jpg"),
-  );
+  const { uri } = await store.photoFiles.addressOf("ridge", photo.localUri);
+  expect(uri).toBe((await folderFiles(moved).addressOf("areas/ridge/photos/a.jpg")).uri);
 });
 
 test("in a large area a save writes one small file, and the home screen reads one", async () => {
@@ -103,7 +102,7 @@ test("in a large area a save writes one small file, and the home screen reads on
     readText: (path) => files.readText(path).then((text) => touched.push(text.length) && text),
   };
   const store = createFileRepository(watched);
-  await store.saveBatch("ridge", { records: records(5000) });
+  await store.applyChange("ridge", { records: records(5000) });
   touched.length = 0;
   await store.records.save(record("one more"));
   expect(await createFileRepository(watched).areas.list()).toMatchObject([{ recordCount: 5004 }]);

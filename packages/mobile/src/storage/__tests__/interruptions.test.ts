@@ -11,35 +11,10 @@ import {
 } from "./support/entities";
 import { folderFiles } from "./support/folder-files";
 import { filesIn, scratchFolder } from "./support/scratch";
+import { stoppingAt } from "./support/stopping-files";
 
 const reopen = (folder) =>
   everythingIn(createFileRepository(folderFiles(folder)), folderFiles(folder));
-
-/** What a crash in the middle of each kind of operation leaves behind. */
-const HALF_DONE = {
-  write: (files, path, content) => files.write(path, content.slice(0, content.length >> 1)),
-  copyIn: (files, _, path) => files.write(path, "pict"),
-  rename: (files, from, to) => files.rename(from, to),
-  async remove(files, path) {
-    const isFolder = !/\.\w+$/.test(path) && !path.startsWith("deleted/");
-    for (const name of isFolder ? await files.list(path) : [])
-      if (name !== "journal") await files.remove(`${path}/${name}`);
-  },
-};
-
-/** Files that stop for good at one step. There is a step before, and one within, each change. */
-function stoppingAt(step, files) {
-  const stopping = { ...files, stepsLeft: step };
-  for (const [name, halfDo] of Object.entries(HALF_DONE)) {
-    stopping[name] = async (...args) => {
-      stopping.stepsLeft -= 2;
-      if (stopping.stepsLeft === -1) await halfDo(files, ...args);
-      if (stopping.stepsLeft < 0) throw new Error("Stopped");
-      return files[name](...args);
-    };
-  }
-  return stopping;
-}
 
 const ACTIONS = {
   "a save": (store) => store.records.save(record("new")),
@@ -49,7 +24,10 @@ const ACTIONS = {
     store.photos.save("ridge", await addPhoto(store, "r1", "second")),
   "a photo's removal": (store) => store.photos.delete("ridge", "shot", "first"),
   "an import": (store) =>
-    store.saveBatch("ridge", { formations: [formation("Madison")], records: records(2100, "in") }),
+    store.applyChange("ridge", {
+      formations: [formation("Madison")],
+      records: records(2100, "in"),
+    }),
   "a draft": async (store) =>
     store.drafts.save("ridge", {
       form: "30",

@@ -14,7 +14,7 @@ async function main() {
       store.records.save({ ...(await store.records.get("ridge", id)), dipAmount: 77 }),
     delete: (id) => store.records.delete("ridge", id),
     draft: (id) => store.drafts.save("ridge", { form: id, photoUris: [] }),
-    import: (id) => store.saveBatch("ridge", { records: records(2100, id) }),
+    import: (id) => store.applyChange("ridge", { records: records(2100, id) }),
   };
   for (let done = 0; done < 100_000; done++) {
     writeSync(1, `${done}\n`);

@@ -13,6 +13,7 @@ export function folderFiles(root: string): FileStore {
   return {
     list: async (folder) => (fs.existsSync(at(folder)) ? fs.readdirSync(at(folder)) : []),
     exists: async (path) => fs.existsSync(at(path)),
+    sizeOf: async (path) => fs.statSync(at(path), { throwIfNoEntry: false })?.size,
     readText: async (path) => fs.readFileSync(at(path), "utf8"),
     readBytes: async (path) => fs.readFileSync(at(path)),
     write,
@@ -22,6 +23,6 @@ export function folderFiles(root: string): FileStore {
       fs.renameSync(at(from), at(to));
     },
     remove: async (path) => fs.rmSync(at(path), { recursive: true, force: true }),
-    uriOf: async (path) => pathToFileURL(at(path)).href,
+    addressOf: async (path) => ({ uri: pathToFileURL(at(path)).href, release() {} }),
   };
 }

@@ -13,11 +13,11 @@ export function scratchFolder(copyOf) {
   return folder;
 }
 
-/** The text of every file under a folder, by path. */
+/** The text of every file under a folder, by path. A journal's length marker has none. */
 export function filesIn(folder) {
   const paths = fs
     .readdirSync(folder, { recursive: true })
-    .filter((path) => fs.statSync(join(folder, path)).isFile());
+    .filter((path) => fs.statSync(join(folder, path)).isFile() && !/length-\d+$/.test(path));
   return Object.fromEntries(
     paths.map((path) => [path.replaceAll("\\", "/"), fs.readFileSync(join(folder, path), "utf8")]),
   );

@@ -1,0 +1,26 @@
+import { countOf } from "@outcrop/geology";
+import type { FileFault } from "@outcrop/mobile/storage";
+
+const MOST_NAMES = 3;
+
+function listOf(names: readonly string[]): string {
+  const shown = names.slice(0, MOST_NAMES).join(", ");
+  const moreCount = names.length - MOST_NAMES;
+  return moreCount > 0 ? `${shown} and ${countOf(moreCount, "other")}` : shown;
+}
+
+/** What to tell the user about the files that could not be used. The gravest kind speaks. */
+export function faultReportOf(faults: readonly FileFault[]): string | undefined {
+  const [first] = faults;
+  if (!first) return undefined;
+  if (faults.some(({ kind }) => kind === "newer")) {
+    return "Part of the notebook was saved by a newer version of the app. It cannot be shown or changed until you update.";
+  }
+  if (faults.some(({ kind }) => kind === "unread")) {
+    return "The device would not read part of the notebook, so some of it is not shown. Nothing was changed. Close the app and open it again.";
+  }
+  const names = [...new Set(faults.flatMap((fault) => fault.names ?? []))];
+  const loss =
+    names.length > 0 ? ` whole. Check ${listOf(names)}` : ", so something may be missing";
+  return `${countOf(faults.length, "file")} could not be read${loss}. The rest is open, and nothing was overwritten. See ${first.path}`;
+}

@@ -1,0 +1,73 @@
+import type { OnProgress } from "@outcrop/geology";
+import { logging } from "../errors";
+import type { Parts, StoredChange } from "./format/contents";
+import { partKind } from "./format/file-kinds";
+import { areaFolders } from "./format/paths";
+import type { StoredFiles } from "./stored-files";
+
+const RECORDS_PER_PART = 2000;
+
+/** Changes that do the same, one after another. */
+function split(change: StoredChange): StoredChange[] {
+  const {
+    renamings,
+    formations,
+    restoredRecordIds,
+    records = [],
+    notBackedUpIds,
+    ...last
+  } = change;
+  const notBackedUp = notBackedUpIds && new Set(notBackedUpIds);
+  const count = Math.max(1, Math.ceil(records.length / RECORDS_PER_PART));
+  return Array.from({ length: count }, (_, part) => {
+    const share = records.slice(part * RECORDS_PER_PART, (part + 1) * RECORDS_PER_PART);
+    return {
+      ...(part === 0 && { renamings, formations, restoredRecordIds }),
+      records: share,
+      notBackedUpIds: notBackedUp && share.map(({ id }) => id).filter((id) => notBackedUp.has(id)),
+      ...(part === count - 1 && last),
+    };
+  });
+}
+
+export type PartFiles = ReturnType<typeof openPartFiles>;
+
+/** An area's large changes. Parts count for nothing until an entry names them. */
+export function openPartFiles(stored: StoredFiles, areaId: string) {
+  const folder = areaFolders(areaId).parts;
+  const kind = partKind(areaId);
+  const pathOf = (batch: number, part: number) => `${folder}/${batch}/${part}.json`;
+  const remove = (batch: number) =>
+    stored.files.remove(`${folder}/${batch}`).catch(logging("Removing unused parts"));
+
+  return {
+    remove,
+
+    async read({ batch, count }: Parts, onPart: (change: StoredChange) => void): Promise<void> {
+      for (let part = 0; part < count; part++) {
+        const { content } = await stored.read(pathOf(batch, part), kind);
+        if (content) onPart(content);
+      }
+    },
+
+    /** A batch is numbered after its entry, so that no number is ever used twice. */
+    async write(change: StoredChange, entry: number, onProgress?: OnProgress): Promise<Parts> {
+      const batch = Math.max(entry, ((await stored.numbersIn(folder)).at(-1) ?? -1) + 1);
+      const parts = split(change);
+      try {
+        for (const [part, content] of parts.entries()) {
+          await stored.create(pathOf(batch, part), content);
+          await onProgress?.((part + 1) / parts.length);
+        }
+      } catch (error) {
+        await remove(batch);
+        throw error;
+      }
+      return { batch, count: parts.length };
+    },
+
+    async removeWhere(isUnused: (batch: number) => boolean): Promise<void> {
+      for (const batch of (await stored.numbersIn(folder)).filter(isUnused)) await remove(batch);
+    },
+  };
+}
