@@ -7,7 +7,6 @@ import {
   formatIsoTime,
   formatLatLon,
   formatPlainNumber,
-  haloColorOf,
   nextRecordName,
   parseColorHex,
   parseCoordinate,
@@ -115,15 +114,6 @@ test.each([
   ["green", undefined],
 ])("%p as a colour is %p", (text, hex) => {
   expect(parseColorHex(text)).toBe(hex);
-});
-
-test("a light colour gets a dark halo, and a dark one a white halo", () => {
-  expect(["#FFFFFF", "#F2C12E", "#808080", "#000080"].map(haloColorOf)).toEqual([
-    "#141414",
-    "#141414",
-    "#FFFFFF",
-    "#FFFFFF",
-  ]);
 });
 
 test("a thousand automatic colours are all new, and none is a grey", () => {

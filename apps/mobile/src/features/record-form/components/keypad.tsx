@@ -12,12 +12,19 @@ import { BACKSPACE } from "../keypad-entry";
 interface KeyProps {
   readonly label: string;
   readonly onPress: () => void;
+  readonly isRepeatable?: boolean;
   readonly className?: string;
   readonly children: ReactNode;
 }
 
 /** Tab skips the keys: whoever has a Tab key has digits too. */
-function Key({ label, onPress, className = "flex-1 bg-surface", children }: KeyProps) {
+function Key({
+  label,
+  onPress,
+  isRepeatable,
+  className = "flex-1 bg-surface",
+  children,
+}: KeyProps) {
   function press(): void {
     void selectionAsync();
     onPress();
@@ -26,6 +33,7 @@ function Key({ label, onPress, className = "flex-1 bg-surface", children }: KeyP
     <Pressable
       aria-label={label}
       tabIndex={-1}
+      isRepeatable={isRepeatable}
       onPress={press}
       className={`items-center justify-center rounded-large ${className}`}
     >
@@ -53,6 +61,7 @@ export function Keypad({ onKey, onHorizontal, onNext }: KeypadProps) {
               <Key
                 key={key}
                 label={key === "." ? "Decimal point" : key}
+                isRepeatable
                 onPress={() => onKey(key)}
                 className={key === "0" ? "grow-[2] basis-1.5 bg-surface" : undefined}
               >
@@ -63,7 +72,7 @@ export function Keypad({ onKey, onHorizontal, onNext }: KeypadProps) {
         ))}
       </View>
       <View className="flex-1 gap-1.5">
-        <Key label="Backspace" onPress={() => onKey(BACKSPACE)}>
+        <Key label="Backspace" isRepeatable onPress={() => onKey(BACKSPACE)}>
           <Icon name="delete" size={22} />
         </Key>
         <Key label="Horizontal" onPress={onHorizontal}>
