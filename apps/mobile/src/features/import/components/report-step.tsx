@@ -49,7 +49,14 @@ export function ReportStep({
     <Screen
       title="Import"
       onBack={router.back}
-      footer={<Button label="Done" variant="primary" onPress={router.back} />}
+      footer={
+        <Button
+          label="Done"
+          variant="primary"
+          className="min-w-40 self-end"
+          onPress={router.back}
+        />
+      }
     >
       <View role="status" className="flex-row flex-wrap gap-2">
         {counts.map((count) => (
