@@ -1,4 +1,5 @@
 /* Files and folders outside the app: on a USB stick, a card or a cloud drive. */
+import { isStorageFull, logError } from "../errors";
 
 export interface ReadableFile {
   readonly name: string;
@@ -37,10 +38,21 @@ function areEqual(a: Uint8Array, b: Uint8Array): boolean {
   return true;
 }
 
+/** The system's own words would not say that it is the drive, and not the tablet, that failed. */
+function failedWrite(name: string, cause: unknown): never {
+  logError(`Writing ${name} to a picked folder`, cause);
+  throw new Error(
+    isStorageFull(cause)
+      ? "The drive that you picked is full. Make room on it and try again, or use another."
+      : `${name} could not be written. Check that the drive is connected, and try again.`,
+  );
+}
+
 /** Writes a new file and reads it back. One that differs is removed, so as not to pass for sound. */
 export async function writeChecked(folder: Folder, name: string, bytes: Uint8Array): Promise<void> {
-  const file = await folder.createFile(name, bytes);
-  if (!file || areEqual(await file.bytes(), bytes)) return;
+  const fail = (cause: unknown) => failedWrite(name, cause);
+  const file = await folder.createFile(name, bytes).catch(fail);
+  if (!file || areEqual(await file.bytes().catch(fail), bytes)) return;
   await file.remove();
   throw new Error(
     `${name} did not read back as it was written. The drive may be faulty: try another.`,

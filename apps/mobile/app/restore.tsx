@@ -1,0 +1,2 @@
+export { RestoreScreen as default } from "../src/features/backup/restore-screen";
+export { CrashScreen as ErrorBoundary } from "../src/features/shell/crash-screen";

@@ -1,0 +1,44 @@
+/* What can be done to the list of areas. */
+import { areaNamed, sampleArea } from "@outcrop/geology";
+import { logging } from "@outcrop/mobile/errors";
+import type { AreaSummary } from "@outcrop/mobile/storage";
+import { forgetBackupFolder } from "./backups";
+import { lastView } from "./last-view";
+import { newId, repository } from "./services";
+
+export type AreaListing = Awaited<ReturnType<typeof listAreas>>;
+
+export async function listAreas() {
+  return { areas: await repository.areas.list(), faults: repository.faults() };
+}
+
+export function getArea(areaId: string): Promise<AreaSummary | undefined> {
+  return repository.areas.get(areaId);
+}
+
+/** Gives its id. */
+export async function createArea(name: string): Promise<string> {
+  const now = new Date().toISOString();
+  const area = { id: newId(), name, createdAt: now, updatedAt: now };
+  await repository.areas.create({ area });
+  return area.id;
+}
+
+/** Gives the id of the sample area, which is made, whole or not at all, if it is not there. */
+export async function findOrCreateSampleArea(): Promise<string> {
+  const sample = sampleArea(newId, new Date());
+  const existing = areaNamed(sample.area.name, await repository.areas.list());
+  if (!existing) await repository.areas.create(sample);
+  return (existing ?? sample.area).id;
+}
+
+export function renameArea(area: AreaSummary, name: string): Promise<void> {
+  return repository.areas.save({ ...area, name, updatedAt: new Date().toISOString() });
+}
+
+export async function deleteArea(areaId: string): Promise<void> {
+  await repository.areas.delete(areaId);
+  await Promise.all([lastView(areaId).remove(), forgetBackupFolder(areaId)]).catch(
+    logging("Forgetting a deleted area's settings"),
+  );
+}
