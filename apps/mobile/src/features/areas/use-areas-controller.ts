@@ -1,52 +1,42 @@
-import { sampleArea } from "@outcrop/geology";
-import type { AreaSummary, FileFault } from "@outcrop/mobile/storage";
+import type { AreaSummary } from "@outcrop/mobile/storage";
 import { router, useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import { useTask } from "../../lib/use-task";
-import { lastView } from "../../state/last-view";
-import { newId, repository } from "../../state/services";
+import {
+  createArea,
+  deleteArea,
+  findOrCreateSampleArea,
+  listAreas,
+  renameArea,
+  type AreaListing,
+} from "../../state/areas";
+import { pickBackups } from "../../state/backups";
+import { openRestoreScreen } from "../backup/picked-backups";
 
 function open(areaId: string): void {
   router.navigate({ pathname: "/areas/[areaId]", params: { areaId } });
 }
 
-async function create(name: string): Promise<void> {
-  const now = new Date().toISOString();
-  const id = newId();
-  await repository.areas.save({ id, name, createdAt: now, updatedAt: now });
-  open(id);
-}
-
-async function createSample(): Promise<void> {
-  const { area, ...contents } = sampleArea(newId, new Date());
-  await repository.areas.save(area);
-  await repository.saveBatch(area.id, contents);
-  open(area.id);
-}
-
 export function useAreasController() {
-  const [listing, setListing] = useState<{ areas: AreaSummary[]; faults: readonly FileFault[] }>();
-  const { run, error } = useTask();
-  const refresh = useCallback(
-    async () => setListing({ areas: await repository.areas.list(), faults: repository.faults() }),
-    [],
-  );
+  const [listing, setListing] = useState<AreaListing>();
+  const { run, ...task } = useTask();
+  const refresh = useCallback(async () => setListing(await listAreas()), []);
   useFocusEffect(useCallback(() => void run(refresh), [run, refresh]));
 
   return {
     listing,
-    error,
+    task,
     open,
-    create,
-    openSample: () => run(createSample),
-    async rename(area: AreaSummary, name: string) {
-      await repository.areas.save({ ...area, name, updatedAt: new Date().toISOString() });
-      await refresh();
-    },
-    async remove(area: AreaSummary) {
-      await repository.areas.delete(area.id);
-      await lastView(area.id).remove();
-      await refresh();
-    },
+    retry: () => run(refresh),
+    create: (name: string) => createArea(name).then(open),
+    openSample: () => run(() => findOrCreateSampleArea().then(open)),
+    openSettings: () => router.navigate("/settings"),
+    rename: (area: AreaSummary, name: string) => renameArea(area, name).then(refresh),
+    remove: (area: AreaSummary) => deleteArea(area.id).then(refresh),
+    restore: () =>
+      run(async (stage) => {
+        const found = await pickBackups(stage);
+        if (found) openRestoreScreen(found);
+      }),
   };
 }
