@@ -52,3 +52,20 @@ export const COUNT_STYLE = { fontDp: 11, baselineDp: 3.6, color: WHITE, fill: "#
 export const SPECK = { radiusDp: 1.5, casingDp: 0.5 };
 /** This grey shows on both pale and dark ground. */
 export const LEADER = { color: "#8C8C8C", widthDp: 0.9 };
+
+/** Rounded up from the font's own widths. Any other character is taken as a whole em. */
+const EMS_BY_CHARACTER: readonly (readonly [RegExp, number])[] = [
+  [/[\d+]/, 0.53],
+  [/[-ijlI.,:;'|!/() ]/, 0.35],
+  [/[mwMW]/, 0.86],
+  [/[a-z_]/, 0.58],
+  [/[A-Z]/, 0.69],
+];
+
+/** The room to keep for a text, known with no font at hand. */
+export function textWidthOf(text: string, { fontDp }: { readonly fontDp: number }): number {
+  let ems = 0;
+  for (const character of text)
+    ems += EMS_BY_CHARACTER.find(([pattern]) => pattern.test(character))?.[1] ?? 1;
+  return ems * fontDp;
+}

@@ -1,0 +1,119 @@
+/* Counts and names take what room the symbols, fans and specks have left, counts first. */
+import { countCaption, nameCaption, type Caption } from "./caption-sizes";
+import { backOf, type Fan, type Figure } from "./fan";
+import { isWithinDp, type Cell, type Ground } from "./ground";
+import { FAN_REACH_DP } from "./outcrops";
+import { beside, firstTouching, SYMBOL_REACH_DP, touches, type Footprint } from "./outline";
+import { remembered } from "./remembered";
+import type { Specks } from "./specks";
+
+export interface SetCaption extends Caption, Footprint {}
+
+const FEWEST_COUNTED_UNDER_SPECK = 10;
+/** Steps of 15° from straight behind a symbol, in the order tried. */
+const TURNS = [0, 4, -4, 2, -2, 6, -6, 8, -8, 10, -10, 12];
+const MOST_CHOICES = 4;
+const ROUND_ABOUT_DP = 46;
+/** The radius of the widest count, and of the widest name. */
+const COUNT_REACH_DP = 28;
+const NAME_REACH_DP = 108;
+
+/**
+ * Each figure lists the spots that it could use, best first. Where two spots touch, the one that
+ * is earlier in its list wins, and then that of the higher record. No figure waits to see what
+ * another takes, so no chain of them can lead out of view.
+ */
+function chooser<Owner extends Figure>(
+  choicesOf: (owner: Owner) => readonly SetCaption[],
+  rivalsOf: (owner: Owner, caption: Caption) => readonly Owner[],
+) {
+  return remembered((owner: Owner): SetCaption | null => {
+    const choices = choicesOf(owner);
+    if (!choices[0]) return null;
+    const rivals = rivalsOf(owner, choices[0]).filter((rival) => rival !== owner);
+    const isBeaten = (spot: SetCaption, place: number) =>
+      rivals.some((rival) => {
+        const winning = place + Number(rival.pin.priority > owner.pin.priority);
+        return (
+          winning > 0 && choicesOf(rival).some((other, at) => at < winning && touches(spot, other))
+        );
+      });
+    return choices.find((spot, place) => !isBeaten(spot, place)) ?? null;
+  });
+}
+
+export function createCaptions(ground: Ground, fanOf: (hub: Cell) => Fan | null, specks: Specks) {
+  const { focused } = ground;
+  const specksNear = (figure: Figure, distance: number) =>
+    ground.near(figure, distance, specks.specksIn);
+  const hubsNear = (figure: Figure, distance: number) =>
+    ground.symbolsNear(figure, distance).concat(focused?.hub ?? []);
+  /** No part of a figure's caption lies further from it than this. */
+  const reachOf = (figure: Figure, { outline }: Caption) =>
+    figure.outline.radius + 2 * outline.radius + 1;
+
+  function freeSpots(figure: Figure, caption: Caption, alsoTaken: readonly Footprint[] = []) {
+    const reach = reachOf(figure, caption);
+    const taken: Footprint[] = [...alsoTaken, ...specksNear(figure, reach + 3)];
+    const note = (part: Footprint) =>
+      isWithinDp(part, figure, reach + part.outline.radius) && taken.push(part);
+    for (const hub of hubsNear(figure, reach + FAN_REACH_DP)) {
+      note(hub);
+      fanOf(hub)?.footprints.forEach(note);
+    }
+    const back = backOf(figure);
+    const spots: SetCaption[] = [];
+    for (let at = 0; at < TURNS.length && spots.length < MOST_CHOICES; at++) {
+      const spot = beside(figure, caption.outline, back + TURNS[at]!);
+      if (!firstTouching(spot, taken)) spots.push({ ...caption, x: spot.x, y: spot.y });
+    }
+    return spots;
+  }
+
+  /** Whether the specks all round a cell already say that so many records crowd there. */
+  function isAmongSpecks(cell: Cell, count: number): boolean {
+    const around = specksNear(cell, ROUND_ABOUT_DP);
+    if (around.length >= 14) return true;
+    const quarters = new Set(around.map(({ x, y }) => Number(x > cell.x) + 2 * Number(y > cell.y)));
+    return quarters.size >= 3 && around.length >= Math.min(10, count + 1);
+  }
+
+  const countChoicesOf = remembered((cell: Cell): readonly SetCaption[] => {
+    const count = specks.countUnder(cell);
+    if (count < (cell.isSymbol ? 1 : FEWEST_COUNTED_UNDER_SPECK)) return [];
+    const kept = cell.isSymbol && fanOf(cell)?.countSpot;
+    if (kept) return [{ ...countCaption(count), x: kept.x, y: kept.y }];
+    return isAmongSpecks(cell, count) ? [] : freeSpots(cell, countCaption(count));
+  });
+
+  /** The symbols and specks whose counts could come within a distance of a figure. */
+  const countedNear = (figure: Figure, distance: number) => [
+    ...hubsNear(figure, distance + SYMBOL_REACH_DP + 2 * COUNT_REACH_DP),
+    ...specksNear(figure, distance + 4 + 2 * COUNT_REACH_DP),
+  ];
+  const countOf = chooser(countChoicesOf, (cell, caption) =>
+    countedNear(cell, reachOf(cell, caption)),
+  );
+
+  const nameChoicesOf = remembered((figure: Figure): readonly SetCaption[] => {
+    if (!figure.pin.record) return [];
+    const caption = nameCaption(figure.pin.record.name);
+    const counted = countedNear(figure, reachOf(figure, caption));
+    return freeSpots(
+      figure,
+      caption,
+      counted.flatMap((cell) => countOf(cell) ?? []),
+    );
+  });
+  const nameOf = chooser(nameChoicesOf, (figure, caption) => {
+    const reach = reachOf(figure, caption) + SYMBOL_REACH_DP + 2 * NAME_REACH_DP;
+    return hubsNear(figure, reach + FAN_REACH_DP)
+      .flatMap((hub): Figure[] => [hub, ...(fanOf(hub)?.figures ?? [])])
+      .filter((other) => isWithinDp(other, figure, reachOf(figure, caption) + nameReachOf(other)));
+  });
+  const nameReachOf = remembered((figure: Figure) =>
+    reachOf(figure, nameCaption(figure.pin.record?.name ?? "")),
+  );
+
+  return { countOf, nameOf };
+}

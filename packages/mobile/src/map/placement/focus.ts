@@ -1,0 +1,63 @@
+import type { LatLon } from "@outcrop/geology";
+import { eastOf, worldPointOf } from "../camera";
+import type { Cell, FocusedOutcrop } from "./ground";
+import { FAN_REACH_DP, focusOutcrop, outcropDpAt } from "./outcrops";
+import { discOutline } from "./outline";
+import { isAtOwnPlace } from "./own-place";
+import { pinAt, type Pin, type PinIndex } from "./pins";
+import type { Plan } from "./plan";
+import { squareAt } from "./quadtree";
+
+/** The selected or just-saved record, or the one in the form. */
+export interface MapFocus extends LatLon {
+  /** A draft stands in for this record. A new record's draft has none. */
+  readonly recordId?: string;
+  readonly isDraft?: boolean;
+}
+
+/** A draft takes a round room whatever its angles, so that typing them moves nothing else. */
+export const DRAFT_RADIUS_DP = 38;
+const DRAFT_LOOK = { outline: discOutline(DRAFT_RADIUS_DP + 3) };
+
+/** None for a record that is not on the map. A draft's is not in the index. */
+export function pinOfFocus({ root }: PinIndex, focus: MapFocus): Pin | undefined {
+  const pin = pinAt(worldPointOf(focus), 0);
+  if (focus.isDraft) return { ...pin, look: DRAFT_LOOK };
+  return squareAt(root, pin, 0)?.items?.findLast(({ record }) => record?.id === focus.recordId);
+}
+
+function cellOf({ ground }: Plan, pin: Pin, cameraX: number): Cell {
+  const x = (pin.x + Math.round(cameraX - pin.x)) * ground.scale;
+  const y = pin.y * ground.scale;
+  return { x, y, ...ground.index.lookOf(pin), pin, isSymbol: true, square: undefined };
+}
+
+/** The hub on whose leader a plan draws a pin. */
+export function hubHolding(plan: Plan, pin: Pin, cameraX: number): Pin | undefined {
+  const { focused, symbolsNear } = plan.ground;
+  return symbolsNear(cellOf(plan, pin, cameraX), FAN_REACH_DP)
+    .concat(focused?.hub ?? [])
+    .find((hub) => plan.fanOf(hub)?.figures.some((figure) => figure.pin === pin))?.pin;
+}
+
+/**
+ * Opens a pin's outcrop on a plan that has nothing in focus. The hub is the highest record at the
+ * pin's own place. A pin that was selected on a leader keeps that hub, while the hub hides it.
+ */
+export function openOutcrop(plan: Plan, pin: Pin, cameraX: number, keptHub?: Pin): FocusedOutcrop {
+  const { index, scale } = plan.ground;
+  const keepsHub =
+    keptHub &&
+    Math.hypot(eastOf(pin.x, keptHub.x), pin.y - keptHub.y) * scale <=
+      outcropDpAt(keptHub, scale) &&
+    !(isAtOwnPlace(index, pin, scale) && isAtOwnPlace(index, keptHub, scale));
+
+  function round(hubPin: Pin): FocusedOutcrop {
+    const hub = cellOf(plan, hubPin, cameraX);
+    const drawn = plan.ground.symbolsNear(hub, 1).find((symbol) => symbol.pin === hubPin);
+    return focusOutcrop(plan.ground, hub, pin, drawn ? plan.fanOf(drawn) : null);
+  }
+  const outcrop = round(keepsHub ? keptHub : (squareAt(index.root, pin, 0)?.top ?? pin));
+  // Whatever else is left out, the record in focus is drawn.
+  return outcrop.pins.has(pin) ? outcrop : round(pin);
+}

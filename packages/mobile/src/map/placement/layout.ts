@@ -1,0 +1,169 @@
+import {
+  SYMBOL_SCALES,
+  type OutcropRecord,
+  type RecordType,
+  type SymbolSize,
+  type Timeline,
+} from "@outcrop/geology";
+import { worldSizeDp, type Camera, type Point, type Viewport } from "../camera";
+import type { SetCaption } from "./captions";
+import type { Figure } from "./fan";
+import { hubHolding, openOutcrop, pinOfFocus, type MapFocus } from "./focus";
+import { distanceOutside, type Footprint } from "./outline";
+import { ownPlaceFrom } from "./own-place";
+import { createPinIndex, type Pin, type PinIndex } from "./pins";
+import type { PlacedSpeck, PlacedSymbol, PlacedText, Placement } from "./placement";
+import { createPlan, type Group, type Plan } from "./plan";
+
+export interface MapContents {
+  readonly records: Timeline;
+  readonly types: readonly RecordType[];
+  readonly symbolSize: SymbolSize;
+  readonly showsNames: boolean;
+  readonly focus?: MapFocus;
+}
+
+/** A tap may miss what is drawn by this much. With the smallest dot, that is a fingertip across. */
+const TAP_SLACK_DP = 22;
+/** The longest name reaches this far from its symbol. */
+const TAP_SEARCH = { width: 440, height: 120 };
+
+function placementOf(plan: Plan, camera: Camera, viewport: Viewport, isZoomingOut: boolean) {
+  const { index, scale, focused } = plan.ground;
+  const symbolScale = worldSizeDp(camera.zoom) / scale;
+  const middle = { x: camera.x * scale, y: camera.y * scale };
+  const screenX = (x: number) => (x - middle.x) * symbolScale + viewport.width / 2;
+  const screenY = (y: number) => (y - middle.y) * symbolScale + viewport.height / 2;
+  const symbols: PlacedSymbol[] = [];
+  const specks: PlacedSpeck[] = [];
+  const counts: PlacedText[] = [];
+  const names: PlacedText[] = [];
+  let draft: Placement["draft"];
+
+  function textOf(
+    { text, x, y, widthDp, heightDp }: SetCaption,
+    anchor: Point,
+    fromZoom: number,
+  ): PlacedText {
+    return { text, x: screenX(x), y: screenY(y), widthDp, heightDp, anchor, fromZoom };
+  }
+
+  function addFigure(figure: Figure, fromZoom: number, leaderFrom?: Point): void {
+    const { pin, geometry } = figure;
+    const x = screenX(figure.x);
+    const y = screenY(figure.y);
+    if (pin.record && geometry)
+      symbols.push({ record: pin.record, geometry, x, y, fromZoom, leaderFrom });
+    else draft = { x, y, leaderFrom };
+    const name = plan.nameOf(figure);
+    if (name) names.push(textOf(name, leaderFrom ?? { x, y }, fromZoom));
+  }
+
+  function addGroup({ cell, fanned, count }: Group): void {
+    const fromZoom =
+      isZoomingOut && cell.isSymbol && cell !== focused?.hub
+        ? camera.zoom + Math.log2(ownPlaceFrom(index, cell.pin, scale / 2) / scale)
+        : 0;
+    const x = screenX(cell.x);
+    const y = screenY(cell.y);
+    if (cell.isSymbol) addFigure(cell, fromZoom > camera.zoom - 1 ? fromZoom : 0);
+    else specks.push({ record: cell.pin.record!, x, y });
+    if (fanned.length > 0) for (const figure of fanned) addFigure(figure, 0, { x, y });
+    if (count) counts.push(textOf(count, { x, y }, fromZoom));
+  }
+
+  const box = { width: viewport.width / symbolScale, height: viewport.height / symbolScale };
+  plan.groupsIn(middle, box).forEach(addGroup);
+  return { symbolScale, symbols, specks, counts, names, draft };
+}
+
+function pinsTapped(plan: Plan, point: Point, slackDp: number): Pin[] {
+  let nearest: { distance: number; group?: Group; figure?: Figure } = { distance: slackDp };
+  for (const group of plan.groupsIn(point, TAP_SEARCH)) {
+    const aim = (part: Footprint | null, figure: Figure) => {
+      const distance = part ? distanceOutside(part, point) : Infinity;
+      if (distance < nearest.distance) nearest = { distance, group, figure };
+    };
+    aim(group.count, group.cell);
+    for (const figure of [group.cell, ...group.fanned]) {
+      aim(figure, figure);
+      if (group.cell.isSymbol) aim(plan.nameOf(figure), figure);
+    }
+  }
+  const { group, figure } = nearest;
+  if (!group || !figure) return [];
+  const hidden = figure === group.cell ? plan.pinsUnder(group.cell) : [];
+  if (hidden.length === 0) return [figure.pin];
+  return [figure.pin, ...group.fanned.map(({ pin }) => pin)].concat(hidden);
+}
+
+export type SymbolLayout = ReturnType<typeof createSymbolLayout>;
+
+/** Places a map's records again and again, and keeps from each time whatever still holds. */
+export function createSymbolLayout() {
+  let indexed: { readonly types: MapContents["types"]; readonly index: PinIndex } | undefined;
+  let bare: { readonly key: string; readonly plan: Plan } | undefined;
+  let shown: { readonly key: string; readonly plan: Plan } | undefined;
+  let selected: { readonly pin?: Pin; readonly hub?: Pin } = {};
+
+  function indexOf({ records, types, focus }: MapContents): PinIndex {
+    const before = indexed?.index.changes.length;
+    const follows = indexed?.types === types && indexed.index.follow(records);
+    if (!indexed || !follows) indexed = { types, index: createPinIndex(records, types) };
+    indexed.index.leaveOut(focus?.isDraft ? focus.recordId : undefined);
+    if (!follows || indexed.index.changes.length !== before) {
+      bare = shown = undefined;
+      selected = {};
+    }
+    return indexed.index;
+  }
+
+  function planOf(contents: MapContents, camera: Camera, isZoomingOut: boolean): Plan {
+    const index = indexOf(contents);
+    const options = {
+      scale: worldSizeDp(camera.zoom) / SYMBOL_SCALES[contents.symbolSize],
+      hasFans: !isZoomingOut,
+      hasNames: !isZoomingOut && contents.showsNames,
+    };
+    const bareKey = JSON.stringify(options);
+    if (bare?.key !== bareKey) bare = { key: bareKey, plan: createPlan(index, options) };
+
+    const pin = contents.focus && pinOfFocus(index, contents.focus);
+    if (pin !== selected.pin)
+      selected = { pin, hub: pin?.record && shown && hubHolding(shown.plan, pin, camera.x) };
+    const key = JSON.stringify([options, contents.focus, pin && Math.round(camera.x - pin.x)]);
+    if (shown?.key !== key) {
+      const outcrop = pin && openOutcrop(bare.plan, pin, camera.x, selected.hub);
+      shown = { key, plan: outcrop ? createPlan(index, options, outcrop) : bare.plan };
+    }
+    return shown.plan;
+  }
+
+  return {
+    /** While the map zooms out, fans and names wait, and each symbol says how far out it holds. */
+    place(
+      contents: MapContents,
+      camera: Camera,
+      viewport: Viewport,
+      isZoomingOut = false,
+    ): Placement {
+      return placementOf(planOf(contents, camera, isZoomingOut), camera, viewport, isZoomingOut);
+    },
+
+    /**
+     * What was last placed at a point of the world. For a crowd, that is the record drawn and then
+     * all the others.
+     */
+    recordsAt({ x, y, zoom }: Camera): OutcropRecord[] {
+      if (!shown) return [];
+      const { scale } = shown.plan.ground;
+      const slackDp = (TAP_SLACK_DP * scale) / worldSizeDp(zoom);
+      const pins = pinsTapped(shown.plan, { x: x * scale, y: y * scale }, slackDp);
+      return pins.flatMap(({ record }) => record ?? []);
+    },
+  };
+}
+
+export function placeRecords(contents: MapContents, camera: Camera, viewport: Viewport): Placement {
+  return createSymbolLayout().place(contents, camera, viewport);
+}

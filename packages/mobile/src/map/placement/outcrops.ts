@@ -1,0 +1,171 @@
+/* Which hidden records fan out, and from which symbol. */
+import { metresPerDp, worldSizeDp, type Point } from "../camera";
+import { countCaption } from "./caption-sizes";
+import {
+  clearingOf,
+  layOutFan,
+  leaderLengthOf,
+  longestLeaderOf,
+  MOST_FANNED,
+  type Fan,
+  type FanRequest,
+} from "./fan";
+import { isWithinDp, type Cell, type FocusedOutcrop, type Ground } from "./ground";
+import {
+  boxOutline,
+  directionOf,
+  DIRECTIONS,
+  DOWN,
+  firstTouching,
+  RIGHT,
+  SYMBOL_REACH_DP,
+  touches,
+  type Footprint,
+} from "./outline";
+import { isAtOwnPlace } from "./own-place";
+import type { Pin } from "./pins";
+import { highestNear } from "./quadtree";
+import { remembered } from "./remembered";
+
+const OUTCROP_M = 10;
+/** Zoomed far in, a record further off than this is not hidden by the hub, but by something else. */
+const OUTCROP_DP = 44;
+/** A symbol with more neighbours than this within a short leader's reach is in a crowd. */
+const MOST_NEIGHBOURS = 3;
+const NEIGHBOUR_DP = 76;
+/** Records this close to a symbol seem to lie at its place. */
+const SAME_SPOT_DP = 8;
+
+export const FAN_REACH_DP = longestLeaderOf(MOST_FANNED) + SYMBOL_REACH_DP;
+
+/** How far from a hub its fan's members may lie, in dp. */
+export function outcropDpAt({ y }: Pin, scale: number): number {
+  return Math.min(OUTCROP_DP, (OUTCROP_M / metresPerDp(y, 0) / worldSizeDp(0)) * scale);
+}
+
+function highestRound(
+  { index, scale }: Ground,
+  { pin: hub }: Cell,
+  withinDp: number,
+  most: number,
+  accepts: (pin: Pin) => boolean,
+): Pin[] {
+  return highestNear(index.root, hub, withinDp / scale, most, (pin) => pin !== hub && accepts(pin));
+}
+
+function requestOf(ground: Ground, hub: Cell, members: readonly Pin[]): Omit<FanRequest, "isFree"> {
+  const blocks = ground.blocksNear(hub, FAN_REACH_DP + SYMBOL_REACH_DP);
+  return {
+    hub,
+    members: members.map((pin) => ({ pin, ...ground.index.lookOf(pin) })),
+    countOutline: countCaption(blocks.reduce((sum, { count }) => sum + count, 0)).outline,
+  };
+}
+
+/**
+ * Two hubs share the ground between them along a straight line, by the sizes of their fans. So no
+ * fan depends on the shape of another, and none can be pushed about by one far out of view.
+ */
+function staysOnOwnSide(hub: Cell, rival: Cell, share: number): (part: Footprint) => boolean {
+  const [right, down] = [rival.x - hub.x, rival.y - hub.y];
+  const step =
+    hub.pin.priority > rival.pin.priority
+      ? directionOf(right, down)
+      : (directionOf(-right, -down) + DIRECTIONS / 2) % DIRECTIONS;
+  const along = ({ x, y }: Point) => (x - hub.x) * RIGHT[step]! + (y - hub.y) * DOWN[step]!;
+  const limit = share * along(rival) - 1;
+  return (part) => along(part) + part.outline.reach[step]! <= limit;
+}
+
+/** Gives each symbol's fan. One opens only where all of it has room; a part of one would mislead. */
+export function createFans(ground: Ground): (hub: Cell) => Fan | null {
+  const { index, scale, focused, symbolsNear, pointOf } = ground;
+  const blockOutline = boxOutline(ground.blockDp, ground.blockDp);
+  const reserved = focused ? [focused.clearing, ...(focused.fan?.footprints ?? [])] : [];
+
+  /** A hidden record belongs to the nearest symbol. */
+  function isMember(pin: Pin, hub: Cell, others: readonly Cell[]): boolean {
+    const isAtHub = pin.column === hub.pin.column && pin.row === hub.pin.row;
+    if (focused?.pins.has(pin) || (!isAtHub && isAtOwnPlace(index, pin, scale))) return false;
+    const point = pointOf(pin, hub);
+    const distance = Math.hypot(point.x - hub.x, point.y - hub.y);
+    return !others.some((other) => isWithinDp(other, point, distance + 0.01));
+  }
+
+  const membersOf = remembered((hub: Cell): readonly Pin[] => {
+    if (ground.blocksNear(hub, 0)[0]?.isDense) return [];
+    const others = symbolsNear(hub, 2 * OUTCROP_DP + 1).filter((other) => other !== hub);
+    if (others.filter((other) => isWithinDp(other, hub, NEIGHBOUR_DP)).length > MOST_NEIGHBOURS)
+      return [];
+    const outcropDp = outcropDpAt(hub.pin, scale);
+    const searchDp = Math.max(outcropDp, SAME_SPOT_DP);
+    const found = highestRound(ground, hub, searchDp, MOST_FANNED + 1, (pin) =>
+      isMember(pin, hub, others),
+    );
+    if (outcropDp === searchDp) return found.slice(0, MOST_FANNED);
+    // From far out one spot may be many outcrops, and then a count says more than a few of them.
+    const isOneOutcrop = found.every((pin) => isWithinDp(pointOf(pin, hub), hub, outcropDp));
+    return isOneOutcrop && found.length <= MOST_FANNED ? found : [];
+  });
+
+  return remembered((hub: Cell): Fan | null => {
+    const members = membersOf(hub);
+    if (members.length === 0) return null;
+    const reachOf = (cell: Cell) => longestLeaderOf(membersOf(cell).length) + SYMBOL_REACH_DP;
+    const sizeOf = (cell: Cell) => leaderLengthOf(membersOf(cell).length);
+    const reach = reachOf(hub);
+    const others = symbolsNear(hub, reach + FAN_REACH_DP).filter((other) => other !== hub);
+    const borders = others
+      .filter(
+        (other) => membersOf(other).length > 0 && isWithinDp(other, hub, reach + reachOf(other)),
+      )
+      .map((rival) => staysOnOwnSide(hub, rival, sizeOf(hub) / (sizeOf(hub) + sizeOf(rival))));
+    const obstacles = [
+      ...reserved,
+      ...others.filter((other) => isWithinDp(other, hub, reach + other.outline.radius)),
+      ...ground
+        .blocksNear(hub, reach)
+        .flatMap(({ x, y, isDense }) => (isDense ? { x, y, outline: blockOutline } : [])),
+    ];
+    const isFree = (part: Footprint) =>
+      !firstTouching(part, obstacles, 3) && borders.every((allows) => allows(part));
+    return layOutFan({ ...requestOf(ground, hub, members), isFree }) ?? null;
+  });
+}
+
+/**
+ * Opens the outcrop of `focus` round `hub`, whatever lies there. `ground` has nothing in focus, and
+ * `open` is the fan that it gives the hub. That is kept if it will do, so that a tap moves nothing.
+ */
+export function focusOutcrop(
+  ground: Ground,
+  hub: Cell,
+  focus: Pin,
+  open: Fan | null,
+): FocusedOutcrop {
+  const { index, scale } = ground;
+  const isHidden = (pin: Pin) =>
+    touches({ ...ground.pointOf(pin, hub), outline: index.lookOf(pin).outline }, hub) ||
+    !isAtOwnPlace(index, pin, scale);
+  const highest = highestRound(ground, hub, outcropDpAt(hub.pin, scale), MOST_FANNED, isHidden);
+  const isAmong = (pins: readonly Pin[]) => focus === hub.pin || pins.includes(focus);
+  const members = isAmong(highest) ? highest : [...highest.slice(0, MOST_FANNED - 1), focus];
+  const clearing = clearingOf(hub, members.length);
+  const pinsOf = (fan: Fan | undefined) => fan?.figures.map(({ pin }) => pin) ?? [];
+
+  function fanOut(): Fan | undefined {
+    if (members.length === 0) return undefined;
+    if (open && isAmong(pinsOf(open))) return open;
+    const neighbours = ground
+      .symbolsNear(hub, 2 * FAN_REACH_DP)
+      .filter((other) => !members.includes(other.pin) && !touches(other, clearing));
+    const isFree = (part: Footprint) => !firstTouching(part, neighbours);
+    const fanOf = (pins: readonly Pin[]) =>
+      layOutFan({ ...requestOf(ground, hub, pins), isFree, insists: true });
+    const fan = fanOf(members);
+    return isAmong(pinsOf(fan)) ? fan : fanOf([focus, ...members.filter((pin) => pin !== focus)]);
+  }
+
+  const fan = fanOut();
+  return { hub, fan, clearing, pins: new Set([hub.pin, ...pinsOf(fan)]) };
+}

@@ -1,0 +1,41 @@
+import type { OutcropRecord, SymbolGeometry } from "@outcrop/geology";
+import type { Point } from "../camera";
+
+interface Placed extends Point {
+  /** While the map is zooming out, this is drawn only down to that zoom. Otherwise it is 0. */
+  readonly fromZoom: number;
+}
+
+export interface PlacedSymbol extends Placed {
+  readonly record: OutcropRecord;
+  readonly geometry: SymbolGeometry;
+  /** Set for a symbol in a fan. */
+  readonly leaderFrom?: Point;
+}
+
+export interface PlacedSpeck extends Point {
+  readonly record: OutcropRecord;
+}
+
+/** Its point is its middle. */
+export interface PlacedText extends Placed {
+  /** The place that it keeps its distance from as the map zooms. */
+  readonly anchor: Point;
+  readonly text: string;
+  readonly widthDp: number;
+  readonly heightDp: number;
+}
+
+/**
+ * What is drawn. Points are in dp from the top left of the viewport, and may lie beyond its edges.
+ * Sizes are those of medium symbols: each thing is drawn `symbolScale` times as large.
+ */
+export interface Placement {
+  readonly symbolScale: number;
+  readonly symbols: readonly PlacedSymbol[];
+  readonly specks: readonly PlacedSpeck[];
+  readonly counts: readonly PlacedText[];
+  readonly names: readonly PlacedText[];
+  /** The middle of the room kept for a draft. */
+  readonly draft?: Point & { readonly leaderFrom?: Point };
+}

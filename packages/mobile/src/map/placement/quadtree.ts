@@ -1,0 +1,208 @@
+/*
+ * The records by place. Each square knows how many it holds and which of them ranks highest, so
+ * a crowd can stand as one without being read. A square is split only when somebody looks inside
+ * it, and is no larger than its records need, so ground that is never viewed costs nothing more.
+ */
+import { eastOf, type Point } from "../camera";
+
+/** The world's width is 2^29 units, each 7 cm at the equator. Records in one unit share a place. */
+export const WORLD_BITS = 29;
+export const WORLD_UNITS = 2 ** WORLD_BITS;
+
+export interface Ranked extends Point {
+  readonly column: number;
+  readonly row: number;
+  /** The higher gets the room. No two are equal. */
+  readonly priority: number;
+}
+
+export function columnOf(worldX: number): number {
+  return (worldX * WORLD_UNITS) | 0;
+}
+
+/** Adding 1 keeps the polar rows beyond the world's square positive. */
+export function rowOf(worldY: number): number {
+  return ((worldY + 1) * WORLD_UNITS) | 0;
+}
+
+export interface Square<Item extends Ranked> {
+  /** Its side is 2^bits units. */
+  readonly bits: number;
+  /** Of any unit inside it. */
+  readonly column: number;
+  readonly row: number;
+  /** Its middle, and half of its side, in the world. */
+  readonly x: number;
+  readonly y: number;
+  readonly half: number;
+  top: Item;
+  count: number;
+  /** Until it is split. A single unit never is. */
+  items: Item[] | undefined;
+  parts: Square<Item>[];
+}
+
+function squareAround<Item extends Ranked>(
+  top: Item,
+  differingBits: number,
+  count: number,
+): Square<Item> {
+  const { column, row } = top;
+  const bits = 32 - Math.clz32(differingBits);
+  const side = ((1 << bits) >>> 0) / WORLD_UNITS;
+  const x = ((column >>> bits) + 0.5) * side;
+  const y = ((row >>> bits) + 0.5) * side - 1;
+  return { bits, column, row, x, y, half: side / 2, top, count, items: undefined, parts: [] };
+}
+
+/** Keeps `items`, of which there must be some. */
+export function squareOf<Item extends Ranked>(items: Item[]): Square<Item> {
+  let top = items[0]!;
+  const { column, row } = top;
+  let differingBits = 0;
+  let highest = -Infinity;
+  for (let index = items.length - 1; index >= 0; index--) {
+    const item = items[index]!;
+    differingBits |= (item.column ^ column) | (item.row ^ row);
+    if (item.priority > highest) highest = (top = item).priority;
+  }
+  const square = squareAround(top, differingBits, items.length);
+  square.items = items;
+  return square;
+}
+
+/** One for each quarter that holds anything. A single unit has none. */
+export function partsOf<Item extends Ranked>(square: Square<Item>): Square<Item>[] {
+  const { items, parts } = square;
+  if (!items || square.bits === 0) return parts;
+  const bit = square.bits - 1;
+  const quarters: Item[][] = [[], [], [], []];
+  for (let index = 0, { length } = items; index < length; index++) {
+    const item = items[index]!;
+    quarters[((item.column >>> bit) & 1) + 2 * ((item.row >>> bit) & 1)]!.push(item);
+  }
+  for (let quarter = 0; quarter < 4; quarter++) {
+    if (quarters[quarter]!.length > 0) parts.push(squareOf(quarters[quarter]!));
+  }
+  square.items = undefined;
+  return parts;
+}
+
+type Unit = Pick<Ranked, "column" | "row">;
+
+/** Whether two units lie in one square of 2^bits. */
+function share(a: Unit, b: Unit, bits: number): boolean {
+  return ((a.column ^ b.column) | (a.row ^ b.row)) >>> bits === 0;
+}
+
+const higher = <Item extends Ranked>(a: Item, b: Item) => (b.priority > a.priority ? b : a);
+
+/** Changes the squares on the way to the item, and gives the one that now holds them all. */
+export function insert<Item extends Ranked>(
+  square: Square<Item> | undefined,
+  item: Item,
+): Square<Item> {
+  if (!square) return squareOf([item]);
+  if (!share(square, item, square.bits)) {
+    const differingBits = (square.column ^ item.column) | (square.row ^ item.row);
+    const outer = squareAround(higher(square.top, item), differingBits, square.count + 1);
+    outer.parts.push(square, squareOf([item]));
+    return outer;
+  }
+  square.count++;
+  square.top = higher(square.top, item);
+  const { items, parts, bits } = square;
+  if (items) items.push(item);
+  else {
+    const found = parts.findIndex((part) => share(part, item, bits - 1));
+    const index = found < 0 ? parts.length : found;
+    parts[index] = insert(parts[index], item);
+  }
+  return square;
+}
+
+/** The reverse of `insert`, for an item that the square holds. */
+export function remove<Item extends Ranked>(
+  square: Square<Item>,
+  item: Item,
+): Square<Item> | undefined {
+  if (--square.count === 0) return undefined;
+  const { items } = square;
+  if (items) items.splice(items.lastIndexOf(item), 1);
+  else
+    square.parts = square.parts.flatMap((part) =>
+      share(part, item, part.bits) ? (remove(part, item) ?? []) : part,
+    );
+  if (square.top === item)
+    square.top = (items ?? square.parts.map(({ top }) => top)).reduce(higher);
+  return square;
+}
+
+/** Everything in the square of 2^bits round a unit. */
+export function squareAt<Item extends Ranked>(
+  root: Square<Item> | undefined,
+  unit: Unit,
+  bits: number,
+): Square<Item> | undefined {
+  let square = root;
+  while (square && square.bits > bits) {
+    const quarterBits = square.bits - 1;
+    if (!share(square, unit, square.bits)) return undefined;
+    square = partsOf(square).find((part) => share(part, unit, quarterBits));
+  }
+  return square && share(square, unit, bits) ? square : undefined;
+}
+
+/** A square cut into those of 2^bits that hold anything. */
+export function cutInto<Item extends Ranked>(square: Square<Item>, bits: number): Square<Item>[] {
+  const cut: Square<Item>[] = [];
+  const waiting = [square];
+  for (let next = waiting.pop(); next; next = waiting.pop()) {
+    if (next.bits <= bits) cut.push(next);
+    else waiting.push(...partsOf(next));
+  }
+  return cut;
+}
+
+export function itemsIn<Item extends Ranked>(square: Square<Item>): readonly Item[] {
+  return square.items ?? square.parts.flatMap(itemsIn);
+}
+
+/** No point of the square is nearer than this, going either way round the world. */
+export function gapTo({ x, y, half }: Square<Ranked>, point: Point): number {
+  let across = x > point.x ? x - point.x : point.x - x;
+  if (across > 0.5) across = 1 - across;
+  const down = y > point.y ? y - point.y : point.y - y;
+  return (across > down ? across : down) - half;
+}
+
+/** Of the items near a point that `accepts` takes, the highest few, from the top down. */
+export function highestNear<Item extends Ranked>(
+  root: Square<Item> | undefined,
+  point: Point,
+  radius: number,
+  most: number,
+  accepts: (item: Item) => boolean,
+): Item[] {
+  const found: Item[] = [];
+  let lowest = -Infinity;
+
+  function consider(item: Item): void {
+    if (Math.hypot(eastOf(item.x, point.x), item.y - point.y) > radius || !accepts(item)) return;
+    found.splice(found.findLastIndex(({ priority }) => priority > item.priority) + 1, 0, item);
+    if (found.length > most) found.pop();
+    if (found.length === most) lowest = found[most - 1]!.priority;
+  }
+
+  function search(square: Square<Item>): void {
+    if (square.top.priority <= lowest || gapTo(square, point) > radius) return;
+    if (square.bits > 0) return partsOf(square).forEach(search);
+    const items = square.items!;
+    for (let index = items.length - 1; index >= 0; index--) {
+      if (items[index]!.priority > lowest) consider(items[index]!);
+    }
+  }
+
+  if (root) search(root);
+  return found;
+}
