@@ -1,9 +1,8 @@
 import { formatCount } from "@outcrop/geology";
 import type { SeriesPoints } from "@outcrop/geology/stereonet";
-import { Pressable } from "@outcrop/ui/pressable";
+import { Radio, RadioGroup } from "@outcrop/ui/radio";
 import { Text } from "@outcrop/ui/text";
 import { useThemeColor } from "@outcrop/ui/theme";
-import { View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 import { useRecordTypes } from "../../../state/record-types";
 import { netMarkOf } from "../net-marks";
@@ -20,15 +19,19 @@ export function SeriesChoices({ groups, chosen, onChoose }: SeriesChoicesProps) 
   const { types } = useRecordTypes();
   const ink = useThemeColor("ink");
   return (
-    <View role="radiogroup" aria-label="Type to fit" className="flex-row flex-wrap gap-1.5">
+    <RadioGroup
+      label="Type to fit"
+      value={chosen.series.key}
+      onChange={onChoose}
+      className="flex-row flex-wrap gap-1.5"
+    >
       {groups.map(({ series, points }) => {
         const isOn = series.key === chosen.series.key;
         return (
-          <Pressable
+          <Radio
             key={series.key}
-            role="radio"
-            aria-checked={isOn}
-            onPress={() => onChoose(series.key)}
+            value={series.key}
+            label={`${seriesNameOf(series)} ${formatCount(points.length)}`}
             className={`max-w-full flex-row items-center gap-1.5 rounded-[12px] border-2 px-2.5 ${isOn ? "border-accent bg-raised" : "border-transparent bg-surface"}`}
           >
             <Svg aria-hidden width={14} height={14} viewBox="-7 -7 14 14">
@@ -40,9 +43,9 @@ export function SeriesChoices({ groups, chosen, onChoose }: SeriesChoicesProps) 
             <Text variant="caption" tone="muted">
               {formatCount(points.length)}
             </Text>
-          </Pressable>
+          </Radio>
         );
       })}
-    </View>
+    </RadioGroup>
   );
 }
