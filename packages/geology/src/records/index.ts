@@ -1,4 +1,5 @@
 export * from "./position-source";
+export * from "./record-days";
 export * from "./record-filter";
 export * from "./record-formations";
 export * from "./record-index";

@@ -1,5 +1,5 @@
-import type { ObservedTime, OutcropRecord } from "../entities";
-import { clockOf } from "../time";
+import type { OutcropRecord } from "../entities";
+import { dayOf } from "./record-days";
 import { legendIdsOf } from "./record-formations";
 import { formatOrigin } from "./record-origin";
 
@@ -19,11 +19,6 @@ export const NO_FILTER: RecordFilter = {
   days: new Set(),
   origins: new Set(),
 };
-
-/** The date at the outcrop, `2027-06-14`. Empty with no time. */
-export function dayOf(time: ObservedTime): string {
-  return clockOf(time)?.slice(0, 10) ?? "";
-}
 
 export function isFiltering(filter: RecordFilter): boolean {
   return Object.values(filter).some(({ size }) => size > 0);

@@ -1,40 +1,39 @@
-import type { SpriteSheet } from "@outcrop/mobile/map";
-import { Waiting } from "@outcrop/ui/progress";
-import { useFocusEffect } from "expo-router";
-import { use, useCallback, useEffect, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsFocused } from "expo-router";
+import { useEffect, useState } from "react";
+import { View } from "react-native";
 import { useOpenArea } from "../../state/open-area-context";
-import { recordTypesStore } from "../../state/record-types";
+import { currentRecordTypes, useRecordTypes } from "../../state/record-types";
 import { newId, positions, repository } from "../../state/services";
-import { SpriteSheetContext } from "../../state/sprite-sheet-context";
 import { DiscardDialog } from "../record-form/components/discard-dialog";
-import { FormSessionContext, useFormState } from "../record-form/use-form";
+import { FormSessionContext, useIsPlacing } from "../record-form/use-form";
+import { createMapCovers, MapCoversContext } from "./components/map-cover";
 import { MapPanel } from "./components/map-panel";
-import { MapSheets } from "./components/map-sheets";
+import { BottomSheets } from "./components/bottom-sheets";
 import { MapView } from "./components/map-view";
-import { mapLayoutOf } from "./map-layout";
 import { createMapSession } from "./map-session";
 import { useBackGuard } from "./use-back-guard";
-import { MapSessionContext, useIsFormOpen, useMapState } from "./use-map-session";
+import { useCameraController } from "./use-camera-controller";
+import { useMapLayout } from "./use-map-layout";
+import { MapSessionContext, useTopPanel } from "./use-map-session";
 import { useWhileMapping } from "./use-while-mapping";
 
-const typeOf = (typeId: string) => recordTypesStore.getState().typeOf(typeId);
+const typeOf = (typeId: string) => currentRecordTypes().typeOf(typeId);
 
-function MapAndPanels({ sheet }: { readonly sheet: SpriteSheet }) {
-  const isFormOpen = useIsFormOpen();
-  const isPlacing = useFormState("isPlacing");
-  const isDetailOpen = useMapState("panel").kind === "detail";
-  const layout = mapLayoutOf(useWindowDimensions(), useSafeAreaInsets(), isFormOpen);
-  const isCovered = !layout.isSplit && (isFormOpen ? !isPlacing : isDetailOpen);
+function MapAndPanels() {
+  const panel = useTopPanel();
+  const isPlacing = useIsPlacing();
+  const layout = useMapLayout(panel);
+  const isPage = layout.panel.place === "page";
+  const isCovered = isPage && panel !== "list" && !isPlacing;
+  const controller = useCameraController(layout.viewport, useIsFocused() && !isCovered);
   useWhileMapping();
   useBackGuard();
 
   return (
     <View className="flex-1 overflow-hidden bg-map-ground">
-      <MapView sheet={sheet} layout={layout} isCovered={isCovered} />
-      <MapPanel layout={layout} isShown={layout.isSplit || isCovered} />
-      <MapSheets layout={layout} />
+      <MapView layout={layout} controller={controller} isCovered={isCovered} />
+      <MapPanel layout={layout} view={controller.resting} isShown={!isPage || isCovered} />
+      <BottomSheets layout={layout} />
       <DiscardDialog />
     </View>
   );
@@ -42,18 +41,20 @@ function MapAndPanels({ sheet }: { readonly sheet: SpriteSheet }) {
 
 export function MapScreen() {
   const opened = useOpenArea();
-  const sheet = use(SpriteSheetContext);
+  const { types } = useRecordTypes();
+  const [covers] = useState(createMapCovers);
   const [session] = useState(() =>
     createMapSession(opened, { repository, positions, newId, typeOf }),
   );
   useEffect(() => session.connect(), [session]);
-  // Other screens can delete a formation or a type that an undone record would need.
-  useFocusEffect(useCallback(() => session.forgetDeleted, [session]));
+  useEffect(() => session.limitFilterTo(types), [session, types]);
 
   return (
     <MapSessionContext value={session}>
       <FormSessionContext value={session.form}>
-        {sheet ? <MapAndPanels sheet={sheet} /> : <Waiting label="Opening the map" />}
+        <MapCoversContext value={covers}>
+          <MapAndPanels />
+        </MapCoversContext>
       </FormSessionContext>
     </MapSessionContext>
   );

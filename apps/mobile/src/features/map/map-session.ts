@@ -1,124 +1,174 @@
 import {
+  filterWithin,
   NO_FILTER,
   passesFilter,
-  toTimeline,
   type LatLon,
+  type OnProgress,
   type OutcropRecord,
-  type Timeline,
+  type RecordType,
 } from "@outcrop/geology";
+import { logError } from "@outcrop/mobile/errors";
+import { dismissToasts, showToast } from "@outcrop/ui/toast";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { createStore } from "zustand/vanilla";
+import { offerUndo } from "../../components/offer-undo";
 import { messageOf } from "../../lib/error-message";
-import type { OpenArea } from "../../state/open-area";
+import type { AreaData } from "../../state/area-data";
+import type { OpenArea, Undoable } from "../../state/open-area";
+import type { Correction } from "../corrections/corrections";
 import { createFormSession, type FormServices } from "../record-form/session/form-session";
+import { shownRecord, topPanelOf, withOnlyShown, type MapState } from "./map-state";
 
-export type Panel =
-  | { readonly kind: "list" }
-  | { readonly kind: "detail" }
-  /** Several records lie under one finger. */
-  | { readonly kind: "choice"; readonly records: Timeline };
+const UNDO_TOPIC = "records";
 
-export interface MapState {
-  /** What the side panel shows while the form is closed. */
-  readonly panel: Panel;
-  readonly selected?: OutcropRecord;
-  readonly sheet?: "list" | "filter" | "tools";
-  readonly query: string;
-  /** A place for the camera to go to. It stays put for one that is in view, unless `isCentred`. */
-  readonly focus?: { readonly place: LatLon; readonly isCentred: boolean };
-  /** A passing word. */
-  readonly toast?: { readonly text: string };
-  /** Deleted records that Undo can still bring back, the latest last. */
-  readonly undoable: readonly OutcropRecord[];
-}
-
-const LIST: Panel = { kind: "list" };
+const NOTHING_SELECTED = {
+  selectedId: undefined,
+  justSavedId: undefined,
+  isDetailOpen: false,
+  crowd: undefined,
+} satisfies Partial<MapState>;
 
 export type MapSession = ReturnType<typeof createMapSession>;
 
 /** What is open and selected on an area's map. Turning the tablet changes none of it. */
 export function createMapSession(opened: OpenArea, services: Omit<FormServices, "onSaved">) {
-  const store = createStore<MapState>(() => ({ panel: LIST, query: "", undoable: [] }));
-  const say = (text: string) => store.setState({ toast: { text } });
+  const store = createStore<MapState>(() => ({ query: "" }));
+  const form = createFormSession(opened, { ...services, onSaved });
 
-  const form = createFormSession(opened, {
-    ...services,
-    onSaved(record) {
-      void notificationAsync(NotificationFeedbackType.Success);
-      if (!passesFilter(record, opened.data.getState().filter)) opened.setFilter(NO_FILTER);
-      const wasSelected = store.getState().selected?.id === record.id;
-      store.setState({
-        panel: LIST,
-        query: "",
-        selected: wasSelected ? record : undefined,
-        focus: { place: record, isCentred: true },
-      });
-      if (!form.store.draft()) say(`Saved ${record.name}`);
-    },
-  });
-
-  function select(record: OutcropRecord): void {
-    store.setState({ selected: record, panel: { kind: "detail" }, sheet: undefined });
+  /** Rings a record on the map, and leaves the panel as it is. */
+  function select(record: OutcropRecord | undefined): void {
+    store.setState({
+      selectedId: record?.id,
+      justSavedId: undefined,
+      ...(record && { focus: { kind: "reveal", place: record } }),
+    });
   }
+
+  function offerToUndo(text: string, undo: Undoable["undo"]): void {
+    async function undoAndShow() {
+      const outcome = await undo();
+      const record = shownRecord(opened.data.getState(), outcome.records[0]?.id);
+      if (record && outcome.records.length === 1 && !form.isOpen()) select(record);
+      return outcome;
+    }
+    offerUndo(text, undoAndShow, UNDO_TOPIC);
+  }
+
+  function onSaved(record: OutcropRecord, undo?: Undoable["undo"]): void {
+    void notificationAsync(NotificationFeedbackType.Success);
+    // A record must never seem to vanish as it is saved.
+    const isHidden = !passesFilter(record, opened.data.getState().filter);
+    if (isHidden) opened.setFilter(NO_FILTER);
+    store.setState(({ selectedId }) => ({
+      ...NOTHING_SELECTED,
+      selectedId: selectedId === record.id ? selectedId : undefined,
+      justSavedId: record.id,
+      tickedIds: undefined,
+      query: "",
+      focus: { kind: "centre", place: record },
+    }));
+    const text = `Saved ${record.name}${isHidden ? ". The filter was cleared to show it." : ""}`;
+    if (undo) offerToUndo(text, undo);
+    else if (isHidden || !form.isOpen()) showToast({ text });
+  }
+
+  function followData(data: AreaData, before: AreaData): void {
+    store.setState((state) => withOnlyShown(state, data));
+    if (!data.arrivals?.length || data.arrivals === before.arrivals) return;
+    store.setState({
+      ...NOTHING_SELECTED,
+      query: "",
+      focus: { kind: "all", places: data.arrivals },
+    });
+  }
+
+  /** Closes the top panel, and says whether there was one over the list. */
+  function closePanel(): boolean {
+    const panel = topPanelOf(store.getState(), false);
+    if (panel === "detail") store.setState({ isDetailOpen: false });
+    if (panel === "crowd") store.setState({ crowd: undefined });
+    if (panel === "stereonet") store.setState({ isStereonetOpen: false });
+    return panel !== "list";
+  }
+
+  const closeSheet = () => store.setState({ sheet: undefined });
 
   return {
     store,
     form,
-    say,
-    closePanel: () => store.setState({ panel: LIST }),
-    clearSelection: () => store.setState({ panel: LIST, selected: undefined }),
+    select,
+    closePanel,
+    closeSheet,
     openSheet: (sheet: MapState["sheet"]) => store.setState({ sheet }),
-    closeSheet: () => store.setState({ sheet: undefined }),
     setQuery: (query: string) => store.setState({ query }),
+    setTicked: (tickedIds: MapState["tickedIds"]) => store.setState({ tickedIds }),
+    showPlaces: (places: readonly LatLon[]) => store.setState({ focus: { kind: "all", places } }),
 
-    selectInList(record: OutcropRecord): void {
-      select(record);
-      store.setState({ focus: { place: record, isCentred: false } });
+    openStereonet(): void {
+      const place = shownRecord(opened.data.getState(), store.getState().selectedId);
+      store.setState({
+        isStereonetOpen: true,
+        isDetailOpen: false,
+        crowd: undefined,
+        sheet: undefined,
+        ...(place && { focus: { kind: "reveal", place } }),
+      });
     },
 
-    selectOnMap(records: readonly OutcropRecord[]): void {
-      if (form.store.draft()) return;
-      const [nearest] = records;
-      if (nearest && records.length === 1) select(nearest);
-      else
-        store.setState({
-          selected: nearest,
-          panel: nearest ? { kind: "choice", records: toTimeline(records) } : LIST,
-        });
+    /** Closes whatever is on top, and says whether there was anything. */
+    stepBack(): boolean {
+      if (!store.getState().sheet) return form.stepBack() || closePanel();
+      closeSheet();
+      return true;
     },
 
-    async deleteRecord(record: OutcropRecord): Promise<void> {
-      await opened.deleteRecord(record.id);
-      store.setState(({ undoable }) => ({
-        panel: LIST,
-        selected: undefined,
-        toast: undefined,
-        undoable: [...undoable, record],
-      }));
+    openDetail(record: OutcropRecord, kind: "approach" | "reveal"): void {
+      store.setState({
+        selectedId: record.id,
+        justSavedId: undefined,
+        isDetailOpen: true,
+        sheet: undefined,
+        focus: { kind, place: record },
+      });
     },
 
-    undoDelete: (record: OutcropRecord) =>
-      opened.saveRecord(record, (restored) =>
-        store.setState(({ undoable }) => ({
-          selected: restored,
-          focus: { place: restored, isCentred: false },
-          undoable: undoable.filter((other) => other !== record),
-        })),
-      ),
-
-    /** Makes the deletions final. */
-    forgetDeleted(): void {
-      const photos = store.getState().undoable.flatMap((record) => record.photos ?? []);
-      store.setState({ undoable: [] });
-      void form.photos.release(photos);
+    /** Takes the records under the finger, with the one that is drawn first. */
+    tapMap(records: readonly OutcropRecord[]): void {
+      if (form.isOpen()) return;
+      const [drawn] = records;
+      store.setState({ ...NOTHING_SELECTED, selectedId: drawn?.id });
+      if (!drawn || store.getState().isStereonetOpen) return;
+      if (records.length === 1) return store.setState({ isDetailOpen: true });
+      store.setState({
+        crowd: { ids: new Set(records.map(({ id }) => id)), filter: opened.data.getState().filter },
+        focus: { kind: "reveal", place: drawn },
+      });
     },
 
-    /** Runs the form until the returned function is called. */
+    /** Makes it all or not at all, and offers to undo it. */
+    async correct({ change, summary }: Correction, onProgress?: OnProgress): Promise<void> {
+      if (change) offerToUndo(summary, (await opened.applyChange(change, { onProgress })).undo);
+      else showToast({ text: summary });
+      store.setState({ tickedIds: undefined });
+    },
+
+    /** Takes deleted types out of the filter. */
+    limitFilterTo(types: readonly RecordType[]): void {
+      opened.setFilter(filterWithin(opened.data.getState().filter, "typeIds", types));
+    },
+
+    /** Runs the form and follows the area's records until the returned function is called. */
     connect(): () => void {
-      form
-        .recover()
-        .catch((error) => say(`An unfinished form could not be brought back. ${messageOf(error)}`));
-      return form.connect();
+      form.recover().catch((error) => {
+        logError("Bringing back a form", error);
+        showToast({ text: `An unfinished form could not be brought back. ${messageOf(error)}` });
+      });
+      const stops = [
+        form.connect(),
+        opened.data.subscribe(followData),
+        () => dismissToasts(UNDO_TOPIC),
+      ];
+      return () => stops.forEach((stop) => stop());
     },
   };
 }

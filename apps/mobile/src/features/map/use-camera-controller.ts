@@ -1,98 +1,124 @@
 import type { LatLon } from "@outcrop/geology";
-import { cameraOn, cameraOnAll, isFramed, useLiveCamera, WHOLE_WORLD } from "@outcrop/mobile/map";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useStore } from "zustand";
+import { logging } from "@outcrop/mobile/errors";
+import {
+  frameAll,
+  isUncovered,
+  useLiveCamera,
+  WHOLE_WORLD,
+  type MapWindow,
+  type Viewport,
+} from "@outcrop/mobile/map";
+import { showToast } from "@outcrop/ui/toast";
+import { use, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
+import { useBaseMapCorners } from "../../state/base-maps";
 import { lastView } from "../../state/last-view";
-import { useAreaData, useOpenArea } from "../../state/open-area-context";
+import { useOpenArea } from "../../state/open-area-context";
 import { positions } from "../../state/services";
-import { latLonOfPlace } from "../record-form/draft-values";
 import { NO_FIX_CAUSES } from "../record-form/location-advice";
-import { legendCornerOf, type MapLayout } from "./map-layout";
+import { useFormPlace } from "../record-form/use-form";
+import { moveToFocus, moveToFollow, moveToPlace } from "./camera-moves";
+import { MapCoversContext } from "./components/map-cover";
+import type { Focus } from "./map-state";
 import { useMapSession, useMapState } from "./use-map-session";
 
 /** Typed coordinates pass through other places on the way, and the map does not visit them. */
 const TYPING_PAUSE_MS = 600;
 
-/** Decides where the map looks. */
-export function useCameraController(layout: MapLayout) {
-  const { viewport } = layout;
+/** Decides where the map looks. What covers the map can be measured only while it is in sight. */
+export function useCameraController(viewport: Viewport, isInSight: boolean) {
   const { area, data, savedView } = useOpenArea();
-  const session = useMapSession();
-  const framing = (places: readonly LatLon[]) =>
-    cameraOnAll(places, viewport, legendCornerOf(layout, data.getState().formations.length));
-  const [opening] = useState(() => savedView ?? framing(data.getState().records));
-  const [camera, resting] = useLiveCamera(opening ?? WHOLE_WORLD);
-  const awaitsFix = useRef(opening === undefined);
+  const { form, showPlaces } = useMapSession();
+  const covers = use(MapCoversContext);
+  const corners = useBaseMapCorners(area.id);
+  const screen = (): MapWindow => ({ viewport, covered: covers.measure() });
 
-  function goTo(place: LatLon, isCentred = true): void {
-    const current = camera.live.get();
-    const target = cameraOn(place, current);
-    awaitsFix.current = false;
-    if (isCentred || target.zoom !== current.zoom || !isFramed(place, current, viewport))
-      camera.moveTo(target);
-  }
+  const [opening] = useState(() => {
+    const { records } = data.getState();
+    const places = savedView ? [] : records.length > 0 ? records : corners;
+    const focus: Focus = { kind: "all", places };
+    return { focus, corners, view: savedView ?? frameAll(places, { viewport, covered: [] }) };
+  });
+  const [camera, resting] = useLiveCamera(opening.view ?? WHOLE_WORLD);
+  const [isFollowing, setIsFollowing] = useState(false);
+  const awaitsFix = useRef(opening.view === undefined);
 
-  function showAll(places: readonly LatLon[]): boolean {
-    const target = framing(places);
-    if (!target) return false;
+  function goTo(focus: Focus): void {
+    const target = moveToFocus(focus, camera.live.get(), screen());
+    if (!target) return;
+    const fix = positions.currentFix();
+    // The user has asked to look elsewhere, so the next fix must not pull the map back.
+    if (focus.kind !== "centre" || (fix && !isUncovered(fix, target, screen())))
+      setIsFollowing(false);
     awaitsFix.current = false;
     camera.moveTo(target);
-    return true;
   }
 
+  const focus = useMapState("focus") ?? opening.focus;
+  const visitedFocus = useRef<Focus>(undefined);
   const onFocus = useEffectEvent(goTo);
-  const focus = useMapState("focus");
-  useEffect(() => {
-    if (focus) onFocus(focus.place, focus.isCentred);
-  }, [focus]);
+  useLayoutEffect(() => {
+    if (!isInSight || focus === visitedFocus.current) return;
+    visitedFocus.current = focus;
+    onFocus(focus);
+  }, [focus, isInSight]);
 
-  useEffect(
-    () => positions.tracking.subscribe(({ fix }) => fix && awaitsFix.current && onFocus(fix)),
-    [],
-  );
+  const onFix = useEffectEvent((fix: LatLon) => {
+    if (awaitsFix.current) return goTo({ kind: "centre", place: fix });
+    if (!isFollowing || form.isOpen()) return;
+    const target = moveToFollow(fix, camera.live.get(), screen());
+    if (target) camera.moveTo(target);
+  });
+  useEffect(() => positions.tracking.subscribe(({ fix }) => fix && onFix(fix)), []);
 
-  const formPlace = useStore(session.form.store, ({ entry }) => entry?.draft.place);
+  const formPlace = useFormPlace();
   useEffect(() => {
-    const place = formPlace && latLonOfPlace(formPlace);
-    if (!place) return;
+    if (!formPlace) return;
     const timer = setTimeout(
-      () => onFocus(place, false),
-      formPlace.source === "manual" ? TYPING_PAUSE_MS : 0,
+      () => onFocus({ kind: "approach", place: formPlace }),
+      formPlace.isTyped ? TYPING_PAUSE_MS : 0,
     );
     return () => clearTimeout(timer);
   }, [formPlace]);
 
-  const onArrivals = useEffectEvent(showAll);
-  const arrivals = useAreaData("arrivals");
   useEffect(() => {
-    if (arrivals && onArrivals(arrivals)) {
-      session.clearSelection();
-      session.setQuery("");
-    }
-  }, [arrivals, session]);
+    if (corners !== opening.corners && data.getState().records.length === 0) showPlaces(corners);
+  }, [corners, opening, data, showPlaces]);
 
   useEffect(() => {
     if (resting.zoom === WHOLE_WORLD.zoom) return;
     // Once the user has gone somewhere, a late first fix must not pull the map away.
     awaitsFix.current = false;
-    // Failing to note the view costs the user one press of "Show all records".
-    lastView(area.id)
-      .write(resting)
-      .catch(() => {});
+    lastView(area.id).write(resting).catch(logging("Remembering the map's view"));
   }, [area.id, resting]);
 
   return {
     camera,
     resting,
+    isFollowing,
+    stopFollowing: () => setIsFollowing(false),
+
     showAllRecords(): void {
-      if (!showAll(data.getState().shown)) session.say("There are no records to show.");
+      const { shown } = data.getState();
+      if (shown.length > 0) goTo({ kind: "all", places: shown });
+      else showToast({ text: "There are no records to show." });
     },
-    goToOwnPosition(): void {
+
+    followOwnPosition(): void {
       const fix = positions.currentFix();
-      if (fix) return goTo(fix);
+      setIsFollowing(true);
+      if (fix) return goTo({ kind: "centre", place: fix });
       awaitsFix.current = true;
-      session.say(NO_FIX_CAUSES[positions.tracking.getState().trouble ?? "no-fix"]);
+      showToast({ text: NO_FIX_CAUSES[positions.tracking.getState().trouble ?? "no-fix"] });
       positions.retry();
+    },
+
+    /** Says whether it had to. */
+    zoomInToPlace(pressed: LatLon): boolean {
+      const target = moveToPlace(pressed, camera.live.get(), screen());
+      if (!target) return false;
+      setIsFollowing(false);
+      camera.moveTo(target);
+      return true;
     },
   };
 }

@@ -1,3 +1,4 @@
+import { logging } from "@outcrop/mobile/errors";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
@@ -22,7 +23,7 @@ export function useWhileMapping(): void {
         positions.stop();
         void awake
           .then((isOn) => (isOn ? deactivateKeepAwake(KEEP_AWAKE_TAG) : undefined))
-          .catch(() => {});
+          .catch(logging("Letting the screen sleep"));
       };
     }, [isForeground]),
   );

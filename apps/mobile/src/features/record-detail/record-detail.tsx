@@ -1,10 +1,18 @@
-import { formatReading, symbolColorOf, typeNameOf, type OutcropRecord } from "@outcrop/geology";
+import {
+  describeType,
+  formatReading,
+  stationAt,
+  symbolColorOf,
+  typeNameOf,
+  type OutcropRecord,
+} from "@outcrop/geology";
 import { Button, IconButton } from "@outcrop/ui/button";
 import { Notice } from "@outcrop/ui/notice";
 import { RowGroup } from "@outcrop/ui/rows";
 import { Swatch } from "@outcrop/ui/swatch";
 import { CompassRose } from "@outcrop/ui/symbol";
 import { Text, type TextProps } from "@outcrop/ui/text";
+import { ToastOutlet } from "@outcrop/ui/toast-outlet";
 import { ScrollView, View } from "react-native";
 import { PanelHeader } from "../../components/panel-header";
 import { useTask } from "../../lib/use-task";
@@ -22,7 +30,7 @@ function FactRow({ label, value, color, variant }: Fact & Pick<TextProps, "varia
       </Text>
       <View className="flex-row items-center gap-2">
         {color !== undefined && <Swatch color={color} />}
-        <Text selectable variant={variant} className="flex-1">
+        <Text selectable variant={variant} className="shrink">
           {value}
         </Text>
       </View>
@@ -32,6 +40,9 @@ function FactRow({ label, value, color, variant }: Fact & Pick<TextProps, "varia
 
 interface RecordDetailProps {
   readonly record: OutcropRecord;
+  /** The map's toasts are then out of sight. */
+  readonly coversMap: boolean;
+  readonly onAddHere: (record: OutcropRecord) => void;
   readonly onEdit: (record: OutcropRecord) => void;
   readonly onDuplicate: (record: OutcropRecord) => void;
   readonly onDelete: (record: OutcropRecord) => Promise<void>;
@@ -40,6 +51,8 @@ interface RecordDetailProps {
 
 export function RecordDetail({
   record,
+  coversMap,
+  onAddHere,
   onEdit,
   onDuplicate,
   onDelete,
@@ -50,6 +63,8 @@ export function RecordDetail({
   const settings = useSettings();
   const deletion = useTask();
   const type = typeOf(record.typeId);
+  const station = stationAt(useAreaData("stations"), record);
+  const reading = formatReading(record, settings.notation);
 
   return (
     <View role="region" aria-label="Record detail" className="flex-1 pt-2">
@@ -63,41 +78,45 @@ export function RecordDetail({
             symbol={symbolFor(record)}
             color={symbolColorOf(record, formationsById)}
           />
-          {(type.planar || record.dipAmount !== undefined) && (
-            <Text variant="reading">
-              {formatReading(record, settings.notation) || "Not measured"}
-            </Text>
+          {(reading !== "" || describeType(type).angles) && (
+            <Text variant="reading">{reading || "Not measured"}</Text>
           )}
           <Text tone="muted">{typeNameOf(type, record)}</Text>
         </View>
-        <View className="flex-row gap-2">
-          {angleFacts(record).map((fact) => (
-            <View key={fact.label} className="flex-1 rounded-large bg-surface">
-              <FactRow {...fact} variant="title" />
-            </View>
-          ))}
-        </View>
+        {angleFacts(record, settings.notation).map((row, index) => (
+          <View key={index} className="flex-row flex-wrap gap-2">
+            {row.map((fact) => (
+              <View key={fact.label} className="min-w-20 grow rounded-large bg-surface">
+                <FactRow {...fact} variant="title" />
+              </View>
+            ))}
+          </View>
+        ))}
         {record.photos && <PhotoGallery photos={record.photos} />}
         <RowGroup>
-          {otherFacts(record, type, formationsById, settings).map((fact, index) => (
-            <FactRow key={index} {...fact} />
-          ))}
+          {otherFacts(record, { type, station, formations: formationsById, settings }).map(
+            (fact, index) => (
+              <FactRow key={index} {...fact} />
+            ),
+          )}
         </RowGroup>
       </ScrollView>
+      {coversMap && <ToastOutlet isFloating />}
       <View className="gap-2 px-4 py-2">
         <Notice tone="danger" text={deletion.error} />
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap gap-1.5">
           <Button
             label="Delete"
             tone="danger"
-            className="grow"
+            className="grow px-2"
             onPress={() => deletion.run(() => onDelete(record))}
           />
-          <Button label="Duplicate" className="grow" onPress={() => onDuplicate(record)} />
+          <Button label="Duplicate" className="grow px-2" onPress={() => onDuplicate(record)} />
+          <Button label="Add here" className="grow px-2" onPress={() => onAddHere(record)} />
           <Button
             label="Edit"
             variant="primary"
-            className="grow-[2]"
+            className="grow-[2] px-2"
             onPress={() => onEdit(record)}
           />
         </View>

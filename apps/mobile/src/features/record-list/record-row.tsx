@@ -1,13 +1,16 @@
 import {
   countOf,
+  detailFactsOf,
   formationPhraseOf,
+  formatOrigin,
   formatReading,
   formatTimeOfDay,
   symbolColorOf,
   typeNameOf,
+  type Origin,
   type OutcropRecord,
 } from "@outcrop/geology";
-import { Icon } from "@outcrop/ui/icon";
+import { Icon, type IconName } from "@outcrop/ui/icon";
 import { Pressable } from "@outcrop/ui/pressable";
 import { SymbolIcon } from "@outcrop/ui/symbol";
 import { Text } from "@outcrop/ui/text";
@@ -18,56 +21,98 @@ import { useSettings } from "../../state/settings";
 
 export const ROW_HEIGHT_DP = 68;
 
-interface RecordRowProps {
-  readonly record: OutcropRecord;
-  readonly isSelected?: boolean;
-  readonly onPress: (record: OutcropRecord) => void;
+const ORIGIN_ICONS: Readonly<Record<Origin["kind"], IconName>> = {
+  import: "download",
+  merge: "users",
+};
+
+function Badge({ icon, label }: { readonly icon: IconName; readonly label: string }) {
+  return (
+    <View role="img" aria-label={label}>
+      <Icon name={icon} tone="muted" size={14} />
+    </View>
+  );
 }
 
-export function RecordRow({ record, isSelected, onPress }: RecordRowProps) {
+function RecordSummary({ record }: { readonly record: OutcropRecord }) {
   const { typeOf, symbolFor } = useRecordTypes();
+  const { notation } = useSettings();
   const formationsById = useAreaData("formationsById");
-  const reading = formatReading(record, useSettings().notation);
-  const kind = [
-    typeNameOf(typeOf(record.typeId), record),
-    formationPhraseOf(record, formationsById),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  const type = typeOf(record.typeId);
+  const typeName = typeNameOf(type, record);
+  const details = detailFactsOf(type, record, notation)
+    // "Overturned bedding" has said it already.
+    .filter(({ text }) => !typeName.startsWith(text))
+    .map(({ key, label, text }) => (typeof record[key] === "number" ? `${label} ${text}` : text));
   const photoCount = record.photos?.length ?? 0;
 
   return (
-    <Pressable
-      aria-current={isSelected}
-      accessibilityState={{ selected: isSelected }}
-      onPress={() => onPress(record)}
-      style={{ minHeight: ROW_HEIGHT_DP }}
-      className={`flex-row items-center gap-3 border-l-4 py-2 pl-3 pr-4 ${isSelected ? "border-accent bg-accent-wash" : "border-transparent"}`}
-    >
+    <>
       <View className="rounded-[12px] bg-paper">
         <SymbolIcon symbol={symbolFor(record)} color={symbolColorOf(record, formationsById)} />
       </View>
       <View className="flex-1">
-        <View className="flex-row gap-2">
-          <Text variant="strong" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Text variant="strong" className="shrink">
             {record.name}
           </Text>
-          <Text variant="strong">{reading}</Text>
-        </View>
-        <View className="flex-row items-center gap-2">
-          <Text variant="small" tone="muted" numberOfLines={1} className="flex-1">
-            {kind}
+          <Text variant="strong" className="shrink">
+            {formatReading(record, notation)}
           </Text>
-          {photoCount > 0 && (
-            <View role="img" aria-label={countOf(photoCount, "photo")}>
-              <Icon name="camera" tone="muted" size={14} />
-            </View>
+        </View>
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="small" tone="muted" numberOfLines={1} className="flex-1">
+            {[typeName, formationPhraseOf(record, formationsById)].filter(Boolean).join(" · ")}
+          </Text>
+          {photoCount > 0 && <Badge icon="camera" label={countOf(photoCount, "photo")} />}
+          {record.origin && (
+            <Badge icon={ORIGIN_ICONS[record.origin.kind]} label={formatOrigin(record.origin)} />
           )}
           <Text variant="small" tone="muted">
             {formatTimeOfDay(record)}
           </Text>
         </View>
+        {details.length > 0 && (
+          <Text variant="caption" tone="muted">
+            {details.join(" · ")}
+          </Text>
+        )}
       </View>
+    </>
+  );
+}
+
+interface RecordRowProps {
+  readonly record: OutcropRecord;
+  readonly isSelected?: boolean;
+  /** True or false makes the row a tick box. */
+  readonly isTicked?: boolean;
+  /** The card's own margin stands in for part of the row's, which keeps the columns straight. */
+  readonly isInCard?: boolean;
+  readonly onPress: (record: OutcropRecord) => void;
+}
+
+export function RecordRow({ record, isSelected, isTicked, isInCard, onPress }: RecordRowProps) {
+  const padding = isInCard ? "pl-[3px] pr-[7px]" : "pl-3 pr-4";
+  const wash = isSelected || isTicked ? "bg-accent-wash" : "";
+  return (
+    <Pressable
+      role={isTicked === undefined ? "button" : "checkbox"}
+      aria-checked={isTicked}
+      aria-current={isSelected}
+      accessibilityState={{ selected: isSelected }}
+      onPress={() => onPress(record)}
+      style={{ minHeight: ROW_HEIGHT_DP }}
+      className={`flex-row items-center gap-3 border-l-4 py-2 ${padding} ${wash} ${isSelected ? "border-accent" : "border-transparent"}`}
+    >
+      {isTicked !== undefined && (
+        <Icon
+          name={isTicked ? "check-square" : "square"}
+          tone={isTicked ? "accent" : "muted"}
+          size={24}
+        />
+      )}
+      <RecordSummary record={record} />
     </Pressable>
   );
 }

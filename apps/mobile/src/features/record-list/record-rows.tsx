@@ -1,50 +1,81 @@
 import { LegendList } from "@legendapp/list/react-native";
-import { formatDay, observedTimeOf, type OutcropRecord, type Timeline } from "@outcrop/geology";
+import {
+  countOf,
+  formatDayOrToday,
+  passesFilter,
+  stationAt,
+  stationNameOf,
+  type OutcropRecord,
+  type Timeline,
+} from "@outcrop/geology";
+import { Icon } from "@outcrop/ui/icon";
 import { SectionTitle } from "@outcrop/ui/rows";
-import { useState } from "react";
-import { Platform } from "react-native";
+import { Text } from "@outcrop/ui/text";
+import { useIsFocused } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { Platform, View } from "react-native";
+import { useAreaData } from "../../state/open-area-context";
+import { listRowsOf, looksSame, type ListRow } from "./list-rows";
 import { RecordRow, ROW_HEIGHT_DP } from "./record-row";
 
 /** The list is given its records a page at a time, so that it costs the same for any number. */
 const PAGE = 50;
+const ROWS_ABOVE_SELECTED = 2;
 
-interface Item {
-  readonly record: OutcropRecord;
-  /** Set on the first record of each day. */
-  readonly day?: string;
-}
-
-function newestItems(records: Timeline, count: number): Item[] {
-  const today = formatDay(observedTimeOf(new Date()));
-  const newest = records.slice(-count).reverse();
-  const days = newest.map(formatDay);
-  return newest.map((record, index) => {
-    const day = days[index] === today ? "Today" : days[index];
-    return { record, day: days[index] === days[index - 1] ? undefined : day };
-  });
+/** One row's slice of its station's card. A card drawn whole could hold thousands of rows. */
+function CardSlice({ record, station, children }: ListRow & { readonly children: ReactNode }) {
+  const isCard = station.length > 1;
+  const isFirst = isCard && record === station[0];
+  const top = isFirst ? "mt-1 rounded-t-large border-t" : "";
+  const bottom = record === station.at(-1) ? "mb-1 rounded-b-large border-b" : "";
+  return (
+    <View className={isCard ? `mx-2 overflow-hidden border-x border-line ${top} ${bottom}` : ""}>
+      {isFirst && (
+        <View className="flex-row items-center gap-2 bg-surface px-3 py-1.5">
+          <Icon name="map-pin" tone="muted" size={14} />
+          <Text variant="label" numberOfLines={1} className="flex-1">
+            {`Station ${stationNameOf(record.name)}`}
+          </Text>
+          <Text variant="small" tone="muted">
+            {countOf(station.length, "reading")}
+          </Text>
+        </View>
+      )}
+      {children}
+    </View>
+  );
 }
 
 interface RecordRowsProps {
   readonly records: Timeline;
+  /** Which of those that pass the filter are among `records`. Absent: all. */
+  readonly isListed?: (record: OutcropRecord) => boolean;
   /** The list opens at this record. */
   readonly selected?: OutcropRecord;
+  /** With these, each row is a tick box. */
+  readonly tickedIds?: ReadonlySet<string>;
   readonly onPress: (record: OutcropRecord) => void;
 }
 
-/** Newest first, by day. */
-export function RecordRows({ records, selected, onPress }: RecordRowsProps) {
+function Rows({ records, isListed, selected, tickedIds, onPress }: RecordRowsProps) {
+  const stations = useAreaData("stations");
+  const filter = useAreaData("filter");
+  const isIn = (record: OutcropRecord) =>
+    passesFilter(record, filter) && (isListed?.(record) ?? true);
+  const stationOf = (record: OutcropRecord) => stationAt(stations, record).filter(isIn);
   const [startIndex] = useState(() => {
-    const index = selected ? records.lastIndexOf(selected) : -1;
-    return index < 0 ? 0 : Math.max(0, records.length - index - 4);
+    if (!selected || !isIn(selected)) return 0;
+    const above = listRowsOf(records, stationOf, (record) => record === selected);
+    return Math.max(0, above.length - ROWS_ABOVE_SELECTED);
   });
   const [count, setCount] = useState(startIndex + PAGE);
 
   return (
     <LegendList
-      data={newestItems(records, count)}
-      extraData={selected}
+      data={listRowsOf(records, stationOf, (_, index) => index === count)}
+      extraData={tickedIds ?? selected}
       keyExtractor={({ record }) => record.id}
-      itemsAreEqual={(a, b) => a.record === b.record && a.day === b.day}
+      itemsAreEqual={looksSame}
       estimatedItemSize={ROW_HEIGHT_DP}
       initialScrollIndex={startIndex || undefined}
       maintainVisibleContentPosition={false}
@@ -53,12 +84,32 @@ export function RecordRows({ records, selected, onPress }: RecordRowsProps) {
       recycleItems
       {...(Platform.OS !== "web" && { keyboardShouldPersistTaps: "handled" })}
       style={{ flex: 1 }}
-      renderItem={({ item: { record, day } }) => (
-        <>
-          {day !== undefined && <SectionTitle className="px-4 pb-1 pt-3">{day}</SectionTitle>}
-          <RecordRow record={record} isSelected={record.id === selected?.id} onPress={onPress} />
-        </>
+      renderItem={({ item }) => (
+        <View>
+          {item.day !== undefined && (
+            <SectionTitle className="px-4 pb-1 pt-3">
+              {formatDayOrToday(item.day, new Date())}
+            </SectionTitle>
+          )}
+          <CardSlice {...item}>
+            <RecordRow
+              record={item.record}
+              isInCard={item.station.length > 1}
+              isSelected={!tickedIds && item.record === selected}
+              isTicked={tickedIds?.has(item.record.id)}
+              onPress={onPress}
+            />
+          </CardSlice>
+        </View>
       )}
     />
   );
+}
+
+/**
+ * Newest first, by day. There are none while another screen hides this one: each would measure 0
+ * high, and the list would go on adding rows to fill its height.
+ */
+export function RecordRows(props: RecordRowsProps) {
+  return useIsFocused() ? <Rows {...props} /> : null;
 }

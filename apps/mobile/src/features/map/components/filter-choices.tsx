@@ -1,41 +1,35 @@
-import { isFiltering, NO_FILTER, NO_FORMATION, type RecordFilter } from "@outcrop/geology";
+import { countOf, isFiltering, NO_FILTER, type RecordFilter } from "@outcrop/geology";
 import { Button } from "@outcrop/ui/button";
 import { SectionTitle } from "@outcrop/ui/rows";
 import { Swatch } from "@outcrop/ui/swatch";
 import { Checkbox } from "@outcrop/ui/toggles";
+import { useState } from "react";
 import { SectionList } from "react-native";
 import { PanelHeader } from "../../../components/panel-header";
 import { TypeSymbol } from "../../../components/type-symbol";
 import { useAreaData, useOpenArea } from "../../../state/open-area-context";
 import { useRecordTypes } from "../../../state/record-types";
+import { toggled } from "../../record-list/toggled";
+import { filterGroupsOf, type FilterChoice } from "../filter-groups";
 
-interface Group {
-  readonly key: keyof RecordFilter;
-  readonly title: string;
-  readonly data: readonly {
-    readonly id: string;
-    readonly name: string;
-    readonly colorHex?: string;
-  }[];
+function pictureOf(key: keyof RecordFilter, { id, colorHex }: FilterChoice) {
+  if (colorHex) return <Swatch color={colorHex} />;
+  return key === "typeIds" ? <TypeSymbol typeId={id} /> : undefined;
 }
 
 export function FilterChoices({ onDone }: { readonly onDone: () => void }) {
-  const { setFilter } = useOpenArea();
+  const { data, setFilter } = useOpenArea();
+  const { types } = useRecordTypes();
   const filter = useAreaData("filter");
-  const groups: Group[] = [
-    { key: "typeIds", title: "Only these types", data: useRecordTypes().types },
-    {
-      key: "formationIds",
-      title: "Only these formations",
-      data: [...useAreaData("formations"), NO_FORMATION],
-    },
-  ];
+  // Worked out once, so that a tick moves no row.
+  const [groups] = useState(() => filterGroupsOf(data.getState(), types, new Date()));
+  const [unfolded, setUnfolded] = useState(() => groups.filter(({ key }) => filter[key].size > 0));
 
-  function toggle(key: keyof RecordFilter, id: string): void {
-    const ids = new Set(filter[key]);
-    if (!ids.delete(id)) ids.add(id);
-    setFilter({ ...filter, [key]: ids });
-  }
+  const sections = groups.map((group) => {
+    const { key, choices, foldedCount = Infinity } = group;
+    const isFolded = choices.length > foldedCount + 1 && !unfolded.includes(group);
+    return { key, group, isFolded, data: isFolded ? choices.slice(0, foldedCount) : choices };
+  });
 
   return (
     <>
@@ -46,22 +40,33 @@ export function FilterChoices({ onDone }: { readonly onDone: () => void }) {
         <Button label="Done" variant="tonal" className="mr-2" onPress={onDone} />
       </PanelHeader>
       <SectionList
-        sections={groups}
+        sections={sections}
         extraData={filter}
-        initialNumToRender={24}
+        initialNumToRender={32}
         stickySectionHeadersEnabled={false}
         keyExtractor={({ id }) => `id:${id}`}
-        renderSectionHeader={({ section }) => (
-          <SectionTitle className="px-4 pt-3">{section.title}</SectionTitle>
+        renderSectionHeader={({ section: { group } }) => (
+          <SectionTitle className="px-4 pt-3">{`Only these ${group.noun}s`}</SectionTitle>
         )}
-        renderItem={({ item: { id, name, colorHex }, section: { key } }) => (
+        renderItem={({ item, section: { key } }) => (
           <Checkbox
-            label={name}
-            picture={colorHex ? <Swatch color={colorHex} /> : <TypeSymbol typeId={id} />}
-            isOn={filter[key].has(id)}
-            onChange={() => toggle(key, id)}
+            label={item.name}
+            picture={pictureOf(key, item)}
+            isOn={filter[key].has(item.id)}
+            onChange={() => setFilter({ ...filter, [key]: toggled(filter[key], item.id) })}
           />
         )}
+        renderSectionFooter={({ section: { group, isFolded } }) =>
+          isFolded ? (
+            <Button
+              label={`All ${countOf(group.choices.length, group.noun)}`}
+              icon="chevron-down"
+              variant="link"
+              className="ml-2 self-start"
+              onPress={() => setUnfolded([...unfolded, group])}
+            />
+          ) : null
+        }
       />
     </>
   );

@@ -1,30 +1,34 @@
-import { formatCount, isFiltering, NO_FORMATION } from "@outcrop/geology";
+import { countVariants, formatCount, isFiltering, symbolKeyOf } from "@outcrop/geology";
 import { FrostedPanel } from "@outcrop/ui/frosted-panel";
 import { Icon } from "@outcrop/ui/icon";
 import { Pressable } from "@outcrop/ui/pressable";
 import { Swatch } from "@outcrop/ui/swatch";
+import { SymbolIcon } from "@outcrop/ui/symbol";
 import { Text } from "@outcrop/ui/text";
+import { useThemeColor } from "@outcrop/ui/theme";
 import { memo, useState } from "react";
-import { FlatList, View } from "react-native";
-import { useAreaData } from "../../../state/open-area-context";
+import { FlatList, ScrollView, View } from "react-native";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+import { useAreaData, useOpenArea } from "../../../state/open-area-context";
+import { useRecordTypes } from "../../../state/record-types";
+import { listedFormations, type ListedFormation } from "../listed-formations";
 
-/** In a regional list of hundreds, the unused formations would bury those on the map. */
-const MOST_LISTED_UNUSED = 30;
+/** The two lists scroll apart, so that hundreds of formations cannot bury the key. */
+const FORMATIONS_SHARE = 0.6;
 
-const Entry = memo(function Entry({
-  name,
-  color,
+const FormationRow = memo(function FormationRow({
+  formation,
   count,
 }: {
-  name: string;
-  color: string;
-  count: number;
+  readonly formation: ListedFormation;
+  readonly count: number;
 }) {
   return (
-    <View className="min-h-7.5 flex-row items-center gap-2 px-4">
-      <Swatch color={color} />
-      <Text variant="small" numberOfLines={1} className="flex-1">
-        {name}
+    <View className="flex-row items-center gap-2 px-4 py-1">
+      <Swatch color={formation.colorHex} />
+      <Text variant="small" className="flex-1">
+        {formation.name}
       </Text>
       <Text variant="small" tone="muted">
         {formatCount(count)}
@@ -33,6 +37,56 @@ const Entry = memo(function Entry({
   );
 });
 
+function Formations({ tallestDp }: { readonly tallestDp: number }) {
+  const counts = useAreaData("shownCounts");
+  const isFiltered = isFiltering(useAreaData("filter"));
+  const countOn = (id: string) => counts.get(id) ?? 0;
+  const listed = listedFormations(useAreaData("formations"), (id) => countOn(id) > 0);
+  return (
+    <FlatList
+      tabIndex={0}
+      persistentScrollbar
+      data={isFiltered ? listed.filter(({ id }) => countOn(id) > 0) : listed}
+      style={{ maxHeight: tallestDp, flexShrink: 0 }}
+      renderItem={({ item }) => <FormationRow formation={item} count={countOn(item.id)} />}
+      ListEmptyComponent={
+        <Text variant="small" tone="muted" className="px-4">
+          {isFiltered ? "Nothing matches" : "No formations yet"}
+        </Text>
+      }
+    />
+  );
+}
+
+function SymbolKey() {
+  const ink = useThemeColor("ink");
+  // Most saves bring no new variant, and then the key is not drawn again.
+  const examples = useStore(
+    useOpenArea().data,
+    useShallow(({ shownVariants }) => [...shownVariants.values()].map(({ example }) => example)),
+  );
+  const rows = symbolKeyOf(countVariants(examples), useRecordTypes().types);
+  return (
+    <ScrollView
+      tabIndex={0}
+      persistentScrollbar
+      role="group"
+      aria-label="Key to the symbols"
+      className="mt-1.5 border-t border-line"
+      contentContainerClassName="pt-1"
+    >
+      {rows.map(({ label, symbol }) => (
+        <View key={label} className="flex-row items-center gap-1 pl-2 pr-4">
+          <SymbolIcon symbol={symbol} color={ink} hasHalo={false} width={52} height={30} />
+          <Text variant="small" className="flex-1">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
 interface LegendProps {
   readonly startsOpen: boolean;
   readonly tallestDp: number;
@@ -40,12 +94,7 @@ interface LegendProps {
 
 export function Legend({ startsOpen, tallestDp }: LegendProps) {
   const [isOpen, setIsOpen] = useState(startsOpen);
-  const counts = useAreaData("shownCounts");
-  const formations = useAreaData("formations");
-  const isFiltered = isFiltering(useAreaData("filter"));
-  const onMap = [...formations, NO_FORMATION].filter(({ id }) => counts.get(id));
-  const hidesUnused = isFiltered || (formations.length > MOST_LISTED_UNUSED && onMap.length > 0);
-  const listed = hidesUnused ? onMap : [...new Set([...formations, ...onMap])];
+  const hasSymbols = useAreaData("shown").length > 0;
 
   return (
     <FrostedPanel
@@ -62,19 +111,10 @@ export function Legend({ startsOpen, tallestDp }: LegendProps) {
         <Icon name={isOpen ? "chevron-down" : "chevron-up"} />
       </Pressable>
       {isOpen && (
-        <FlatList
-          tabIndex={0}
-          data={listed}
-          style={{ maxHeight: tallestDp }}
-          renderItem={({ item }) => (
-            <Entry name={item.name} color={item.colorHex} count={counts.get(item.id) ?? 0} />
-          )}
-          ListEmptyComponent={
-            <Text variant="small" tone="muted" className="px-4">
-              {isFiltered ? "Nothing matches" : "No formations yet"}
-            </Text>
-          }
-        />
+        <View style={{ maxHeight: tallestDp }}>
+          <Formations tallestDp={hasSymbols ? tallestDp * FORMATIONS_SHARE : tallestDp} />
+          {hasSymbols && <SymbolKey />}
+        </View>
       )}
     </FrostedPanel>
   );

@@ -8,10 +8,12 @@ import { FLOATING_SHADOW } from "@outcrop/ui/theme";
 import { router } from "expo-router";
 import { View } from "react-native";
 import { useAreaData, useOpenArea } from "../../../state/open-area-context";
+import { useIsFormOpen } from "../../record-form/use-form";
 import type { MapLayout } from "../map-layout";
 import type { CameraController } from "../use-camera-controller";
-import { useIsFormOpen, useMapSession } from "../use-map-session";
+import { useMapSession } from "../use-map-session";
 import { Legend } from "./legend";
+import { MapCover } from "./map-cover";
 import { MapMessages, type MapMessagesProps } from "./map-messages";
 import { ScaleBar } from "./scale-bar";
 import { Toolbar } from "./toolbar";
@@ -43,6 +45,33 @@ function ListButton() {
   );
 }
 
+function CameraButtons({
+  controller,
+  isRow,
+}: {
+  readonly controller: CameraController;
+  readonly isRow: boolean;
+}) {
+  const { camera, isFollowing, showAllRecords, followOwnPosition } = controller;
+  return (
+    <FrostedPanel className={isRow ? "flex-row" : ""}>
+      <IconButton isRepeatable label="Zoom in" icon="zoom-in" onPress={() => camera.zoomBy(1)} />
+      <IconButton isRepeatable label="Zoom out" icon="zoom-out" onPress={() => camera.zoomBy(-1)} />
+      <IconButton label="Show all records" icon="maximize" onPress={showAllRecords} />
+      <View className={isFollowing ? "rounded-full bg-accent" : ""}>
+        <IconButton
+          label="Go to my position"
+          icon="navigation"
+          tone={isFollowing ? "white" : "ink"}
+          aria-pressed={isFollowing}
+          accessibilityState={{ selected: isFollowing }}
+          onPress={followOwnPosition}
+        />
+      </View>
+    </FrostedPanel>
+  );
+}
+
 interface MapControlsProps extends MapMessagesProps {
   readonly layout: MapLayout;
   readonly controller: CameraController;
@@ -50,53 +79,46 @@ interface MapControlsProps extends MapMessagesProps {
 }
 
 /** All that floats over the map. While the form is open, only what helps to place a record. */
-export function MapControls({ layout, controller, credit, ...messages }: MapControlsProps) {
-  const { camera, resting } = controller;
+export function MapControls({ layout, controller, credit, banner }: MapControlsProps) {
   const { form, openSheet } = useMapSession();
   const unlessForm = useIsFormOpen() ? "hidden" : "";
+  const unlessCramped = layout.isCramped ? "hidden" : "";
+  const isRow = layout.isCramped || !layout.isTall;
 
   return (
     <>
       <View pointerEvents="box-none" className="flex-row items-start justify-between gap-2">
-        <AreaTitle />
-        <FrostedPanel className={`min-h-14 flex-row items-center px-1 ${unlessForm}`}>
-          {layout.hasRoomForToolbar ? (
-            <Toolbar />
-          ) : (
-            <IconButton label="Tools" icon="more-horizontal" onPress={() => openSheet("tools")} />
-          )}
-        </FrostedPanel>
+        <MapCover className="shrink flex-row">
+          <AreaTitle />
+        </MapCover>
+        <MapCover className={unlessForm}>
+          <FrostedPanel className="min-h-14 flex-row items-center px-1">
+            {layout.hasRoomForToolbar ? (
+              <Toolbar />
+            ) : (
+              <IconButton label="Tools" icon="more-horizontal" onPress={() => openSheet("tools")} />
+            )}
+          </FrostedPanel>
+        </MapCover>
       </View>
-      <View pointerEvents="box-none" className="z-10 flex-1 items-center gap-2 pt-2">
-        <MapMessages {...messages} />
+      <View pointerEvents="box-none" className="z-10 flex-1 items-center pt-2">
+        <MapCover className="max-w-full items-center gap-2">
+          <MapMessages banner={banner} />
+        </MapCover>
       </View>
-      <View pointerEvents="box-none" className="flex-row items-end justify-between gap-2">
-        <View pointerEvents="box-none" className="shrink items-start gap-2">
-          <View pointerEvents="box-none" className={`max-w-full items-start gap-2 ${unlessForm}`}>
+      <View pointerEvents="box-none" className="flex-row items-end gap-2">
+        <View pointerEvents="box-none" className={`shrink items-start gap-2 ${unlessCramped}`}>
+          <MapCover className={`max-w-full items-start gap-2 ${unlessForm}`}>
             <Legend {...layout.legend} />
             {!layout.isSplit && <ListButton />}
-          </View>
-          <ScaleBar camera={camera} resting={resting} />
+          </MapCover>
+          <MapCover>
+            <ScaleBar camera={controller.camera} resting={controller.resting} />
+          </MapCover>
         </View>
-        <View
-          pointerEvents="box-none"
-          className={`min-w-18 items-center gap-4 ${layout.isTall ? "" : "flex-row"}`}
-        >
-          <FrostedPanel className={layout.isTall ? "" : "flex-row"}>
-            <IconButton label="Zoom in" icon="zoom-in" onPress={() => camera.zoomBy(1)} />
-            <IconButton label="Zoom out" icon="zoom-out" onPress={() => camera.zoomBy(-1)} />
-            <IconButton
-              label="Show all records"
-              icon="maximize"
-              onPress={controller.showAllRecords}
-            />
-            <IconButton
-              label="Go to my position"
-              icon="navigation"
-              onPress={controller.goToOwnPosition}
-            />
-          </FrostedPanel>
-          <View pointerEvents="box-none" className="size-18">
+        <MapCover className={`ml-auto min-w-18 items-center gap-4 ${isRow ? "flex-row" : ""}`}>
+          <CameraButtons controller={controller} isRow={isRow} />
+          <View pointerEvents="box-none" className={`size-18 ${unlessCramped}`}>
             <Pressable
               aria-label="New record"
               onPress={() => form.openNew()}
@@ -106,14 +128,14 @@ export function MapControls({ layout, controller, credit, ...messages }: MapCont
               <Icon name="plus" tone="white" size={34} />
             </Pressable>
           </View>
-        </View>
+        </MapCover>
       </View>
-      <View
+      <MapCover
         pointerEvents="none"
         className="mt-1 max-w-full self-end rounded-small bg-raised/90 px-1.5"
       >
         <Text variant="tiny">{credit}</Text>
-      </View>
+      </MapCover>
     </>
   );
 }

@@ -1,30 +1,31 @@
-import { countOf, type Timeline } from "@outcrop/geology";
+import { countOf, type LatLon } from "@outcrop/geology";
+import { isWithin, visibleBounds, type Camera } from "@outcrop/mobile/map";
 import { IconButton } from "@outcrop/ui/button";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PanelHeader } from "../../../components/panel-header";
+import { deletion } from "../../corrections/corrections";
 import { RecordDetail } from "../../record-detail/record-detail";
 import { RecordForm } from "../../record-form/record-form";
-import { RecordList } from "../../record-list/record-list";
 import { RecordRows } from "../../record-list/record-rows";
+import { StereonetPanel } from "../../stereonet/stereonet-panel";
 import type { MapLayout } from "../map-layout";
-import { useIsFormOpen, useMapSession, useMapState } from "../use-map-session";
+import type { Crowd } from "../map-state";
+import {
+  useMapSession,
+  useMapState,
+  useShownRecord,
+  useShownRecords,
+  useTopPanel,
+} from "../use-map-session";
+import { AreaRecords } from "./area-records";
+import { MapCover } from "./map-cover";
 
-export function AreaRecords({ onClose }: { readonly onClose?: () => void }) {
-  const { setQuery, selectInList } = useMapSession();
-  return (
-    <RecordList
-      query={useMapState("query")}
-      onQueryChange={setQuery}
-      selected={useMapState("selected")}
-      onPress={selectInList}
-      onClose={onClose}
-    />
-  );
-}
+const EDGES = { side: "border-l border-line", bottom: "border-t border-line", page: "" };
 
-export function RecordsUnderFinger({ records }: { readonly records: Timeline }) {
-  const { closePanel, selectOnMap } = useMapSession();
+function CrowdList({ ids }: Pick<Crowd, "ids">) {
+  const { closePanel, openDetail } = useMapSession();
+  const records = useShownRecords(ids);
   return (
     <View role="region" aria-label="Records here" className="flex-1 pt-2">
       <PanelHeader title={`${countOf(records.length, "record")} here`}>
@@ -33,59 +34,85 @@ export function RecordsUnderFinger({ records }: { readonly records: Timeline }) 
       <RecordRows
         key={records[0]?.id}
         records={records}
-        selected={useMapState("selected")}
-        onPress={(record) => selectOnMap([record])}
+        isListed={({ id }) => ids.has(id)}
+        selected={useShownRecord("selectedId")}
+        onPress={(record) => openDetail(record, "reveal")}
       />
     </View>
   );
 }
 
-function PanelContent({ isSplit, panelWidth }: MapLayout) {
-  const { form, deleteRecord, closePanel } = useMapSession();
-  const panel = useMapState("panel");
-  const selected = useMapState("selected");
+interface PanelContentProps {
+  readonly layout: MapLayout;
+  /** Where the camera last came to rest. */
+  readonly view: Camera;
+}
 
-  if (useIsFormOpen()) return <RecordForm widthDp={panelWidth} />;
-  if (panel.kind === "detail" && selected) {
+function AreaStereonet({ layout, view }: PanelContentProps) {
+  const { select, openDetail, closePanel } = useMapSession();
+  const bounds = visibleBounds(view, layout.viewport);
+  return (
+    <StereonetPanel
+      isInView={(place: LatLon) => isWithin(place, bounds)}
+      selected={useShownRecord("selectedId")}
+      onSelect={select}
+      onOpen={(record) => openDetail(record, "reveal")}
+      onClose={closePanel}
+    />
+  );
+}
+
+function PanelContent({ layout, view }: PanelContentProps) {
+  const { form, correct, closePanel } = useMapSession();
+  const panel = useTopPanel();
+  const crowd = useMapState("crowd");
+  const selected = useShownRecord("selectedId");
+
+  if (panel === "form") return <RecordForm widthDp={layout.panel.width} />;
+  if (panel === "detail" && selected) {
     return (
       <RecordDetail
         key={selected.id}
         record={selected}
+        coversMap={!layout.isSplit}
         onEdit={form.openEdit}
+        onAddHere={form.addHere}
         onDuplicate={form.openDuplicate}
-        onDelete={deleteRecord}
+        onDelete={(record) => correct(deletion([record]))}
         onClose={closePanel}
       />
     );
   }
-  if (!isSplit) return null;
-  return panel.kind === "choice" ? <RecordsUnderFinger records={panel.records} /> : <AreaRecords />;
+  if (crowd) return <CrowdList ids={crowd.ids} />;
+  if (panel === "stereonet") return <AreaStereonet layout={layout} view={view} />;
+  return layout.isSplit ? <AreaRecords /> : null;
 }
 
 /** One view is the side panel in landscape and the page in portrait, so turning remounts nothing. */
 export function MapPanel({
-  layout,
   isShown,
-}: {
-  readonly layout: MapLayout;
-  readonly isShown: boolean;
-}) {
+  layout,
+  view,
+}: PanelContentProps & { readonly isShown: boolean }) {
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const { place, width, height } = layout.panel;
   return (
     <View
       aria-hidden={!isShown}
       pointerEvents={isShown ? "auto" : "none"}
       // Not `hidden`: that would reset the scroll of a form that has stepped aside, and turn its wheels.
-      className={`absolute inset-y-0 right-0 bg-ground ${layout.isSplit ? "border-l border-line" : ""} ${isShown ? "" : "opacity-0"}`}
+      className={`absolute bottom-0 right-0 bg-ground ${EDGES[place]} ${isShown ? "" : "opacity-0"}`}
       style={{
-        width: layout.panelWidth,
-        paddingTop: top,
+        width,
+        height: place === "bottom" ? height : "100%",
+        paddingTop: place === "bottom" ? 0 : top,
         paddingRight: right,
         paddingBottom: bottom,
-        paddingLeft: layout.isSplit ? 0 : left,
+        paddingLeft: place === "side" ? 0 : left,
       }}
     >
-      <PanelContent {...layout} />
+      {place !== "page" && <MapCover className="absolute inset-0" />}
+      <PanelContent layout={layout} view={view} />
     </View>
   );
 }

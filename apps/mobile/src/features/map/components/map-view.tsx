@@ -1,116 +1,96 @@
-import { MapCanvas, useTiles, type MapCanvasProps, type SpriteSheet } from "@outcrop/mobile/map";
+import type { LatLon } from "@outcrop/geology";
+import { MapCanvas, type MapCanvasProps } from "@outcrop/mobile/map";
+import { isSecondTap } from "@outcrop/ui/double-tap";
 import { useThemeColor } from "@outcrop/ui/theme";
+import { showToast } from "@outcrop/ui/toast";
 import { impactAsync } from "expo-haptics";
-import { useState } from "react";
 import { View } from "react-native";
-import { useAreaData } from "../../../state/open-area-context";
-import { useRecordTypes } from "../../../state/record-types";
-import { positions, tileCache, tileSource } from "../../../state/services";
-import { tileTemplateOf, useSettings } from "../../../state/settings";
-import { latLonOfPlace, previewOf } from "../../record-form/draft-values";
-import { useFormState } from "../../record-form/use-form";
-import type { MapLayout } from "../map-layout";
-import { useCameraController } from "../use-camera-controller";
-import { useMapSession, useMapState } from "../use-map-session";
 import { useStore } from "zustand";
+import { useAreaTiles } from "../../../state/base-maps";
+import { useAreaData, useOpenArea } from "../../../state/open-area-context";
+import { useRecordTypes } from "../../../state/record-types";
+import { positions } from "../../../state/services";
+import { useSettings } from "../../../state/settings";
+import { useFormPreview, useIsFormOpen } from "../../record-form/use-form";
+import type { MapLayout } from "../map-layout";
+import type { CameraController } from "../use-camera-controller";
+import { useMapSession, useShownRecord } from "../use-map-session";
 import { MapControls } from "./map-controls";
 
 /** The record in the form, as far as it can be drawn, or else the selected one. */
 function useHighlighted(): MapCanvasProps["highlighted"] {
-  const { typeOf } = useRecordTypes();
-  const draft = useFormState("entry")?.draft;
-  const selected = useMapState("selected");
-  if (!draft) return selected && { plotted: selected, replacesId: selected.id, isDraft: false };
-  if (!latLonOfPlace(draft.place)) return undefined;
-  return {
-    plotted: previewOf(draft, typeOf(draft.typeId)),
-    replacesId: draft.editing && draft.recordId,
-    isDraft: true,
-  };
+  const preview = useFormPreview();
+  const selected = useShownRecord("selectedId");
+  if (useIsFormOpen()) return preview && { ...preview, isDraft: true };
+  return selected && { plotted: selected, replacesId: selected.id, isDraft: false };
 }
 
-type AreaCanvasProps = Pick<
-  MapCanvasProps,
-  | "sheet"
-  | "camera"
-  | "restingCamera"
-  | "viewport"
-  | "canvasSize"
-  | "tiles"
-  | "colors"
-  | "onThinningChange"
->;
+interface AreaCanvasProps extends Pick<MapCanvasProps, "tiles" | "colors"> {
+  readonly layout: MapLayout;
+  readonly controller: CameraController;
+}
 
 /** On its own, so that a fix or a key press renders the canvas and not the controls. */
-function AreaCanvas(props: AreaCanvasProps) {
-  const { selectOnMap, form } = useMapSession();
+function AreaCanvas({ layout, controller, tiles, colors }: AreaCanvasProps) {
+  const { tapMap, form } = useMapSession();
+  const { symbolSize, showsNames } = useSettings();
+
+  function onLongPress(place: LatLon): void {
+    if (!form.takesLongPress())
+      return showToast({ text: "To move this record, press Place on map in the form." });
+    void impactAsync();
+    if (!controller.zoomInToPlace(place)) form.placeAt(place);
+    else showToast({ icon: "zoom-in", text: "Zoomed in. Long-press again on the exact place." });
+  }
+
   return (
     <MapCanvas
-      {...props}
+      camera={controller.camera}
+      restingCamera={controller.resting}
+      viewport={layout.viewport}
+      canvasSize={layout.canvasSize}
+      tiles={tiles}
+      colors={colors}
+      symbolSize={symbolSize}
+      showsNames={showsNames}
       records={useAreaData("shown")}
       formations={useAreaData("formations")}
       types={useRecordTypes().types}
       highlighted={useHighlighted()}
+      justSaved={useShownRecord("justSavedId")}
       fix={useStore(positions.tracking, ({ fix }) => fix)}
-      onTap={selectOnMap}
-      onLongPress={(place) => {
-        void impactAsync();
-        form.placeAt(place);
-      }}
+      onTap={(records) => isSecondTap() || tapMap(records)}
+      onLongPress={onLongPress}
+      onPan={controller.stopFollowing}
     />
   );
 }
 
 interface MapViewProps {
-  readonly sheet: SpriteSheet;
   readonly layout: MapLayout;
+  readonly controller: CameraController;
   /** A page lies over the whole map. */
   readonly isCovered: boolean;
 }
 
-export function MapView({ sheet, layout, isCovered }: MapViewProps) {
-  const { viewport } = layout;
-  const settings = useSettings();
-  const controller = useCameraController(layout);
-  const style = settings.mapStyle;
-  const baseMap = {
-    source: tileSource,
-    cache: tileCache,
-    style,
-    template: tileTemplateOf(settings, style),
-  };
-  const { tiles, credit, isOffline } = useTiles(baseMap, controller.camera, viewport);
+export function MapView({ layout, controller, isCovered }: MapViewProps) {
+  const { area } = useOpenArea();
+  const { tiles, credit, banner } = useAreaTiles(area.id, controller.camera, layout.viewport);
   const colors = {
     ground: useThemeColor("map-ground"),
     gridLine: useThemeColor("map-grid"),
     accent: useThemeColor("accent"),
   };
-  const [isThinned, setIsThinned] = useState(false);
 
   return (
     <View aria-hidden={isCovered} className="absolute inset-0">
-      <AreaCanvas
-        sheet={sheet}
-        camera={controller.camera}
-        restingCamera={controller.resting}
-        viewport={viewport}
-        canvasSize={layout.canvasSize}
-        tiles={tiles}
-        colors={colors}
-        onThinningChange={setIsThinned}
-      />
+      <AreaCanvas layout={layout} controller={controller} tiles={tiles} colors={colors} />
       <View
         pointerEvents="box-none"
         className={isCovered ? "hidden" : "absolute"}
         style={layout.controls}
       >
-        <MapControls
-          layout={layout}
-          controller={controller}
-          credit={credit}
-          isOffline={isOffline}
-          isThinned={isThinned}
-        />
+        <MapControls layout={layout} controller={controller} credit={credit} banner={banner} />
       </View>
     </View>
   );

@@ -1,14 +1,13 @@
 import { Icon, type IconName } from "@outcrop/ui/icon";
-import { Pressable } from "@outcrop/ui/pressable";
 import { Row } from "@outcrop/ui/rows";
-import { Text } from "@outcrop/ui/text";
 import { router, type Href } from "expo-router";
 import { ScrollView } from "react-native";
+import { ToolButton } from "../../../components/tool-button";
 import { useOpenArea } from "../../../state/open-area-context";
 import { useMapSession } from "../use-map-session";
 
 function useTools(): readonly { label: string; icon: IconName; onPress: () => void }[] {
-  const { openSheet, closeSheet } = useMapSession();
+  const { openSheet, closeSheet, openStereonet } = useMapSession();
   const params = { areaId: useOpenArea().area.id };
   const opening = (href: Href) => () => {
     closeSheet();
@@ -16,6 +15,7 @@ function useTools(): readonly { label: string; icon: IconName; onPress: () => vo
   };
   return [
     { label: "Filter", icon: "filter", onPress: () => openSheet("filter") },
+    { label: "Stereonet", icon: "globe", onPress: openStereonet },
     {
       label: "Formations",
       icon: "layers",
@@ -32,23 +32,12 @@ function useTools(): readonly { label: string; icon: IconName; onPress: () => vo
       icon: "share",
       onPress: opening({ pathname: "/areas/[areaId]/export", params }),
     },
-    { label: "Settings", icon: "settings", onPress: opening("/settings") },
+    { label: "Settings", icon: "settings", onPress: opening({ pathname: "/settings", params }) },
   ];
 }
 
 export function Toolbar() {
-  return useTools().map(({ label, icon, onPress }) => (
-    <Pressable
-      key={label}
-      onPress={onPress}
-      className="items-center justify-center self-stretch px-2"
-    >
-      <Icon name={icon} />
-      <Text variant="label" maxFontSizeMultiplier={1.2}>
-        {label}
-      </Text>
-    </Pressable>
-  ));
+  return useTools().map((tool) => <ToolButton key={tool.label} {...tool} />);
 }
 
 /** The toolbar, for a window too narrow for it. */

@@ -1,0 +1,29 @@
+import type { Rect } from "@outcrop/mobile/map";
+import { createContext, use, useLayoutEffect, useRef } from "react";
+import { View, type ViewProps } from "react-native";
+
+/** Knows the views that lie over the map, and measures them when the camera has to avoid them. */
+export function createMapCovers() {
+  const views = new Set<View>();
+  return {
+    add(view: View): () => void {
+      views.add(view);
+      return () => void views.delete(view);
+    },
+    /** The map begins at the window's top left corner, so these are in its coordinates too. */
+    measure: (): Rect[] =>
+      [...views]
+        .map((view) => view.getBoundingClientRect())
+        .map(({ x, y, width, height }) => ({ x, y, width, height })),
+  };
+}
+
+export const MapCoversContext = createContext(createMapCovers());
+
+/** A view that hides part of the map. */
+export function MapCover(props: ViewProps) {
+  const covers = use(MapCoversContext);
+  const view = useRef<View>(null);
+  useLayoutEffect(() => (view.current ? covers.add(view.current) : undefined), [covers]);
+  return <View ref={view} collapsable={false} pointerEvents="box-none" {...props} />;
+}

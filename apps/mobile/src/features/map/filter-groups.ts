@@ -1,0 +1,68 @@
+import {
+  dayOf,
+  formatDayOrToday,
+  formatOrigin,
+  legendIdsOf,
+  NO_FORMATION_ID,
+  observedTimeOf,
+  type RecordFilter,
+  type RecordType,
+} from "@outcrop/geology";
+import type { AreaData } from "../../state/area-data";
+import { listedFormations } from "./listed-formations";
+
+export interface FilterChoice {
+  readonly id: string;
+  readonly name: string;
+  readonly colorHex?: string;
+}
+
+export interface FilterGroup {
+  readonly key: keyof RecordFilter;
+  /** In the singular. */
+  readonly noun: string;
+  readonly choices: readonly FilterChoice[];
+  /** Only this many show at first, so that the groups below stay in reach. */
+  readonly foldedCount?: number;
+}
+
+/** What an area can be filtered by. Whatever is ticked is offered, so that it can be unticked. */
+export function filterGroupsOf(
+  { records, formations, filter }: Pick<AreaData, "records" | "formations" | "filter">,
+  types: readonly RecordType[],
+  now: Date,
+): FilterGroup[] {
+  const today = dayOf(observedTimeOf(now));
+  const days = new Set(filter.days);
+  const origins = new Set([formatOrigin(undefined), ...filter.origins]);
+  const formationIds = new Set([NO_FORMATION_ID, ...filter.formationIds]);
+  for (const record of records) {
+    days.add(dayOf(record));
+    origins.add(formatOrigin(record.origin));
+    for (const id of legendIdsOf(record)) formationIds.add(id);
+  }
+  const newestFirst = new Set([today, ...[...days].sort().reverse()]);
+  const hasOrigins = origins.size > 1 || filter.origins.size > 0;
+
+  const groups: FilterGroup[] = [
+    {
+      key: "days",
+      noun: "day",
+      choices: [...newestFirst].map((id) => ({ id, name: formatDayOrToday(id, now) })),
+      foldedCount: 3,
+    },
+    { key: "typeIds", noun: "type", choices: types },
+    {
+      key: "origins",
+      noun: "source",
+      choices: hasOrigins ? [...origins].map((id) => ({ id, name: id })) : [],
+      foldedCount: 3,
+    },
+    {
+      key: "formationIds",
+      noun: "formation",
+      choices: listedFormations(formations, (id) => formationIds.has(id)),
+    },
+  ];
+  return groups.filter(({ choices }) => choices.length > 0);
+}
