@@ -18,6 +18,9 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ...require("@gorhom/bottom-sheet/mock"),
 }));
 
+// The router's test helper swaps in this mock, which runs no worklets and is a second copy to load.
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+
 for (const dialog of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
   jest.doMock(
     `@react-native-community/datetimepicker/src/specs/NativeModule${dialog}Picker`,
@@ -41,6 +44,14 @@ jest.mock("@shopify/react-native-skia", () => {
     skia.Skia.Data.fromBytes(new Uint8Array(require("node:fs").readFileSync(path))),
   );
   return { ...skia, Canvas: () => null, useTypeface: () => typeface };
+});
+
+// The preset's views lack this method of the New Architecture's, and Jest lays nothing out.
+require("react-native").View.prototype.getBoundingClientRect = () => ({
+  x: 0,
+  y: 0,
+  width: 0,
+  height: 0,
 });
 
 beforeEach(() => {

@@ -1,38 +1,35 @@
-import { MapStandby, useSpriteSheet, type SpriteSheet } from "@outcrop/mobile/map";
+import { MapStandby } from "@outcrop/mobile/map";
 import { TapWatcher } from "@outcrop/ui/double-tap";
 import { EmptyState } from "@outcrop/ui/empty-state";
 import { SplashScreen, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useCallback, useEffect, useState } from "react";
-import { useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLoaded } from "../../lib/use-loaded";
-import { useRecordTypes } from "../../state/record-types";
-import { SpriteSheetContext } from "../../state/sprite-sheet-context";
-import { mapLayoutOf } from "../map/map-layout";
+import { useSettings } from "../../state/settings";
+import { useMapLayout } from "../map/use-map-layout";
 import { launch } from "./launch";
 import { useStackOptions } from "./use-stack-options";
 
 void SplashScreen.preventAutoHideAsync();
 
-function Standby({ sheet }: { readonly sheet: SpriteSheet }) {
-  const { canvasSize } = mapLayoutOf(useWindowDimensions(), useSafeAreaInsets(), false);
-  return <MapStandby sheet={sheet} canvasSize={canvasSize} />;
+function Standby() {
+  return (
+    <MapStandby canvasSize={useMapLayout().canvasSize} symbolSize={useSettings().symbolSize} />
+  );
 }
 
 function Routes() {
-  const sheet = useSpriteSheet(useRecordTypes().types);
   return (
-    <SpriteSheetContext value={sheet}>
-      {sheet && <Standby sheet={sheet} />}
+    <>
+      <Standby />
       <Stack screenOptions={useStackOptions()}>
         <Stack.Screen name="index" />
         {/* A swipe from the edge pans the map. */}
         <Stack.Screen name="areas/[areaId]" options={{ gestureEnabled: false }} />
       </Stack>
-    </SpriteSheetContext>
+    </>
   );
 }
 

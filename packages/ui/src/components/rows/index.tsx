@@ -61,7 +61,8 @@ interface RowProps {
 
 /** The whole row takes a tap, but the button that a screen reader finds is the title alone. */
 export function Row({ title, detail, warning, picture, onPress, children }: RowProps) {
-  const heading = <Text variant="strong">{title}</Text>;
+  // Surveys join a name's words with underscores. The line may break after one.
+  const heading = <Text variant="strong">{title.replace(/_+/g, "$&\u200B")}</Text>;
   return (
     <View className="min-h-16 grow flex-row items-center pr-2">
       <TapArea
@@ -73,7 +74,7 @@ export function Row({ title, detail, warning, picture, onPress, children }: RowP
         {picture}
         <View className="flex-1">
           {onPress ? (
-            <Pressable onPress={onPress} className="-my-3.5 py-3.5">
+            <Pressable aria-label={title} onPress={onPress} className="-my-3.5 py-3.5">
               {heading}
             </Pressable>
           ) : (
