@@ -1,3 +1,4 @@
+import { logError } from "@outcrop/mobile/errors";
 import { showToast } from "@outcrop/ui/toast";
 import { messageOf } from "../lib/error-message";
 
@@ -12,6 +13,7 @@ export function offerUndo(
       const outcome = await undo();
       if (outcome && outcome.notice) showToast({ text: outcome.notice });
     } catch (error) {
+      logError("Undoing a change", error);
       throw new Error(`Not undone. ${messageOf(error)}`);
     }
   }

@@ -6,17 +6,25 @@ import { View } from "react-native";
 
 const PAGE = 50;
 
+export function pageStartOf(index: number): number {
+  return Math.max(0, Math.floor(index / PAGE) * PAGE);
+}
+
 interface PagedProps<Item> {
   readonly items: readonly Item[];
   /** In the plural. */
   readonly noun: string;
+  /** With these two, the caller decides which page shows. */
+  readonly start?: number;
+  readonly onTurn?: (start: number) => void;
   readonly children: (page: Item[], start: number) => ReactNode;
 }
 
 /** Shows a long list fifty at a time. A short one gets no pager. */
-export function Paged<Item>({ items, noun, children }: PagedProps<Item>) {
-  const [wantedStart, setStart] = useState(0);
-  const start = Math.max(0, Math.min(wantedStart, Math.floor((items.length - 1) / PAGE) * PAGE));
+export function Paged<Item>({ items, noun, children, ...chosen }: PagedProps<Item>) {
+  const [ownStart, setOwnStart] = useState(0);
+  const setStart = chosen.onTurn ?? setOwnStart;
+  const start = Math.min(chosen.start ?? ownStart, pageStartOf(items.length - 1));
   const end = Math.min(items.length, start + PAGE);
   return (
     <>

@@ -5,13 +5,16 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useTask } from "../lib/use-task";
 
+export const STAY_OPEN = Symbol("stay open");
+
 interface TaskDialogProps {
   readonly title: string;
   readonly actionLabel: string;
+  readonly cancelLabel?: string;
   readonly isDestructive?: boolean;
   /** While true, the action only brings up the inputs' errors. */
   readonly hasProblems?: boolean;
-  /** The dialog closes once this is done. If it throws, the dialog stays and says why. */
+  /** The dialog closes after this, unless it gives `STAY_OPEN`. If it throws, the dialog says why. */
   readonly action: () => Promise<unknown>;
   readonly onClose: () => void;
   readonly children: (form: {
@@ -23,6 +26,7 @@ interface TaskDialogProps {
 export function TaskDialog({
   title,
   actionLabel,
+  cancelLabel = "Cancel",
   isDestructive,
   hasProblems,
   action,
@@ -34,7 +38,8 @@ export function TaskDialog({
 
   function submit(): void {
     setAttempts(attempts + 1);
-    if (!hasProblems) void task.run(() => action().then(onClose));
+    if (!hasProblems)
+      void task.run(() => action().then((outcome) => outcome === STAY_OPEN || onClose()));
   }
 
   return (
@@ -49,7 +54,7 @@ export function TaskDialog({
               <Notice tone="danger" text={task.error} />
             </View>
           )}
-          <Button label="Cancel" onPress={onClose} />
+          <Button label={cancelLabel} onPress={onClose} />
           <Button
             label={actionLabel}
             variant={isDestructive ? "danger" : "primary"}

@@ -1,9 +1,12 @@
 import type { Formation } from "../entities";
 import { LIMITS } from "../limits";
+import { NO_FORMATION } from "../records/record-formations";
 import { nameKey } from "../text";
 import { nameProblem, type Problems } from "./problems";
 
 export type FormationsByName = ReadonlyMap<string, Formation>;
+
+type CheckedFormation = Pick<Formation, "id" | "name" | "colorHex">;
 
 /** Keyed by `nameKey`. */
 export function formationsByName(formations: Iterable<Formation>): Map<string, Formation> {
@@ -11,7 +14,7 @@ export function formationsByName(formations: Iterable<Formation>): Map<string, F
 }
 
 export function formationProblems(
-  formation: Pick<Formation, "id" | "name" | "colorHex">,
+  formation: CheckedFormation,
   inArea: FormationsByName,
 ): Problems<"name" | "colorHex"> {
   const namesake = inArea.get(nameKey(formation.name));
@@ -24,4 +27,15 @@ export function formationProblems(
       ? undefined
       : { code: "invalid", message: "Colour must be six hex digits, such as #2E9E5B" },
   };
+}
+
+/** Stricter, for a name that is typed or imported. A stored formation may already have the reserved one. */
+export function typedFormationProblems(
+  formation: CheckedFormation,
+  inArea: FormationsByName,
+): Problems<"name" | "colorHex"> {
+  const problems = formationProblems(formation, inArea);
+  if (nameKey(formation.name) !== nameKey(NO_FORMATION.name)) return problems;
+  const message = `“${NO_FORMATION.name}” stands for records that have none. Choose another name`;
+  return { ...problems, name: { code: "taken", message } };
 }

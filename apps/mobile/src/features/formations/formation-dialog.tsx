@@ -2,13 +2,13 @@ import {
   autoColors,
   firstProblem,
   FORMATION_PALETTE,
-  formationProblems,
+  typedFormationProblems,
   formationsByName,
-  haloColorOf,
+  contrastColorOf,
   parseColorHex,
   type Formation,
 } from "@outcrop/geology";
-import { Pressable } from "@outcrop/ui/pressable";
+import { Radio, RadioGroup } from "@outcrop/ui/radio";
 import { Swatch } from "@outcrop/ui/swatch";
 import { TextBox } from "@outcrop/ui/text-box";
 import { useState } from "react";
@@ -37,23 +37,29 @@ function Palette({
   readonly onChange: (hex: string) => void;
 }) {
   return (
-    <View role="radiogroup" aria-label="Palette" className="flex-row flex-wrap gap-2">
+    <RadioGroup
+      label="Palette"
+      value={FORMATION_PALETTE.find(({ hex }) => hex === value)?.hex}
+      onChange={onChange}
+      className="flex-row flex-wrap gap-2"
+    >
       {FORMATION_PALETTE.map(({ name, hex }) => (
-        <Pressable
+        <Radio
           key={hex}
-          role="radio"
-          aria-label={name}
-          aria-checked={hex === value}
-          onPress={() => onChange(hex)}
+          value={hex}
+          label={name}
           style={{ backgroundColor: hex }}
           className="items-center justify-center rounded-large"
         >
           {hex === value && (
-            <View className="size-4 rounded-full" style={{ backgroundColor: haloColorOf(hex) }} />
+            <View
+              className="size-4 rounded-full"
+              style={{ backgroundColor: contrastColorOf(hex) }}
+            />
           )}
-        </Pressable>
+        </Radio>
       ))}
-    </View>
+    </RadioGroup>
   );
 }
 
@@ -65,7 +71,7 @@ interface FormationDialogProps {
 }
 
 export function FormationDialog({ formation, onSaved, onClose }: FormationDialogProps) {
-  const { area, saveFormations } = useOpenArea();
+  const { area, applyChange } = useOpenArea();
   const formations = useAreaData("formations");
   const [typed, setTyped] = useState(() => formation ?? blankFormation(area.id, formations));
   const change = (values: Partial<Formation>) => setTyped({ ...typed, ...values });
@@ -74,10 +80,10 @@ export function FormationDialog({ formation, onSaved, onClose }: FormationDialog
     colorHex: parseColorHex(typed.colorHex) ?? "",
     description: typed.description?.trim() || undefined,
   };
-  const problems = formationProblems(tidy, formationsByName(formations));
+  const problems = typedFormationProblems(tidy, formationsByName(formations));
 
   async function save(): Promise<void> {
-    await saveFormations([tidy]);
+    await applyChange({ formations: [tidy] });
     onSaved?.(tidy.id);
   }
 

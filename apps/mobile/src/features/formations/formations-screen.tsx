@@ -1,62 +1,29 @@
 import type { Formation } from "@outcrop/geology";
-import { Button, IconButton } from "@outcrop/ui/button";
+import { Button } from "@outcrop/ui/button";
 import { EmptyState } from "@outcrop/ui/empty-state";
-import { Icon } from "@outcrop/ui/icon";
-import { Notice } from "@outcrop/ui/notice";
-import { Row, Section } from "@outcrop/ui/rows";
+import { Section } from "@outcrop/ui/rows";
 import { Screen } from "@outcrop/ui/screen";
-import { Swatch } from "@outcrop/ui/swatch";
 import { router } from "expo-router";
-import { useState } from "react";
-import { View, type ScrollView } from "react-native";
-import { useAnimatedRef } from "react-native-reanimated";
+import { View } from "react-native";
 import Sortable from "react-native-sortables";
+import { ListError } from "../../components/list-editing";
 import { Paged } from "../../components/paged";
 import { FormationDialog } from "./formation-dialog";
+import { FormationRow } from "./formation-row";
 import { useFormationsController } from "./use-formations-controller";
 
 export function FormationsScreen() {
-  const { formations, error, move, remove } = useFormationsController();
-  const [editing, setEditing] = useState<{ readonly formation?: Formation }>();
-  const scrollRef = useAnimatedRef<ScrollView>();
+  const controller = useFormationsController();
+  const { formations, editing, edit, move, remove, scrollRef } = controller;
 
   const rowOf = (formation: Formation, index: number) => (
-    <View className="flex-row items-center rounded-large bg-surface">
-      <Sortable.Handle>
-        <View testID={`drag ${formation.name}`} className="h-16 w-12 items-center justify-center">
-          <Icon name="menu" tone="muted" />
-        </View>
-      </Sortable.Handle>
-      <View className="-ml-4 flex-1">
-        <Row
-          title={formation.name}
-          detail={formation.description}
-          picture={<Swatch color={formation.colorHex} className="size-6" />}
-          onPress={() => setEditing({ formation })}
-        >
-          <IconButton
-            label={`Move ${formation.name} up`}
-            icon="chevron-up"
-            tone="muted"
-            disabled={index === 0}
-            onPress={() => move(index, index - 1)}
-          />
-          <IconButton
-            label={`Move ${formation.name} down`}
-            icon="chevron-down"
-            tone="muted"
-            disabled={index === formations.length - 1}
-            onPress={() => move(index, index + 1)}
-          />
-          <IconButton
-            label={`Delete ${formation.name}`}
-            icon="trash-2"
-            tone="muted"
-            onPress={() => remove(formation)}
-          />
-        </Row>
-      </View>
-    </View>
+    <FormationRow
+      formation={formation}
+      onEdit={() => edit(formation)}
+      onUp={index > 0 ? () => move(index, index - 1) : undefined}
+      onDown={index < formations.length - 1 ? () => move(index, index + 1) : undefined}
+      onDelete={() => remove(formation)}
+    />
   );
 
   return (
@@ -66,13 +33,8 @@ export function FormationsScreen() {
       scrollRef={scrollRef}
       footer={
         <>
-          <Notice tone="danger" text={error} />
-          <Button
-            label="Add formation"
-            icon="plus"
-            variant="primary"
-            onPress={() => setEditing({})}
-          />
+          <ListError error={controller.error} dismissError={controller.dismissError} />
+          <Button label="Add formation" icon="plus" variant="primary" onPress={() => edit()} />
         </>
       }
     >
@@ -83,33 +45,39 @@ export function FormationsScreen() {
           advice="Add the units that you expect to meet, youngest first, or import a colleague's list. Their colours colour the symbols."
         />
       ) : (
-        <Section title="Youngest at the top">
-          <Paged items={formations} noun="formations">
-            {(page, start) => (
-              <Sortable.Grid
-                key={start}
-                data={page}
-                rowGap={8}
-                customHandle
-                dragActivationDelay={0}
-                dragActivationFailOffset={Infinity}
-                activeItemScale={1.02}
-                enableActiveItemSnap={false}
-                overDrag="vertical"
-                itemEntering={null}
-                itemExiting={null}
-                scrollableRef={scrollRef}
-                renderItem={({ item, index }) => rowOf(item, start + index)}
-                onDragEnd={({ fromIndex, toIndex }) =>
-                  void move(start + fromIndex, start + toIndex)
-                }
-              />
-            )}
-          </Paged>
-        </Section>
+        <View onLayout={controller.onListLayout}>
+          <Section title="Youngest at the top">
+            <Paged items={formations} noun="formations" {...controller.page}>
+              {(page, start) => (
+                <Sortable.Grid
+                  key={`${start} ${controller.failedMoves}`}
+                  data={page}
+                  rowGap={8}
+                  customHandle
+                  dragActivationDelay={0}
+                  dragActivationFailOffset={Infinity}
+                  activeItemScale={1.02}
+                  enableActiveItemSnap={false}
+                  overDrag="vertical"
+                  itemEntering={null}
+                  itemExiting={null}
+                  scrollableRef={scrollRef}
+                  renderItem={({ item, index }) => rowOf(item, start + index)}
+                  onDragEnd={({ fromIndex, toIndex }) =>
+                    void move(start + fromIndex, start + toIndex)
+                  }
+                />
+              )}
+            </Paged>
+          </Section>
+        </View>
       )}
       {editing && (
-        <FormationDialog formation={editing.formation} onClose={() => setEditing(undefined)} />
+        <FormationDialog
+          formation={editing.item}
+          onSaved={editing.item ? undefined : controller.showAdded}
+          onClose={controller.stopEditing}
+        />
       )}
     </Screen>
   );

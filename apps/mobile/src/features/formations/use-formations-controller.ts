@@ -1,7 +1,8 @@
 import type { Formation } from "@outcrop/geology";
-import { refuseIfInUse } from "../../lib/delete-outcome";
-import { useTask } from "../../lib/use-task";
+import { useState } from "react";
+import { useListEditing } from "../../components/list-editing";
 import { useAreaData, useOpenArea } from "../../state/open-area-context";
+import { useRowFollowing } from "./use-row-following";
 
 /** The formations whose order changes when one is moved, with their new order. */
 function afterMove(formations: readonly Formation[], from: number, to: number): Formation[] {
@@ -13,15 +14,37 @@ function afterMove(formations: readonly Formation[], from: number, to: number): 
 }
 
 export function useFormationsController() {
-  const { saveFormations, deleteFormation } = useOpenArea();
+  const { applyChange, deleteFormation } = useOpenArea();
   const formations = useAreaData("formations");
-  const { run, error } = useTask();
+  const { run, runUndoable, ...editing } = useListEditing<Formation>();
+  const { followAdded, followMoved, stopFollowing, ...scrolling } = useRowFollowing();
+  const [failedMoves, setFailedMoves] = useState(0);
+
   return {
+    ...editing,
+    ...scrolling,
     formations,
-    error,
-    move: (from: number, to: number) =>
-      from !== to && run(() => saveFormations(afterMove(formations, from, to))),
-    remove: ({ id, name }: Formation) =>
-      run(async () => refuseIfInUse(name, await deleteFormation(id))),
+    /** A dragged row stays where it was dropped until its list is made afresh. */
+    failedMoves,
+    edit(formation?: Formation): void {
+      stopFollowing();
+      editing.edit(formation);
+    },
+    showAdded: () => followAdded(formations.length),
+    async move(from: number, to: number): Promise<void> {
+      if (from === to) return;
+      stopFollowing();
+      let isStored = false;
+      await run(async () => {
+        await applyChange({ formations: afterMove(formations, from, to) });
+        isStored = true;
+      });
+      if (isStored) followMoved(from, to);
+      else setFailedMoves((count) => count + 1);
+    },
+    remove({ id, name }: Formation): Promise<void> {
+      stopFollowing();
+      return runUndoable(`Deleted ${name}`, () => deleteFormation(id));
+    },
   };
 }
