@@ -87,3 +87,11 @@ export function countHiddenMeasurements(edited: RecordType): Promise<number> {
   const areaId = currentRecordTypes().ownerAreaId;
   return repository.recordTypes.countHiddenMeasurements({ ...edited, areaId });
 }
+
+/** How many records, in all areas, renaming this choice would change. */
+export function countChoiceUses(
+  typeId: string,
+  { slot, from }: Omit<RenamedChoice, "to">,
+): Promise<number> {
+  return repository.recordTypes.countChoiceUses(currentRecordTypes().typeOf(typeId), slot, from);
+}

@@ -60,9 +60,8 @@ export function areaCollections(
         await changes.apply(formation.areaId, { formations: [formation] });
       },
       async delete(areaId, id) {
-        const users = liveRecords(await contentsOf(areaId)).filter((record) =>
-          formationIdsOf(record).includes(id),
-        );
+        const { contents } = await areas.openWhole(areaId);
+        const users = liveRecords(contents).filter((record) => formationIdsOf(record).includes(id));
         if (users.length > 0) return { status: "in-use", recordCount: users.length };
         await changes.apply(areaId, { deletedFormationIds: [id] });
         return { status: "deleted" };

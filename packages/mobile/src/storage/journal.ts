@@ -15,8 +15,8 @@ export interface Journal<Entry> {
   /** The number that the next entry gets. */
   length(): Promise<number>;
   has(number: number): Promise<boolean>;
-  /** Entry `first` and all after it. One that is lost leaves a gap. */
-  readFrom(first: number): Promise<(Entry | undefined)[]>;
+  /** Entry `first` and all after it. */
+  readFrom(first: number): Promise<Reading<Entry>[]>;
   /** The newest sound entry, then what is left of any after it. It reads no others. */
   readNewest(): Promise<Entry[]>;
   append(entry: Entry): Promise<void>;
@@ -71,31 +71,32 @@ export function openJournal<Entry extends object>(
     markedLength = newLength;
   }
 
-  function noted(reading: Reading<Entry>): Entry | undefined {
+  function noted(reading: Reading<Entry>): Reading<Entry> {
     if (reading.fault) stored.noteFault(reading.fault);
-    return reading.content;
+    return reading;
   }
 
-  function readFiles(first: number, end: number): Promise<(Entry | undefined)[]> {
+  function readFiles(first: number, end: number): Promise<Reading<Entry>[]> {
     const numbers = Array.from({ length: end - first }, (_, offset) => first + offset);
     return Promise.all(numbers.map((number) => stored.inspect(pathOf(number), kind).then(noted)));
   }
 
-  async function writePack(path: string, entries: readonly unknown[]): Promise<void> {
+  async function writePack(path: string, readings: readonly Reading<Entry>[]): Promise<void> {
     await files.remove(path);
-    await stored.create(path, { entries });
+    await stored.create(path, { entries: readings.map(({ content }) => content) });
   }
 
   /** Packs the volume if need be. That is left until now so that no save ever waits for it. */
-  async function readFullVolume(first: number, end: number): Promise<(Entry | undefined)[]> {
+  async function readFullVolume(first: number, end: number): Promise<Reading<Entry>[]> {
     const { content, fault } = await stored.inspect(packPathOf(first), packKind);
-    if (content && content.entries.length >= end - first) return content.entries.slice(first - end);
-    const entries = await readFiles(first, end);
+    if (content && content.entries.length >= end - first)
+      return content.entries.slice(first - end).map((entry) => ({ content: entry }));
+    const readings = await readFiles(first, end);
     if (fault?.kind === "newer" || (fault?.kind === "unread" && stored.hasFault(folder)))
       stored.noteFault(fault);
     if (fault?.kind !== "unread" && !stored.hasFault(folder))
-      await writePack(packPathOf(first), entries).catch(logging("Packing a journal's volume"));
-    return entries;
+      await writePack(packPathOf(first), readings).catch(logging("Packing a journal's volume"));
+    return readings;
   }
 
   async function inspectEntry(number: number): Promise<Reading<Entry>> {
@@ -112,7 +113,7 @@ export function openJournal<Entry extends object>(
     has: (number) => files.exists(pathOf(number)),
 
     async readFrom(first) {
-      const volumes: (Entry | undefined)[][] = [];
+      const volumes: Reading<Entry>[][] = [];
       // The newest are read first: they would show a newer format, which forbids packing.
       for (let end = await length(); end > first; end = startOf(end - 1)) {
         const read = end % ENTRIES_PER_VOLUME === 0 ? readFullVolume : readFiles;
@@ -125,10 +126,9 @@ export function openJournal<Entry extends object>(
       stored.forgetFaults(folder);
       const entries: Entry[] = [];
       for (let number = (await length()) - 1; number >= 0; number--) {
-        const reading = await inspectEntry(number);
-        const entry = noted(reading);
-        if (entry) entries.unshift(entry);
-        if (!reading.fault) break;
+        const { content, fault } = noted(await inspectEntry(number));
+        if (content) entries.unshift(content);
+        if (!fault) break;
       }
       return entries;
     },

@@ -14,8 +14,6 @@ const MOST_ITEMS_PER_ENTRY = 50;
 /** Old versions may add this share to what an opening reads. */
 const OLD_VERSIONS_SHARE = 0.25;
 
-export const NO_SUCH_AREA = "This mapping area no longer exists";
-
 export interface CommitOptions {
   /** What changes in the summary, besides its counts. */
   readonly summary?: Partial<AreaSummary>;
@@ -43,7 +41,7 @@ export async function loadArea(stored: StoredFiles, id: string) {
   let unstoredRenamings: readonly Renaming[] = [];
 
   function existingHeader(): AreaHeader {
-    if (!header) throw new Error(NO_SUCH_AREA);
+    if (!header) throw new Error("This mapping area no longer exists");
     return header;
   }
 
@@ -53,7 +51,8 @@ export async function loadArea(stored: StoredFiles, id: string) {
 
   async function append(entry: AreaEntry, newParts?: Parts): Promise<void> {
     try {
-      await journal.append(entry);
+      const renamings = unstoredRenamings.length > 0 ? unstoredRenamings : entry.renamings;
+      await journal.append({ ...entry, renamings });
     } catch (error) {
       if (newParts && (await isCurrent())) await parts.remove(newParts.batch);
       throw error;
@@ -66,6 +65,7 @@ export async function loadArea(stored: StoredFiles, id: string) {
 
   /** Removes what the checkpoint stands for, and the parts of changes that never came about. */
   async function removeUnusedFiles(): Promise<void> {
+    // A crash may have come between the two entries that name the checkpoint.
     if (header?.checkpoint && entryCount === header.checkpoint.entry + 1) await append({ header });
     await journal.removeBefore(header?.checkpoint?.entry ?? 0);
     await parts.removeWhere((batch) => !batches.has(batch));
@@ -83,6 +83,8 @@ export async function loadArea(stored: StoredFiles, id: string) {
 
   async function compact(onProgress?: OnProgress): Promise<void> {
     await removeUnusedFiles();
+    // The checkpoint has followed them already, so its own entry must not store them.
+    if (unstoredRenamings.length > 0) await append({ header });
     const formerCheckpoint = header?.checkpoint ?? BEGINNING;
     await writeCheckpoint({ ...existingHeader(), formerCheckpoint }, onProgress);
   }
@@ -122,11 +124,11 @@ export async function loadArea(stored: StoredFiles, id: string) {
       const counts = countsAfter(before.summary, contents, change);
       const summary = { ...before.summary, ...options.summary, ...counts };
       const after = { ...before, summary, age: ageNow(before.age), addedTypesIn };
-      const body =
-        unstoredRenamings.length > 0 ? { renamings: unstoredRenamings, ...change } : change;
 
-      const written = isLarge(body) ? await parts.write(body, entryCount, onProgress) : undefined;
-      await append({ header: after, ...(written ? { parts: written } : body) }, written);
+      const written = isLarge(change)
+        ? await parts.write(change, entryCount, onProgress)
+        : undefined;
+      await append({ header: after, ...(written ? { parts: written } : change) }, written);
       replay(contents, change, entryCount - 1);
       versionCount += versionsIn(change);
       // Only a large change waits for this, so that a save costs the same in any area.

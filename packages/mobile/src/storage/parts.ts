@@ -66,6 +66,16 @@ export function openPartFiles(stored: StoredFiles, areaId: string) {
       return { batch, count: parts.length };
     },
 
+    /** The parts of an entry that is too damaged to name them. Format 1 numbered them otherwise. */
+    async findOf(entry: number): Promise<Parts | undefined> {
+      const last = (await stored.numbersIn(`${folder}/${entry}`)).at(-1);
+      if (last === undefined) return undefined;
+      const { content: isFormat1 } = await stored.inspect<unknown>(pathOf(entry, last), {
+        fromFormat1: () => true,
+      });
+      return isFormat1 === true ? undefined : { batch: entry, count: last + 1 };
+    },
+
     async removeWhere(isUnused: (batch: number) => boolean): Promise<void> {
       for (const batch of (await stored.numbersIn(folder)).filter(isUnused)) await remove(batch);
     },

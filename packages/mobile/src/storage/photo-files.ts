@@ -9,7 +9,11 @@ import type { StoredAreas } from "./stored-areas";
 import type { StoredFiles } from "./stored-files";
 
 /** Nothing goes while the area is not known whole. A file that stays goes on a later run. */
-async function removePhotos(stored: StoredFiles, area: LoadedArea, names: readonly string[]) {
+export async function removePhotos(
+  stored: StoredFiles,
+  area: LoadedArea,
+  names: readonly string[],
+) {
   const { root, photos } = areaFolders(area.id);
   if (stored.hasFault(root) || !(await area.isCurrent())) return;
   for (const name of names)

@@ -65,11 +65,13 @@ async function readHistory({ journal, parts }: AreaFiles, from: Checkpoint): Pro
   }
 
   await parts.read(from, follow);
-  for (const entry of await journal.readFrom(from.entry)) {
+  for (const { content: entry, fault } of await journal.readFrom(from.entry)) {
     if (entry) follow(entry);
-    if (entry?.parts) {
-      batches.add(entry.parts.batch);
-      await parts.read(entry.parts, follow);
+    const named =
+      fault?.kind === "damaged" ? ((await parts.findOf(number)) ?? entry?.parts) : entry?.parts;
+    if (named) {
+      batches.add(named.batch);
+      await parts.read(named, follow);
     }
     number++;
   }

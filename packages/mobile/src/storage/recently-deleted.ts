@@ -1,9 +1,10 @@
 import { BUILT_IN_TYPES, typeById } from "@outcrop/geology";
+import { isStorageFull } from "../errors";
 import { daysSince } from "./area-age";
 import type { AreaChanges } from "./area-changes";
 import { photoUrisOf, type AreaContents } from "./area-contents";
 import type { LoadedArea } from "./loaded-area";
-import { removeUnnamedPhotos } from "./photo-files";
+import { removePhotos } from "./photo-files";
 import { createPutBack } from "./put-back";
 import type { Repository } from "./repository";
 import type { StoredAreas } from "./stored-areas";
@@ -70,11 +71,21 @@ export function recentlyDeletedCollection(
 
     async erase(areaId, ids) {
       const area = await areas.openWhole(areaId);
-      const deleted = deletedAmong(area.contents, ids);
-      await area.commit({ erasedRecordIds: deleted.map(({ id }) => id) });
-      await removeUnnamedPhotos(stored, area, [
-        ...photoUrisOf(deleted.map(({ record }) => record)),
-      ]);
+      const erased = new Set(deletedAmong(area.contents, ids).map(({ record }) => record));
+      const kept = photoUrisOf(
+        [...area.contents.records.values()].filter((each) => !erased.has(each)),
+      );
+      const names = [...photoUrisOf(erased)].filter((name) => !kept.has(name));
+      const commit = () => area.commit({ erasedRecordIds: Array.from(erased, ({ id }) => id) });
+      try {
+        await commit();
+      } catch (error) {
+        if (!isStorageFull(error)) throw error;
+        // The photos have to go first, to make room for the entry.
+        await removePhotos(stored, area, names);
+        return commit();
+      }
+      await removePhotos(stored, area, names);
     },
   };
 }

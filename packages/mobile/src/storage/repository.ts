@@ -159,6 +159,8 @@ export interface Repository {
     delete(id: string, areaId?: string): Promise<DeleteOutcome>;
     /** How many records have a reading that the saved type's symbol shows, and this one's would not. */
     countHiddenMeasurements(edited: RecordType): Promise<number>;
+    /** How many records of the type have this value in this field. */
+    countChoiceUses(type: RecordType, slot: FieldSlot, choice: string): Promise<number>;
   };
   /** Stored inside their type. */
   readonly fieldDefs: {

@@ -80,6 +80,11 @@ export function typeCollections(
     return uses.map(outcomeOf);
   }
 
+  async function countUses(type: RecordType, test: (record: OutcropRecord) => boolean) {
+    const [use] = await findUses(type, [test]);
+    return use?.status === "in-use" ? use.recordCount : 0;
+  }
+
   /** The first field whose change would leave values in records with no place. */
   async function findOrphans(
     saved: RecordType | undefined,
@@ -156,9 +161,10 @@ export function typeCollections(
         const saved = (await listToChange(edited.areaId)).types.find(({ id }) => id === edited.id);
         const shown = saved && describeType(saved).angles;
         if (!shown || shown === describeType(edited).angles) return 0;
-        const [use] = await findUses(saved, [(record) => record[shown[0]] !== undefined]);
-        return use?.status === "in-use" ? use.recordCount : 0;
+        return countUses(saved, (record) => record[shown[0]] !== undefined);
       },
+      countChoiceUses: (type, slot, choice) =>
+        countUses(type, (record) => record[customKeyOf(slot)] === choice),
     },
     fieldDefs: {
       list: async (typeId, areaId) => (await get(typeId, areaId))?.fields ?? [],

@@ -75,9 +75,12 @@ export function undoOf(
 
   const { undoable, keptCount } = standing(past.outcome.records, (id) => liveRecord(contents, id));
   const idsOf = (transitions: typeof undoable) => transitions.map(({ id }) => id);
-  const records = undoable.flatMap(({ before }) =>
-    before ? putBack.fit(before, past.surroundings) : [],
-  );
+  const records = undoable.flatMap(({ id, before }) => {
+    // A deleted record comes back as it lies in Recently deleted, which may be a later version.
+    const deletion = contents.deletions.get(id);
+    const record = deletion ? contents.records.get(id) : before;
+    return record ? putBack.fit(record, deletion ?? past.surroundings) : [];
+  });
 
   let unusedIds = formations.addedIds;
   if (unusedIds.length > 0) {

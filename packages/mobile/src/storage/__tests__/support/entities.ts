@@ -47,35 +47,66 @@ export const customType = (name, fields = []) => ({
   fields,
 });
 
+export const photo = (recordId, id) => ({
+  id,
+  recordId,
+  localUri: `${id}.jpg`,
+  takenAt: STAMPS.createdAt,
+  width: 4,
+  height: 3,
+});
+
+/** Gives `picture-<id>` for `<id>.jpg`. */
+export const readPhoto = async (name) =>
+  new TextEncoder().encode(`picture-${name.replace(".jpg", "")}`);
+
 /** Copies in a file whose content is `picture-<id>`. */
 export async function addPhoto(repository, recordId, id) {
-  const localUri = await repository.photoFiles.add("ridge", `data:,picture-${id}`, `${id}.jpg`);
-  return { id, recordId, localUri, takenAt: STAMPS.createdAt, width: 4, height: 3 };
+  await repository.photoFiles.add("ridge", `data:,picture-${id}`, `${id}.jpg`);
+  return photo(recordId, id);
 }
+
+export const idsOf = async (listing) => (await listing).map(({ id }) => id);
+
+export const deletedIdsIn = async (repository, areaId = "ridge") =>
+  (await repository.recentlyDeleted.list(areaId)).map((deleted) => deleted.record.id);
+
+/** A type with the choices quartz and calcite in slot 1. */
+export const veinType = (choices = ["quartz", "calcite"]) =>
+  customType("Vein", [field(1, { label: "Fill", kind: "choice", choices })]);
 
 /** All that a user could see of a notebook, with each photo's content in place of its row. */
 export async function everythingIn(repository, files) {
-  const picturesAt = (uris) =>
-    Promise.all(uris.map((uri) => files.readText(`areas/ridge/photos/${uri}`)));
   const areas = {};
-  for (const { id, name, recordCount, photoCount } of await repository.areas.list()) {
+  for (const {
+    id,
+    name,
+    recordCount,
+    photoCount,
+    notBackedUpCount,
+  } of await repository.areas.list()) {
+    const picturesAt = (uris) =>
+      Promise.all(uris.map((uri) => files.readText(`areas/${id}/photos/${uri}`)));
+    const picturesOf = (list) =>
+      picturesAt(list.flatMap(({ photos = [] }) => photos.map(({ localUri }) => localUri)));
     const listed = await repository.records.list(id);
+    const deleted = (await repository.recentlyDeleted.list(id)).map((each) => each.record);
     const draft = await repository.drafts.get(id);
     areas[id] = {
       name,
       recordCount,
       photoCount,
+      notBackedUpCount,
       formations: (await repository.formations.list(id)).map((each) => each.name),
-      records: listed.map((each) => `${each.id}:${each.dipAmount}`).join(),
-      pictures: await picturesAt(
-        listed.flatMap(({ photos = [] }) => photos.map(({ localUri }) => localUri)),
-      ),
+      records: listed.map((each) => `${each.id}:${each.custom1 ?? each.dipAmount}`).join(),
+      deleted: deleted.map((each) => each.id).join(),
+      pictures: await picturesOf([...listed, ...deleted]),
       draft: draft && { form: draft.form, pictures: await picturesAt(draft.photoUris) },
     };
   }
   return {
     areas,
-    types: (await repository.recordTypes.list()).map(({ name }) => name),
+    types: (await repository.recordTypes.list()).map(({ name, fields }) => [name, fields]),
     faults: repository.faults(),
   };
 }
