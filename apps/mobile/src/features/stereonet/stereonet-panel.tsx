@@ -20,8 +20,8 @@ const NO_READINGS = {
   area: "No readings to plot. Record a dip or a plunge, or clear the filter.",
   view: "No readings in view. Move the map, or choose Whole area.",
 } as const;
-/** From this width the net stands beside its figures. */
-const SIDE_BY_SIDE_FROM_DP = 600;
+/** In a panel this much wider than it is tall, the net stands beside its figures. */
+const SIDE_BY_SIDE_FROM = 1.3;
 const SMALLEST_NET_DP = 220;
 /** What stays in sight below the net: the selected record and the figures. */
 const BELOW_NET_DP = 170;
@@ -46,7 +46,7 @@ export function StereonetPanel({
   const { scope, points, groups, chosen, fit, choose } = useStereonetController(isInView);
   const [room, setRoom] = useState<LayoutRectangle>();
   const { width = 0, height = 0 } = room ?? {};
-  const isWide = width >= SIDE_BY_SIDE_FROM_DP;
+  const isWide = width > SIDE_BY_SIDE_FROM * height;
   const sizeDp = isWide
     ? Math.min(height, width * 0.55)
     : Math.min(width, Math.max(SMALLEST_NET_DP, height - BELOW_NET_DP));

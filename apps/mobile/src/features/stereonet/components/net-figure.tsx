@@ -67,7 +67,7 @@ function Points({ groups, chosen, radiusDp }: Sized & Pick<NetFigureProps, "grou
     radiusDp,
   );
   return [false, true].map((isChosen) => (
-    <G key={String(isChosen)} opacity={isChosen ? 1 : 0.55} stroke={INK} strokeWidth={0.9}>
+    <G key={String(isChosen)} opacity={isChosen ? 1 : 0.7} stroke={INK} strokeWidth={0.9}>
       {layers
         .filter(({ seriesKey }) => (seriesKey === chosen?.series.key) === isChosen)
         .map(({ key, color, path }) => (
