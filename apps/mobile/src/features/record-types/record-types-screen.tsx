@@ -1,46 +1,24 @@
-import { LIMITS, TYPE_LIMIT_MESSAGE, type RecordKind, type RecordType } from "@outcrop/geology";
+import { TYPE_LIMIT_MESSAGE, type RecordType } from "@outcrop/geology";
 import { Button, IconButton } from "@outcrop/ui/button";
 import { Notice } from "@outcrop/ui/notice";
 import { Row, RowGroup, Section } from "@outcrop/ui/rows";
 import { Screen } from "@outcrop/ui/screen";
 import { Text } from "@outcrop/ui/text";
 import { router } from "expo-router";
-import { useState } from "react";
+import { ListError } from "../../components/list-editing";
 import { TypeSymbol } from "../../components/type-symbol";
-import { refuseIfInUse } from "../../lib/delete-outcome";
-import { useTask } from "../../lib/use-task";
-import { loadRecordTypes, useRecordTypes } from "../../state/record-types";
-import { repository } from "../../state/services";
+import { ReadyMadeTypes } from "./components/ready-made-types";
 import { TypeDialog } from "./type-dialog";
+import { summaryOf } from "./type-edits";
+import { useRecordTypesController } from "./use-record-types-controller";
 
-const BUILT_IN_DETAILS: Partial<Record<RecordKind, string>> = {
-  contact: "A plane, between an upper and a lower formation",
-  other: "A dot, with a measurement if you want one",
-};
-
-function detailOf({ kind, planar, fields }: RecordType): string {
-  return (
-    BUILT_IN_DETAILS[kind] ??
-    [planar ? "A plane" : "A dot", ...fields.map(({ label }) => label)].join(" · ")
-  );
-}
-
-async function deleteType({ id, name }: RecordType): Promise<void> {
-  refuseIfInUse(name, await repository.recordTypes.delete(id));
-  await loadRecordTypes();
+function rowPropsOf(type: RecordType) {
+  return { title: type.name, detail: summaryOf(type), picture: <TypeSymbol typeId={type.id} /> };
 }
 
 export function RecordTypesScreen() {
-  const { types } = useRecordTypes();
-  const { run, error } = useTask();
-  const [editing, setEditing] = useState<{ readonly type?: RecordType }>();
-  const custom = types.filter(({ builtIn }) => !builtIn);
-  const isFull = custom.length >= LIMITS.customTypes;
-  const rowProps = (type: RecordType) => ({
-    title: type.name,
-    detail: detailOf(type),
-    picture: <TypeSymbol typeId={type.id} />,
-  });
+  const controller = useRecordTypesController();
+  const { builtIn, custom, isFull, editing, edit } = controller;
 
   return (
     <Screen
@@ -48,47 +26,44 @@ export function RecordTypesScreen() {
       onBack={router.back}
       footer={
         <>
-          <Notice tone="danger" text={error} />
+          <ListError error={controller.error} dismissError={controller.dismissError} />
           <Notice tone="accent" text={isFull ? TYPE_LIMIT_MESSAGE : undefined} />
           <Button
             label="Add type"
             icon="plus"
             variant="primary"
             disabled={isFull}
-            onPress={() => setEditing({})}
+            onPress={() => edit()}
           />
         </>
       }
     >
-      <Section title="Built in">
-        <RowGroup>
-          {types
-            .filter(({ builtIn }) => builtIn)
-            .map((type) => (
-              <Row key={type.id} {...rowProps(type)} />
-            ))}
-        </RowGroup>
-      </Section>
-      <Section title="Custom, for all areas">
+      <Section title={`Custom, for ${controller.areShared ? "all areas" : "this area only"}`}>
         {custom.length === 0 && (
-          <Text tone="muted">
-            None yet. Add a type for what else you record, such as foliation, veins or samples.
-          </Text>
+          <Text tone="muted">None yet. Tap a ready-made type, or add one of your own.</Text>
         )}
         <RowGroup>
           {custom.map((type) => (
-            <Row key={type.id} {...rowProps(type)} onPress={() => setEditing({ type })}>
+            <Row key={type.id} {...rowPropsOf(type)} onPress={() => edit(type)}>
               <IconButton
                 label={`Delete ${type.name}`}
                 icon="trash-2"
                 tone="muted"
-                onPress={() => run(() => deleteType(type))}
+                onPress={() => controller.remove(type)}
               />
             </Row>
           ))}
         </RowGroup>
       </Section>
-      {editing && <TypeDialog type={editing.type} onClose={() => setEditing(undefined)} />}
+      {!isFull && <ReadyMadeTypes types={custom} onAdd={controller.addReadyMade} />}
+      <Section title="Built in">
+        <RowGroup>
+          {builtIn.map((type) => (
+            <Row key={type.id} {...rowPropsOf(type)} />
+          ))}
+        </RowGroup>
+      </Section>
+      {editing && <TypeDialog type={editing.item} onClose={controller.stopEditing} />}
     </Screen>
   );
 }

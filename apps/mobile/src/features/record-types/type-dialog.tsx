@@ -1,110 +1,97 @@
 import {
+  customSymbolOf,
+  describeType,
   FIELD_LIMIT_MESSAGE,
-  FIELD_SLOTS,
   fieldProblems,
   firstProblem,
-  typeProblems,
-  withItem,
-  type FieldDef,
   type RecordType,
 } from "@outcrop/geology";
 import { Button } from "@outcrop/ui/button";
 import { Notice } from "@outcrop/ui/notice";
+import { Text } from "@outcrop/ui/text";
 import { TextBox } from "@outcrop/ui/text-box";
 import { Switch } from "@outcrop/ui/toggles";
-import { Text } from "@outcrop/ui/text";
-import { useState } from "react";
 import { TaskDialog } from "../../components/task-dialog";
-import { loadRecordTypes, useRecordTypes } from "../../state/record-types";
-import { newId, repository } from "../../state/services";
-import { FieldEditor } from "./field-editor";
+import { FieldEditor } from "./components/field-editor";
+import { SymbolChoice } from "./components/symbol-choice";
+import { tidyField } from "./type-edits";
+import { useTypeDialogController } from "./use-type-dialog-controller";
 
-function blankType(): RecordType {
-  return {
-    id: newId(),
-    name: "",
-    builtIn: false,
-    kind: "custom",
-    planar: true,
-    areaId: null,
-    fields: [],
-  };
-}
+const SHAPE_NOTES = {
+  plane: "It has a dip, and is drawn along its strike.",
+  line: "It has a trend and a plunge, and is drawn as an arrow.",
+  point: "It has no angles, and marks a place.",
+} as const;
 
-/** Choices are typed one to a line, and a blank line is not a choice. */
-function withoutBlankChoices(field: FieldDef): FieldDef {
-  return { ...field, choices: field.choices?.filter((choice) => choice.trim() !== "") };
-}
-
-async function saveType(type: RecordType): Promise<void> {
-  await repository.recordTypes.save(type);
-  await loadRecordTypes();
-}
-
-export function TypeDialog({
-  type,
-  onClose,
-}: {
+interface TypeDialogProps {
+  /** Absent for a new one. */
   readonly type?: RecordType;
   readonly onClose: () => void;
-}) {
-  const { types } = useRecordTypes();
-  const [typed, setTyped] = useState(() => type ?? blankType());
-  const change = (values: Partial<RecordType>) => setTyped({ ...typed, ...values });
-  const tidy = { ...typed, fields: typed.fields.map(withoutBlankChoices) };
-  const problems = typeProblems(tidy, types);
-  const freeSlot = FIELD_SLOTS.find((slot) => typed.fields.every((field) => field.slot !== slot));
+}
+
+export function TypeDialog({ type, onClose }: TypeDialogProps) {
+  const controller = useTypeDialogController(type);
+  const { typed, problems, proposedMark, change, addField, effectsToConfirm } = controller;
 
   return (
     <TaskDialog
       title={type ? "Edit record type" : "New record type"}
       actionLabel="Save"
       hasProblems={firstProblem(problems) !== undefined}
-      action={() => saveType(tidy)}
+      action={controller.saveOrAsk}
       onClose={onClose}
     >
       {({ showsProblems, submit }) => (
         <>
+          <SymbolChoice value={customSymbolOf(typed)} onChange={controller.chooseSymbol} />
           <TextBox
             label="Type name"
-            autoFocus={!type}
             value={typed.name}
             error={showsProblems ? problems.name?.message : undefined}
             onChangeText={(name) => change({ name })}
             onSubmitEditing={submit}
           />
-          <Switch label="Planar" isOn={typed.planar} onChange={(planar) => change({ planar })} />
+          <TextBox
+            label="Mark"
+            placeholder={proposedMark ?? "Beside the symbol, such as S1"}
+            value={typed.mark ?? proposedMark ?? ""}
+            error={showsProblems ? problems.mark?.message : undefined}
+            onChangeText={(mark) => change({ mark })}
+            onSubmitEditing={submit}
+          />
+          <Switch label="Planar" isOn={typed.planar} onChange={controller.setPlanar} />
           <Text variant="small" tone="muted" className="-mt-4">
-            {typed.planar
-              ? "It has a dip, and is drawn with a strike symbol."
-              : "It has no dip, and is drawn as a dot."}
+            {SHAPE_NOTES[describeType(typed).shape]}
           </Text>
           {typed.fields.map((field) => (
             <FieldEditor
               key={field.id}
               field={field}
-              problems={showsProblems ? fieldProblems(withoutBlankChoices(field), tidy.fields) : {}}
-              onChange={(changed) => change({ fields: withItem(typed.fields, changed) })}
-              onRemove={() => change({ fields: typed.fields.filter(({ id }) => id !== field.id) })}
+              problems={showsProblems ? fieldProblems(tidyField(field), typed.fields) : {}}
+              onChange={controller.changeField}
+              onRemove={() => controller.removeField(field)}
             />
           ))}
-          <Notice tone="accent" text={freeSlot ? undefined : FIELD_LIMIT_MESSAGE} />
+          <Notice tone="accent" text={addField ? undefined : FIELD_LIMIT_MESSAGE} />
           <Button
             label="Add field"
             icon="plus"
             variant="tonal"
             isRepeatable
-            disabled={!freeSlot}
-            onPress={() =>
-              freeSlot &&
-              change({
-                fields: [
-                  ...typed.fields,
-                  { id: newId(), typeId: typed.id, slot: freeSlot, label: "", kind: "text" },
-                ],
-              })
-            }
+            disabled={!addField}
+            onPress={() => addField?.()}
           />
+          {effectsToConfirm.length > 0 && (
+            <TaskDialog
+              title="Change existing records?"
+              actionLabel="Change"
+              cancelLabel="Keep editing"
+              action={() => controller.save().then(onClose)}
+              onClose={controller.keepEditing}
+            >
+              {() => effectsToConfirm.map((effect, index) => <Text key={index}>{effect}</Text>)}
+            </TaskDialog>
+          )}
         </>
       )}
     </TaskDialog>
