@@ -27,7 +27,7 @@ test("a double tap on a bin deletes one formation, and Undo puts it back in its 
   }
 });
 
-test("a double tap is one tap on a type's bin, a switch, and across a dialog or a screen", async ({
+test("a double tap is one tap on a type's bin, a switch, a backdrop, and across screens", async ({
   user,
 }) => {
   await user.openTool("Record Types");
@@ -43,7 +43,10 @@ test("a double tap is one tap on a type's bin, a switch, and across a dialog or 
   await user.press("Undo");
   await expect(user.button(/^Delete /)).toHaveCount(2);
   await doubleTap(user.button("Back"), () => user.map.waitFor());
-  await expect(user.map).toBeVisible();
+  await doubleTap(user.button("Filter"), () => user.button("Done").hover());
+  await user.checkbox("Vein").click();
+  await user.button("Dismiss").click({ position: { x: 200, y: 200 } });
+  await expect(user.button("Done")).toBeHidden();
 });
 
 test("a keyboard repeats at once, and moves through a radio group", async ({ user, page }) => {

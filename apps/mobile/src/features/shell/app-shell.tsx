@@ -10,7 +10,7 @@ import { useLoaded } from "../../lib/use-loaded";
 import { useSettings } from "../../state/settings";
 import { useMapLayout } from "../map/use-map-layout";
 import { launch } from "./launch";
-import { useStackOptions } from "./use-stack-options";
+import { ScreenStack } from "./screen-stack";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -24,11 +24,11 @@ function Routes() {
   return (
     <>
       <Standby />
-      <Stack screenOptions={useStackOptions()}>
+      <ScreenStack>
         <Stack.Screen name="index" />
         {/* A swipe from the edge pans the map. */}
         <Stack.Screen name="areas/[areaId]" options={{ gestureEnabled: false }} />
-      </Stack>
+      </ScreenStack>
     </>
   );
 }

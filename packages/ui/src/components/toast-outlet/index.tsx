@@ -1,4 +1,4 @@
-import { useEffect, useId, useState } from "react";
+import { createContext, use, useEffect, useId, useState } from "react";
 import { View } from "react-native";
 import { createStore, useStore } from "zustand";
 import { Banner } from "../banner";
@@ -57,15 +57,20 @@ function ActionToast({
   );
 }
 
-/** Screens stay mounted under the ones pushed over them, so the newest outlet is the one in sight. */
+/** False on a screen that stays mounted under another. */
+export const IsInFrontContext = createContext(true);
+
+/** A page that covers the map has an outlet of its own, so the newest is the one in sight. */
 const outletIds = createStore<readonly string[]>(() => []);
 
 function useIsNewestOutlet(): boolean {
   const id = useId();
+  const isInFront = use(IsInFrontContext);
   useEffect(() => {
+    if (!isInFront) return;
     outletIds.setState((ids) => [...ids, id], true);
     return () => outletIds.setState((ids) => ids.filter((other) => other !== id), true);
-  }, [id]);
+  }, [id, isInFront]);
   return useStore(outletIds, (ids) => ids.at(-1) === id);
 }
 

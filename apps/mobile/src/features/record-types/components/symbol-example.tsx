@@ -13,8 +13,8 @@ export function SymbolExample({ symbol }: Required<Pick<DescribedType, "symbol">
       symbol={geometry}
       color={useThemeColor("ink")}
       hasHalo={false}
-      width={56}
-      height={28}
+      width={48}
+      height={26}
     />
   );
 }
