@@ -1,18 +1,37 @@
 export { exportStem, photoFileNames } from "./export/file-names";
 export { formationsCsv, needsDetailColumns, recordsCsv } from "./export/tables";
 export {
-  FORMATION_TARGETS,
-  guessColumns,
+  guessFormationColumns,
+  guessRecordColumns,
   looksLikeFormations,
+  looksLikeRecords,
+} from "./import/columns/guess-columns";
+export {
+  FORMATION_TARGETS,
   RECORD_TARGETS,
+  withColumn,
   type ColumnMap,
+  type RecordTarget,
   type Target,
-} from "./import/columns";
-export type { DateOrder } from "./import/dates";
-export { formationColumnsProblem, planFormationImport } from "./import/formation-import";
-export { cutToFit, type ImportContext, type ImportPlan } from "./import/import-plan";
-export type { RecordChoices } from "./import/record-choices";
-export { readRecords, type DuplicateChoice, type ReadRecords } from "./import/record-import";
-export { openQuestion, surveyRecords, type RecordSurvey } from "./import/record-survey";
-export { cellAt, readSheet, type Sheet } from "./import/sheet";
+} from "./import/columns/targets";
+export { formationsLeftOut, planFormationImport } from "./import/formations/formation-import";
+export type { ImportContext, ImportPlan, ImportReport } from "./import/import-plan";
+export { READING_ORDERS, type ReadingOrder } from "./import/records/angles";
+export { OVERTURNED_BEDDING_ID, type RecordChoices } from "./import/records/choices";
+export { newTypeFor, withTypeForWord } from "./import/records/new-types";
+export type { PickedPhoto, PickedPhotos } from "./import/records/photos";
+export {
+  compareWithArea,
+  countElsewhere,
+  keptByBoth,
+  planRecordImport,
+} from "./import/records/plan-records";
+export { previewOf, questionsAbout, type Question } from "./import/records/questions";
+export { readRecords, type ReadRecords } from "./import/records/read-records";
+export type { RecordsFile } from "./import/records/record-reader";
+export type { UnknownType } from "./import/records/row-types";
 export { CSV_LIMITS, refusePastLimit } from "./limits";
+export { HEADER_WITHIN_ROWS } from "./table/find-header";
+export { readTable } from "./table/read-table";
+export { cellAt, columnName, rowText, tableOf, type Table } from "./table/table";
+export { cutToFit, quoted } from "./text/words";

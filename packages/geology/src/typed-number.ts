@@ -14,6 +14,30 @@ export function parseTypedNumber(text: string): number | undefined {
   return Number.isFinite(value) ? value + 0 : NaN;
 }
 
+const LONGEST_NUMBER = 60;
+const WITH_EXPONENT = /^[-+]?\d+(?:[.,]\d*)?e[-+]?\d{1,2}$/i;
+/** Only where the mark cannot be a decimal one: `7,499,029`, `535.257,6`, `535 257`. */
+const GROUPED = /^[-+]?\d{1,3}([ '.,])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
+
+/** Full-width digits, letters and signs, odd spaces and every kind of minus, as ASCII. */
+export function withPlainDigits(text: string): string {
+  return text
+    .replace(/[！-～]/g, (wide) => wide.normalize("NFKC"))
+    .replace(/[−–]/g, "-")
+    .replace(/\s/g, " ");
+}
+
+/** As `parseTypedNumber`, and also as files write them: `3.94E+01`, `３３`, `7,499,029.6`. */
+export function parseWrittenNumber(text: string): number | undefined {
+  const typed = parseTypedNumber(text);
+  if (!Number.isNaN(typed) || text.length > LONGEST_NUMBER) return typed;
+  // A spreadsheet keeps the zero of `030` by an apostrophe.
+  const plain = withPlainDigits(text).trim().replace(/^'/, "");
+  if (WITH_EXPONENT.test(plain)) return Number(plain.replace(",", ".")) + 0;
+  const groupMark = DECIMAL.test(plain) ? undefined : GROUPED.exec(plain)?.[1];
+  return parseTypedNumber(groupMark ? plain.replaceAll(groupMark, "") : plain) ?? NaN;
+}
+
 /** A number as `parseTypedNumber` reads it back: with a point, and never as `1e-7`. */
 export function formatPlainNumber(value: number | undefined): string {
   if (value === undefined) return "";

@@ -1,7 +1,16 @@
 import { expect, test } from "@jest/globals";
-import { BUILT_IN_TYPES, nameKey, toTimeline } from "@outcrop/geology";
+import {
+  ATTRIBUTES,
+  BUILT_IN_TYPES,
+  DETAIL_KEYS,
+  nameKey,
+  tidyRecord,
+  toTimeline,
+  typeById,
+} from "@outcrop/geology";
+import { VALUE_KEYS } from "@outcrop/geology/merge";
 import * as fc from "fast-check";
-import { exportStem, formationsCsv, photoFileNames, recordsCsv } from "..";
+import { exportStem, formationsCsv, needsDetailColumns, photoFileNames, recordsCsv } from "..";
 import { contextWith, importFormations, importRecords } from "./support/importing";
 
 const VEIN = {
@@ -11,7 +20,14 @@ const VEIN = {
   planar: true,
   fields: [{ slot: 1, label: "Offset", kind: "number" }],
 };
-const types = [...BUILT_IN_TYPES, VEIN];
+const HINGE = {
+  id: "hinge",
+  name: "Overturned hinge",
+  kind: "custom",
+  symbol: "hinge",
+  fields: [],
+};
+const types = [...BUILT_IN_TYPES, VEIN, HINGE];
 
 test("records are written as the manual states", async () => {
   const formations = [{ id: "d", name: "Dakota, upper" }];
@@ -53,6 +69,47 @@ test("records are written as the manual states", async () => {
   ]);
 });
 
+const PLANE = { id: "a", name: "A", lat: 38.2, lon: -111.5, dipAmount: 60, dipDirection: 120 };
+
+test("the detail columns follow the 21, with the slip line, the top and UTM worked out", async () => {
+  const records = [
+    {
+      ...PLANE,
+      typeId: "fault",
+      sense: "normal",
+      rake: 45,
+      certainty: "inferred",
+      declinationDeg: -9.8,
+    },
+    {
+      ...PLANE,
+      typeId: "bedding",
+      dipAmount: 90,
+      wayUp: "overturned",
+      elevationM: 1500,
+      elevationDatum: "ellipsoid",
+    },
+  ];
+  const lines = (await recordsCsv(contextWith({ records }))).trim().split("\r\n");
+  expect(lines.map((line) => line.split(",").slice(21).join())).toEqual([
+    "sense,rake,trend,plunge,contact_kind,certainty,way_up,top_direction,declination,elevation_m,elevation_datum,utm_zone,easting,northing",
+    "normal,45,56.6,37.8,,inferred,,,-9.8,,,12 north,456220.69,4228123.95",
+    ",,,,,,overturned,300,,1500,ellipsoid,12 north,456220.69,4228123.95",
+  ]);
+});
+
+test.each([
+  [{ typeId: "bedding", wayUp: "overturned", elevationM: 1500 }, false],
+  [{ typeId: "bedding", wayUp: "upright" }, true],
+  [{ typeId: "bedding", wayUp: "overturned", dipAmount: 90 }, true],
+  [{ typeId: "contact", wayUp: "overturned" }, true],
+  [{ typeId: "fault", rake: 0 }, true],
+  [{ typeId: "other", trend: 0, plunge: 0 }, true],
+  [{ typeId: "joint", declinationDeg: 0 }, true],
+])("%j needs the detail columns: %p", (values, isNeeded) => {
+  expect(needsDetailColumns({ records: [{ ...PLANE, ...values }], types })).toBe(isNeeded);
+});
+
 test("any id or area name makes a safe and distinct file name", () => {
   const records = ["../a b", "A/B", "a-b", "..", "岩1"].map((id) => ({
     id,
@@ -68,17 +125,22 @@ test("any id or area name makes a safe and distinct file name", () => {
   expect(exportStem('../Cauê: "north"', "2027-06-14")).toBe("Cauê-north_2027-06-14");
 });
 
-test("export, import into an empty area and export again gives the same bytes", async () => {
+test("export, import into an empty area and export again gives the same values and bytes", async () => {
   const textOf = (letters) =>
     fc
       .string({ unit: fc.constantFrom(...letters), maxLength: 8 })
       .map((text) => text.trim())
       .filter(Boolean);
   const line = textOf(`='"+-@,;aB1é岩🪨`);
-  const text = textOf(`='"+-@,;a1 \t\r\nд岩`);
+  const text = textOf(`='"+-@,;a1 \t\r\n\0д岩`);
   const maybe = (arbitrary) => fc.option(arbitrary, { nil: undefined });
   const link = fc.constantFrom(undefined, "0", "1");
   const tenths = (max) => fc.nat(max).map((count) => count / 10);
+  const details = { declinationDeg: maybe(fc.integer({ min: -30, max: 30 })) };
+  for (const key of DETAIL_KEYS) {
+    const { choices, maxDeg } = ATTRIBUTES[key];
+    details[key] = maybe(choices ? fc.constantFrom(...choices) : tenths(maxDeg * 10));
+  }
   const record = fc
     .tuple(
       fc.record({
@@ -94,7 +156,17 @@ test("export, import into an empty area and export again gives the same bytes", 
         lon: fc.double({ min: -180, max: 180, noNaN: true }),
         accuracyM: maybe(fc.integer({ min: 1, max: 99 })),
       }),
-      maybe(fc.record({ dipAmount: tenths(900), dipDirection: tenths(3599) })),
+      maybe(
+        fc.record({
+          dipAmount: fc.oneof(tenths(900), fc.constant(90)),
+          dipDirection: tenths(3599),
+        }),
+      ),
+      fc.oneof(fc.constant({}), fc.record({ plunge: tenths(900), trend: tenths(3599) })),
+      maybe(fc.record(details)),
+      maybe(
+        fc.record({ elevationM: tenths(80_000), elevationDatum: maybe(fc.constant("sea level")) }),
+      ),
       maybe(
         fc.record({
           observedAt: fc.nat().map((seconds) => new Date(seconds * 1000).toISOString()),
@@ -102,7 +174,8 @@ test("export, import into an empty area and export again gives the same bytes", 
         }),
       ),
     )
-    .map((parts) => Object.assign({}, ...parts));
+    .map((parts) => Object.assign({}, ...parts))
+    .map((each) => tidyRecord(each, typeById(types, each.typeId)));
   const formationList = fc
     .uniqueArray(
       fc.record({
@@ -113,6 +186,8 @@ test("export, import into an empty area and export again gives the same bytes", 
       { minLength: 2, selector: ({ name }) => nameKey(name) },
     )
     .map((list) => list.map((formation, index) => ({ ...formation, id: String(index) })));
+  const kept = VALUE_KEYS.filter((key) => !/formationId|locationSource/i.test(key));
+  const valuesOf = (each) => JSON.parse(JSON.stringify(each, kept));
   const filesOf = async (source) => [
     await recordsCsv({ ...source, records: toTimeline(source.records) }),
     formationsCsv(source.formations),
@@ -127,6 +202,7 @@ test("export, import into an empty area and export again gives the same bytes", 
         const empty = { area: { id: "ridge", name }, types };
         const files = await filesOf({ ...empty, formations, records });
         const withRecords = await importRecords(files[0], { into: empty });
+        expect(withRecords.records.map(valuesOf)).toEqual(toTimeline(records).map(valuesOf));
         const withColours = await importFormations(files[1], {
           ...empty,
           formations: withRecords.formations,

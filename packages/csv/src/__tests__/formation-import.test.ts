@@ -1,5 +1,6 @@
 import { expect, test } from "@jest/globals";
-import { importFormations } from "./support/importing";
+import { looksLikeFormations } from "..";
+import { importFormations, tableFrom } from "./support/importing";
 
 test("formations of the same name take the file's colour, description and order", async () => {
   const formations = [
@@ -42,4 +43,34 @@ test("a colour that is unreadable or missing is pointed out", async () => {
     expect.stringMatching(/^Row 1 \(line 2\): Colour must be .* found greenish/),
     expect.stringContaining("found nothing. Total is #"),
   ]);
+});
+
+test.each([
+  ["name,order\nC,7", "ABDC"],
+  ["name,order\nD,2", "ADBC"],
+  ["name,color\nC,#112233\nNew,#445566", "ABCDNew"],
+  ["name,order\nC,10\nB,20", "ACBD"],
+  ["name,order\nD,1\nC,2\nNew,3\nB,4\nA,5", "DCNewBA"],
+])("%j leaves the order %s", async (text, order) => {
+  const formations = [..."ABCD"].map((name, sortOrder) => ({
+    id: name,
+    name,
+    colorHex: "#111111",
+    sortOrder,
+  }));
+  const plan = await importFormations(text, { formations });
+  expect(plan.formations.map(({ name }) => name).join("")).toBe(order);
+});
+
+test("a colour may be in three columns, and an automatic one never repeats the file's", async () => {
+  const { formations } = await importFormations("name,R,G,B\nMancos,,,\nDakota,228,80,42");
+  expect(formations.map(({ colorHex }) => colorHex)).toEqual(["#F2C12E", "#E4502A"]);
+});
+
+test.each([
+  ["name,colour\nDakota,#112233", true],
+  ["name,colour,Breite,Länge\nP1,#112233,47.10,11.10", false],
+  ["name,color,trend,plunge\nP1,#112233,10,20", false],
+])("%j is taken as formations: %p", async (text, isFormations) => {
+  expect(looksLikeFormations(await tableFrom(text))).toBe(isFormations);
 });

@@ -20,13 +20,15 @@ import {
 import { writeTextCell } from "../text/cell-text";
 import { photoFileNames } from "./file-names";
 
-const FORMATION_COLUMNS: Record<string, (formation: Formation, index: number) => string | number> =
-  {
-    name: ({ name }) => writeTextCell(name),
-    color: ({ colorHex }) => colorHex,
-    description: ({ description }) => writeTextCell(description),
-    order: (_, index) => index + 1,
-  };
+export const FORMATION_COLUMNS: Record<
+  string,
+  (formation: Formation, index: number) => string | number
+> = {
+  name: ({ name }) => writeTextCell(name),
+  color: ({ colorHex }) => colorHex,
+  description: ({ description }) => writeTextCell(description),
+  order: (_, index) => index + 1,
+};
 
 /** The byte-order mark makes Excel read the file as UTF-8. */
 function fileOf(header: readonly string[], lines: readonly string[]): string {

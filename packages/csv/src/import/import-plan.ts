@@ -10,15 +10,26 @@ export interface ImportContext {
   readonly now: Instant;
 }
 
-/** What an import would save, and what to tell the user about it. Making one changes nothing. */
-export interface ImportPlan {
-  readonly formations: readonly Formation[];
-  readonly records: readonly OutcropRecord[];
+/** What to tell the user. Imported and skipped add up to the rows in the file. */
+export interface ImportReport {
   readonly importedCount: number;
+  readonly skippedCount: number;
   /** One for each row that is left out because something is wrong with it. */
   readonly errors: readonly string[];
   /** About rows that were not taken quite as they stood. */
   readonly warnings: readonly string[];
+  /** Sentences about the file as a whole: what else it adds, and what is left out. */
+  readonly remarks: readonly string[];
+}
+
+/** What an import would save. Making one changes nothing. */
+export interface ImportPlan {
+  readonly formations: readonly Formation[];
+  readonly records: readonly OutcropRecord[];
+  readonly types: readonly RecordType[];
+  /** The name of the picked file for each new photo's `localUri`. */
+  readonly photoSources?: ReadonlyMap<string, string>;
+  readonly report: ImportReport;
 }
 
 /** Rows count from the first under the header, as in the preview. */
@@ -26,17 +37,7 @@ export function aboutRow(index: number, line: number, message: string): string {
   return `Row ${index + 1} (line ${line}): ${message}`;
 }
 
-const LONGEST_QUOTED = 40;
-
-/** Cuts text to fit, with an ellipsis, and never through the middle of a character. */
-export function cutToFit(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return `${text
-    .slice(0, maxLength - 1)
-    .replace(/[\uD800-\uDBFF]$/, "")
-    .trimEnd()}…`;
-}
-
-export function withFound(problem: string, cell: string): string {
-  return `${problem}, found ${cutToFit(cell, LONGEST_QUOTED) || "nothing"}`;
+export function leftOutSentence(parts: readonly string[]): string | undefined {
+  const named = parts.filter(Boolean);
+  return named.length > 0 ? `Left out: ${named.join("; ")}` : undefined;
 }

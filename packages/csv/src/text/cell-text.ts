@@ -5,6 +5,7 @@
  */
 const LOOKS_LIKE_FORMULA = /^['\s]*[=+\-@]/;
 const NEEDS_QUOTES = /[",;\t\r\n]/;
+const NO_VALUE = /^(?:#?n[/.]?a\.?|n\.d\.|nan|<?null>?|none|[-–—]{1,3})$/i;
 
 export function writeTextCell(text: string | undefined): string {
   if (!text) return "";
@@ -18,7 +19,11 @@ export function readTextCell(cell: string | undefined): string {
   return text[0] === "'" && LOOKS_LIKE_FORMULA.test(text) ? text.slice(1) : text;
 }
 
+export function isFilled(cell: string): boolean {
+  return cell.trim() !== "";
+}
+
 /** How statistics programs and hands write "no value". */
 export function meansBlank(text: string): boolean {
-  return text === "" || /^(?:#?n\/?a|nan|null|none|[-–—])$/i.test(text);
+  return text === "" || NO_VALUE.test(text);
 }

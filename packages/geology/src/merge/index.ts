@@ -8,4 +8,4 @@ export {
 export { isCopyId, originalIdOf } from "./copy-ids";
 export { differencesOf, type Difference, type Wording } from "./differences";
 export { planMerge, type MergeChoice, type MergePlan, type PhotoCopy } from "./plan-merge";
-export type { ValueKey } from "./record-values";
+export { VALUE_KEYS, type ValueKey } from "./record-values";

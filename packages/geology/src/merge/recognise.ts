@@ -1,11 +1,10 @@
-import { ANGLE_PAIRS } from "../attributes";
 import type { OutcropRecord } from "../entities";
 import { forEachWithProgress, type OnProgress } from "../progress";
+import { READING_KEYS } from "../rules/measurement-rules";
 import type { ValueKey } from "./record-values";
 
 type Fingerprint = (record: OutcropRecord) => string;
 
-const READING_KEYS: readonly ValueKey[] = ANGLE_PAIRS.flat();
 const PLACE_AND_TIME: readonly ValueKey[] = ["lat", "lon", "observedAt"];
 
 export async function groupedBy(

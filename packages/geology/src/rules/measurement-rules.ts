@@ -13,8 +13,10 @@ import { isWithin, type Problem, type Problems } from "./problems";
 
 type Values = { [Key in AttributeKey]?: Measurement[AttributeKey] };
 
-const READING_KEYS: readonly AngleKey[] = ANGLE_PAIRS.flat();
-const DETAIL_KEYS = ATTRIBUTE_KEYS.filter((key) => !READING_KEYS.some((other) => other === key));
+export const READING_KEYS: readonly AngleKey[] = ANGLE_PAIRS.flat();
+export const DETAIL_KEYS = ATTRIBUTE_KEYS.filter(
+  (key) => !READING_KEYS.some((other) => other === key),
+);
 
 function valueProblem(attribute: Attribute, value: unknown): Problem | undefined {
   if (attribute.kind === "angle") {

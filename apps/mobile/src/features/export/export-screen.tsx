@@ -5,9 +5,11 @@ import { Progress } from "@outcrop/ui/progress";
 import { RowGroup, Section } from "@outcrop/ui/rows";
 import { Screen } from "@outcrop/ui/screen";
 import { Segments } from "@outcrop/ui/segments";
+import { Text } from "@outcrop/ui/text";
 import { Checkbox } from "@outcrop/ui/toggles";
 import { router } from "expo-router";
 import { useAreaData } from "../../state/open-area-context";
+import { BackupSection } from "../backup/backup-section";
 import { useExportController } from "./use-export-controller";
 
 const SCOPES = [
@@ -15,8 +17,12 @@ const SCOPES = [
   { value: "filter", label: "Current filter" },
 ] as const;
 
+const DETAILS = "Slip, lines, way up, certainty, declination, elevation and UTM";
+const DETAILS_NEEDED = `${DETAILS}. Without them, some of these records lose a detail`;
+
 export function ExportScreen() {
-  const { choices, choose, records, outcome, task, start } = useExportController();
+  const { choices, choose, records, needsDetails, hasDetailColumns, outcome, task, start } =
+    useExportController();
   const formationCount = useAreaData("formations").length;
   const hasFilter = isFiltering(useAreaData("filter"));
   const photoCount = records.reduce((sum, { photos }) => sum + (photos?.length ?? 0), 0);
@@ -43,6 +49,7 @@ export function ExportScreen() {
         </>
       }
     >
+      <BackupSection />
       <Section title="What to export">
         <RowGroup>
           <Checkbox
@@ -50,6 +57,13 @@ export function ExportScreen() {
             detail={`${countOf(records.length, "record")}, for a GIS, a stereonet program or a spreadsheet`}
             isOn={choices.records}
             onChange={(isOn) => choose({ records: isOn })}
+          />
+          <Checkbox
+            label="Detail columns"
+            detail={needsDetails ? DETAILS_NEEDED : DETAILS}
+            isOn={choices.records && hasDetailColumns}
+            disabled={!choices.records}
+            onChange={(isOn) => choose({ details: isOn })}
           />
           <Checkbox
             label="Formations"
@@ -74,6 +88,9 @@ export function ExportScreen() {
             value={choices.scope}
             onChange={(scope) => choose({ scope })}
           />
+          <Text variant="small" tone="muted">
+            The current filter is the map’s. A search in the list does not narrow it.
+          </Text>
         </Section>
       )}
     </Screen>

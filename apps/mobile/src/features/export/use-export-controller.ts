@@ -1,40 +1,38 @@
-import { exportStem, formationsCsv, photoFileNames, recordsCsv } from "@outcrop/csv";
-import { countOf, formatIsoTime, observedTimeOf, type Timeline } from "@outcrop/geology";
-import { deliver, type CopiedFile, type Delivery, type TextFile } from "@outcrop/mobile/sharing";
-import { useState } from "react";
+import {
+  exportStem,
+  formationsCsv,
+  needsDetailColumns,
+  photoFileNames,
+  recordsCsv,
+} from "@outcrop/csv";
+import { countOf, dayOf, observedTimeOf } from "@outcrop/geology";
+import { exportFiles, type ExportOutcome } from "@outcrop/mobile/sharing";
+import { useMemo, useState } from "react";
 import { useTask } from "../../lib/use-task";
 import { useAreaData, useOpenArea } from "../../state/open-area-context";
 import { useRecordTypes } from "../../state/record-types";
-import { repository } from "../../state/services";
 
 interface ExportChoices {
   readonly records: boolean;
+  /** Until the user says, it follows what the records need. */
+  readonly details?: boolean;
   readonly formations: boolean;
   readonly photos: boolean;
   readonly scope: "all" | "filter";
 }
 
-const OUTCOMES: Readonly<Record<Exclude<Delivery, "cancelled">, string>> = {
-  offered: "Handed to the share sheet:",
+const OUTCOMES: Readonly<Record<Exclude<ExportOutcome["status"], "cancelled">, string>> = {
+  shared: "Handed to the share sheet:",
   "saved-to-folder": "Saved in the folder that you chose:",
   downloaded: "Downloaded:",
 };
 
-/** A photo whose file is lost must not hold up the export of everything else. */
-async function photoFilesOf(areaId: string, records: Timeline) {
-  const found: CopiedFile[] = [];
-  const missing: string[] = [];
-  for (const [photo, name] of photoFileNames(records)) {
-    await repository.photoFiles.uriOf(areaId, photo).then(
-      (uri) => found.push({ name, uri }),
-      () => missing.push(name),
-    );
-  }
-  return { found, missing };
-}
+const csvFile = (name: string, text: string) =>
+  ({ name: `${name}.csv`, mimeType: "text/csv", text }) as const;
 
 export function useExportController() {
-  const { area } = useOpenArea();
+  const opened = useOpenArea();
+  const { area } = opened;
   const { types } = useRecordTypes();
   const formations = useAreaData("formations");
   const [choices, setChoices] = useState<ExportChoices>({
@@ -44,39 +42,40 @@ export function useExportController() {
     scope: "all",
   });
   const records = useAreaData(choices.scope === "all" ? "records" : "shown");
+  const needsDetails = useMemo(() => needsDetailColumns({ records, types }), [records, types]);
+  const hasDetailColumns = choices.details ?? needsDetails;
   const [outcome, setOutcome] = useState<string>();
   const task = useTask();
 
   const start = () =>
     task.run(async (stage) => {
       setOutcome(undefined);
-      const name = exportStem(area.name, formatIsoTime(observedTimeOf(new Date())).slice(0, 10));
-      const tables: TextFile[] = [];
-      if (choices.records)
-        tables.push({
-          name: `${name}_records.csv`,
-          text: await recordsCsv(
-            { area, formations, types, records },
-            stage("Writing the records"),
-          ),
-        });
-      if (choices.formations)
-        tables.push({ name: `${name}_formations.csv`, text: formationsCsv(formations) });
-      const { found, missing } = await photoFilesOf(
-        area.id,
-        choices.records && choices.photos ? records : [],
+      const stem = exportStem(area.name, dayOf(observedTimeOf(new Date())));
+      // Part of an area must never replace, or pass for, the same day's whole export.
+      const recordsStem = choices.scope === "all" ? stem : `${stem}_filtered`;
+      const files = [];
+      if (choices.records) {
+        const source = { area, formations, types, records, hasDetailColumns };
+        const text = await recordsCsv(source, stage("Writing the records"));
+        files.push(csvFile(`${recordsStem}_records`, text));
+      }
+      if (choices.formations) files.push(csvFile(`${stem}_formations`, formationsCsv(formations)));
+      const photos = Array.from(
+        photoFileNames(choices.records && choices.photos ? records : []),
+        ([photo, name]) => ({ name, read: () => opened.photos.read(photo) }),
       );
 
-      const delivery = await deliver(
-        { name, tables, photos: found },
+      const { status, missing } = await exportFiles(
+        { files, photos, folderName: recordsStem },
         stage("Handing over the files"),
       );
-      if (delivery === "cancelled") return;
+      if (status === "cancelled") return;
+      const photoCount = photos.length - missing.length;
       const sent = [
-        ...tables.map((table) => table.name),
-        found.length > 0 && countOf(found.length, "photo"),
+        ...files.map(({ name }) => name),
+        photoCount > 0 && countOf(photoCount, "photo"),
       ];
-      setOutcome(`${OUTCOMES[delivery]} ${sent.filter(Boolean).join(", ")}`);
+      setOutcome(`${OUTCOMES[status]} ${sent.filter(Boolean).join(", ")}`);
       if (missing.length > 0)
         throw new Error(`These photos are no longer on this device: ${missing.join(", ")}`);
     });
@@ -85,6 +84,8 @@ export function useExportController() {
     choices,
     choose: (change: Partial<ExportChoices>) => setChoices({ ...choices, ...change }),
     records,
+    needsDetails,
+    hasDetailColumns,
     outcome,
     task,
     start,

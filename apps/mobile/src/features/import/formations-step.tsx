@@ -1,47 +1,58 @@
 import {
   FORMATION_TARGETS,
-  formationColumnsProblem,
-  guessColumns,
+  formationsLeftOut,
+  guessFormationColumns,
+  looksLikeRecords,
   planFormationImport,
-  type Sheet,
 } from "@outcrop/csv";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { ColumnMapping } from "./components/column-mapping";
+import { Confirmation } from "./components/confirmation";
 import { ImportFrame } from "./components/import-frame";
-import type { ImportController } from "./use-import-controller";
+import type { StepProps } from "./use-import-controller";
 
-export function FormationsStep({
-  controller,
-  sheet,
-}: {
-  readonly controller: ImportController;
-  readonly sheet: Sheet;
-}) {
+const IS_IT_RECORDS =
+  "This file has positions or angles, as records do. Choose Records above, or confirm that each row is a formation.";
+const WHICH_NAMES = "Choose the column that holds the formations' names.";
+
+export function FormationsStep({ controller, file }: StepProps) {
   const { task, contextNow, commit } = controller;
-  const [columns, setColumns] = useState(() => guessColumns(sheet.header, FORMATION_TARGETS));
-  const question = formationColumnsProblem(columns);
+  const { table } = file;
+  const [columns, setColumns] = useState(() => guessFormationColumns(table));
+  const [isDoubtful] = useState(() => looksLikeRecords(table));
+  const [isConfirmed, setIsConfirmed] = useState(!isDoubtful);
+  const leftOut = useMemo(() => formationsLeftOut(table, columns), [table, columns]);
+  const columnQuestion = columns.name === undefined ? WHICH_NAMES : undefined;
 
   const start = () =>
     task.run(async (stage) => {
-      const plan = await planFormationImport(
-        sheet,
-        columns,
-        contextNow(),
-        stage("Checking the rows"),
-      );
-      await commit(plan, sheet, stage("Saving"));
+      const onProgress = stage("Checking the rows");
+      const plan = await planFormationImport(table, columns, contextNow(), onProgress);
+      await commit(file, plan, stage("Saving"));
     });
 
   return (
     <ImportFrame
       controller={controller}
-      question={question}
+      question={isConfirmed ? columnQuestion : IS_IT_RECORDS}
+      leftOut={leftOut}
       actionLabel="Import formations"
       onAction={start}
+      questions={
+        isDoubtful && (
+          <Confirmation
+            label="Each row is a formation"
+            detail="Positions and angles will not be imported."
+            isOn={isConfirmed}
+            onChange={setIsConfirmed}
+          />
+        )
+      }
     >
       <ColumnMapping
-        header={sheet.header}
+        table={table}
         targets={FORMATION_TARGETS}
+        rareTargets={["red", "green", "blue"]}
         columns={columns}
         onChange={setColumns}
       />

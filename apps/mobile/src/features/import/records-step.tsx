@@ -1,24 +1,26 @@
-import {
-  guessColumns,
-  openQuestion,
-  readRecords,
-  RECORD_TARGETS,
-  surveyRecords,
-  type DuplicateChoice,
-  type ReadRecords,
-  type RecordChoices,
-  type Sheet,
-} from "@outcrop/csv";
+import { RECORD_TARGETS, type RecordTarget } from "@outcrop/csv";
 import { customKeyOf, FIELD_SLOTS, fieldInSlot, type RecordType } from "@outcrop/geology";
-import { useCallback, useState } from "react";
-import { cancellableProgress } from "../../lib/cancellable-progress";
-import { useLoaded } from "../../lib/use-loaded";
 import { useRecordTypes } from "../../state/record-types";
 import { ColumnMapping } from "./components/column-mapping";
 import { DuplicatesDialog } from "./components/duplicates-dialog";
 import { ImportFrame } from "./components/import-frame";
-import { NameMatching, RecordQuestions } from "./components/record-questions";
-import type { ImportController } from "./use-import-controller";
+import { FormationMatching, TypeMatching } from "./components/name-matching";
+import { RecordQuestion } from "./components/record-question";
+import { SpareColumns } from "./components/spare-columns";
+import type { StepProps } from "./use-import-controller";
+import { useRecordsController } from "./use-records-controller";
+
+const RARE_TARGETS: readonly RecordTarget[] = [
+  "reading",
+  "point",
+  "utmZone",
+  "elevation",
+  "lineType",
+  "day",
+  "month",
+  "year",
+  "photos",
+];
 
 /** The targets, with each custom column under the labels that it has on this tablet. */
 function labelledTargets(types: readonly RecordType[]) {
@@ -31,63 +33,44 @@ function labelledTargets(types: readonly RecordType[]) {
   return targets;
 }
 
-export function RecordsStep({
-  controller,
-  sheet,
-}: {
-  readonly controller: ImportController;
-  readonly sheet: Sheet;
-}) {
-  const { task, contextNow, commit } = controller;
+export function RecordsStep({ controller, file }: StepProps) {
   const { types } = useRecordTypes();
-  const [choices, setChoices] = useState<RecordChoices>(() => ({
-    columns: guessColumns(sheet.header, RECORD_TARGETS),
-  }));
-  const [withDuplicates, setWithDuplicates] = useState<ReadRecords>();
-  const { columns } = choices;
-  const { value: survey, error } = useLoaded(
-    useCallback(
-      (signal: AbortSignal) =>
-        surveyRecords(sheet, columns, contextNow(), cancellableProgress(signal)),
-      [sheet, columns, contextNow],
-    ),
-  );
-  const question = survey ? openQuestion(survey, choices) : (error ?? "Looking through the rows…");
-  const choose = (change: Partial<RecordChoices>) => setChoices({ ...choices, ...change });
-
-  const start = () =>
-    task.run(async (stage) => {
-      const settled = { ...choices, dateOrder: survey?.dateOrder ?? choices.dateOrder };
-      const read = await readRecords(sheet, settled, contextNow(), stage("Checking the rows"));
-      if (read.duplicateCount > 0) setWithDuplicates(read);
-      else await commit(read.plan("skip"), sheet, stage("Saving"));
-    });
-
-  function finish(read: ReadRecords, choice: DuplicateChoice): void {
-    setWithDuplicates(undefined);
-    void task.run((stage) => commit(read.plan(choice), sheet, stage("Saving")));
-  }
+  const step = useRecordsController({ controller, file });
+  const { choices, choose, shown, comparison } = step;
+  const control = shown && { read: shown.read, choices, onChoose: choose };
 
   return (
     <ImportFrame
       controller={controller}
-      question={question}
+      question={step.question}
+      summary={shown?.summary}
+      leftOut={shown?.read.leftOut}
+      fractionRead={step.fractionRead}
       actionLabel="Import records"
-      onAction={start}
+      onAction={step.start}
+      questions={
+        control &&
+        shown.questions.map((question) => (
+          <RecordQuestion key={question.kind} question={question} {...control} />
+        ))
+      }
     >
-      {survey && <RecordQuestions survey={survey} choices={choices} onChoose={choose} />}
+      {control && <TypeMatching {...control} />}
       <ColumnMapping
-        header={sheet.header}
+        table={file.table}
         targets={labelledTargets(types)}
-        columns={columns}
-        onChange={(next) => choose({ columns: next })}
+        rareTargets={RARE_TARGETS}
+        columns={choices.columns}
+        onChange={(columns) => choose({ columns })}
       />
-      {survey && <NameMatching survey={survey} choices={choices} onChoose={choose} />}
-      {withDuplicates && (
+      {control && <SpareColumns {...control} />}
+      {control && <FormationMatching {...control} />}
+      {shown && comparison && (
         <DuplicatesDialog
-          {...withDuplicates}
-          onChoose={(choice) => finish(withDuplicates, choice)}
-          onCancel={() => setWithDuplicates(undefined)}
+          read={shown.read}
+          comparison={comparison}
+          onChoose={step.finish}
+          onCancel={step.cancelMerge}
         />
       )}
     </ImportFrame>

@@ -1,78 +1,91 @@
-import {
-  looksLikeFormations,
-  readSheet,
-  refusePastLimit,
-  type ImportContext,
-  type ImportPlan,
-  type Sheet,
-} from "@outcrop/csv";
+import { looksLikeFormations, tableOf, type ImportContext, type ImportPlan } from "@outcrop/csv";
 import type { OnProgress } from "@outcrop/geology";
-import { pickFile } from "@outcrop/mobile/sharing";
+import { pickFiles } from "@outcrop/mobile/sharing";
 import { useCallback, useState } from "react";
+import { useStore } from "zustand";
 import { useTask } from "../../lib/use-task";
 import { useOpenArea } from "../../state/open-area-context";
-import { recordTypesStore } from "../../state/record-types";
+import { currentRecordTypes } from "../../state/record-types";
 import { newId } from "../../state/services";
+import { importHistoryOf } from "./import-history";
+import { readPickedFiles, type ImportFile } from "./picked-files";
 
 export type ImportKind = "records" | "formations";
-
-export interface ImportReport extends Pick<ImportPlan, "importedCount" | "errors" | "warnings"> {
-  readonly skippedCount: number;
-  readonly newFormationCount: number;
-}
-
 export type ImportController = ReturnType<typeof useImportController>;
+
+export interface StepProps {
+  readonly controller: ImportController;
+  readonly file: ImportFile;
+}
 
 /** The steps that both kinds of import share: file, preview, report. */
 export function useImportController() {
-  const { area, data, saveImport } = useOpenArea();
+  const opened = useOpenArea();
+  const { area, data } = opened;
   const task = useTask();
-  const [kind, setKind] = useState<ImportKind>("records");
-  const [file, setFile] = useState<{
-    readonly id: string;
-    readonly name: string;
-    readonly sheet: Sheet;
-  }>();
-  const [report, setReport] = useState<ImportReport>();
+  const history = importHistoryOf(opened);
+  const { last, undo } = useStore(history.state);
+  const [chosenKind, setChosenKind] = useState<ImportKind>();
+  /** A new `id` starts the preview's choices afresh. */
+  const [file, setFile] = useState<ImportFile & { id: string; kind: ImportKind }>();
+  const [showsReport, setShowsReport] = useState(false);
 
   const contextNow = useCallback((): ImportContext => {
     const { formations, records } = data.getState();
-    return {
-      area,
-      formations,
-      records,
-      types: recordTypesStore.getState().types,
-      newId,
-      now: new Date().toISOString(),
-    };
+    const { types } = currentRecordTypes();
+    return { area, formations, records, types, newId, now: new Date().toISOString() };
   }, [area, data]);
+
+  function preview(next: ImportFile): void {
+    const kind = looksLikeFormations(next.table) ? "formations" : "records";
+    setFile({ ...next, id: newId(), kind });
+  }
 
   const chooseFile = () =>
     task.run(async (stage) => {
-      const picked = await pickFile();
-      if (!picked) return;
+      const picked = await pickFiles();
+      if (picked.length === 0) return;
       setFile(undefined);
-      refusePastLimit(picked.size, "bytes");
-      const onProgress = stage(`Reading ${picked.name}`);
-      const sheet = await readSheet(await picked.bytes(), onProgress);
-      if (looksLikeFormations(sheet.header)) setKind("formations");
-      setFile({ id: newId(), name: picked.name, sheet });
+      preview(await readPickedFiles(picked, opened, stage));
+    });
+
+  const chooseHeader = (index: number) =>
+    task.run(async (stage) => {
+      if (!file) return;
+      const table = await tableOf(file.table.fileRows, index, stage(`Reading ${file.name}`));
+      preview({ ...file, table });
     });
 
   async function commit(
-    { formations, records, ...counts }: ImportPlan,
-    sheet: Sheet,
+    { name, pictures }: ImportFile,
+    { report, photoSources, ...change }: ImportPlan,
     onProgress: OnProgress,
   ): Promise<void> {
-    const formationsBefore = data.getState().formations.length;
-    if (counts.importedCount > 0) await saveImport({ formations, records }, onProgress);
+    const readPhoto = async (localUri: string) =>
+      pictures.get(photoSources?.get(localUri) ?? "")?.bytes();
+    const isArrival = change.records.length > 0;
+    const applied =
+      report.importedCount > 0
+        ? await opened.applyChange(change, { onProgress, isArrival, readPhoto })
+        : undefined;
+    history.add(name, report, applied?.undo);
     setFile(undefined);
-    setReport({
-      ...counts,
-      skippedCount: sheet.rows.length - counts.importedCount,
-      newFormationCount: data.getState().formations.length - formationsBefore,
-    });
+    setShowsReport(true);
   }
 
-  return { task, kind, setKind, file, report, contextNow, chooseFile, commit };
+  return {
+    task,
+    kind: chosenKind ?? file?.kind ?? "records",
+    chooseKind: setChosenKind,
+    file,
+    chooseFile,
+    chooseHeader,
+    closeFile: () => setFile(undefined),
+    contextNow,
+    commit,
+    last,
+    showsReport,
+    openReport: () => setShowsReport(true),
+    undoImport: undo && (() => task.run(history.undoLast)),
+  };
 }

@@ -1,13 +1,13 @@
 import { BUILT_IN_TYPES } from "@outcrop/geology";
 import {
-  FORMATION_TARGETS,
-  guessColumns,
-  openQuestion,
+  compareWithArea,
+  guessFormationColumns,
+  guessRecordColumns,
   planFormationImport,
+  planRecordImport,
+  questionsAbout,
   readRecords,
-  readSheet,
-  RECORD_TARGETS,
-  surveyRecords,
+  readTable,
 } from "../..";
 
 let lastId = 0;
@@ -22,26 +22,38 @@ export const contextWith = (more) => ({
   ...more,
 });
 
-export const sheetOf = (text) => readSheet(new Uint8Array(Buffer.from(text)));
+export const tableFrom = (text) => readTable(new Uint8Array(Buffer.from(text)));
+
+/** What the preview knows. `asked` lists the questions that are still open. */
+export async function preview(text, { into, photos, ...answers } = {}) {
+  const table = await tableFrom(text);
+  const context = contextWith(into);
+  const columns = { ...guessRecordColumns(table, context.types), ...answers.columns };
+  const file = { name: "field.csv", table, photos };
+  const read = await readRecords(file, { ...answers, columns }, context);
+  return { ...read, asked: questionsAbout(read).filter(({ isAnswered }) => !isAnswered) };
+}
 
 /** Goes through the steps as the screen does, and throws whatever the screen would ask. */
-export async function importRecords(text, { onDuplicate = "skip", into, ...answers } = {}) {
-  const sheet = await sheetOf(text);
-  const context = contextWith(into);
-  const columns = { ...guessColumns(sheet.header, RECORD_TARGETS), ...answers.columns };
-  const survey = await surveyRecords(sheet, columns, context);
-  const choices = { dateOrder: survey.dateOrder, ...answers, columns };
-  const question = openQuestion(survey, choices);
-  if (question) throw new Error(question);
-  const read = await readRecords(sheet, choices, context);
-  return { ...read, ...read.plan(onDuplicate) };
+export async function importRecords(text, { choice = "mine", ...answers } = {}) {
+  const read = await preview(text, answers);
+  if (read.asked.length > 0) throw new Error(read.asked[0].prompt);
+  const comparison = await compareWithArea(read);
+  const { report, ...plan } = planRecordImport(read, comparison, choice);
+  return { ...plan, ...report, comparison };
+}
+
+/** Imports rows that all lie at one place, and are beds unless they say otherwise. */
+export function importAtOnePlace(header, rows, answers) {
+  return importRecords([`lat,lon,${header}`, ...rows.map((row) => `1,2,${row}`)].join("\n"), {
+    typeIdForAll: "bedding",
+    isWithoutAngles: true,
+    ...answers,
+  });
 }
 
 export async function importFormations(text, into) {
-  const sheet = await sheetOf(text);
-  return planFormationImport(
-    sheet,
-    guessColumns(sheet.header, FORMATION_TARGETS),
-    contextWith(into),
-  );
+  const table = await tableFrom(text);
+  const plan = await planFormationImport(table, guessFormationColumns(table), contextWith(into));
+  return { ...plan, ...plan.report };
 }

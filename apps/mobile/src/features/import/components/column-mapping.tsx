@@ -1,50 +1,54 @@
-import type { ColumnMap, Target } from "@outcrop/csv";
+import { columnName, withColumn, type ColumnMap, type Table, type Target } from "@outcrop/csv";
+import { Button } from "@outcrop/ui/button";
 import { Section } from "@outcrop/ui/rows";
 import { Select } from "@outcrop/ui/select";
-import { Text } from "@outcrop/ui/text";
+import { useState } from "react";
 import { SelectGrid } from "./select-grid";
 
 interface ColumnMappingProps<Key extends string> {
-  readonly header: readonly string[];
+  readonly table: Table;
   readonly targets: Readonly<Record<Key, Target>>;
-  readonly columns: ColumnMap<Key>;
+  /** Shown when the file fills them, or on request. */
+  readonly rareTargets: readonly NoInfer<Key>[];
+  readonly columns: ColumnMap<NoInfer<Key>>;
   readonly onChange: (columns: ColumnMap<Key>) => void;
 }
 
 export function ColumnMapping<Key extends string>({
-  header,
+  table,
   targets,
+  rareTargets,
   columns,
   onChange,
 }: ColumnMappingProps<Key>) {
-  const inFile = header.map((name, index) => ({
-    value: index,
-    label: name || `Column ${index + 1}`,
-  }));
-  const used = new Set(Object.values(columns));
-  const leftOut = header.filter((name, index) => name !== "" && !used.has(index));
-
-  /** A column fills one thing, so choosing it here takes it from wherever it was. */
-  function assign(key: Key, column: number | undefined): void {
-    const others = Object.entries(columns).filter(([, other]) => other !== column);
-    onChange({ ...Object.fromEntries(others), [key]: column } as ColumnMap<Key>);
-  }
-
+  const [hidden, setHidden] = useState(() =>
+    rareTargets.filter((key) => columns[key] === undefined),
+  );
+  const shown = (Object.keys(targets) as Key[]).filter((key) => !hidden.includes(key));
+  const options = [
+    { value: undefined, label: "None" },
+    ...table.header.map((_, column) => ({ value: column, label: columnName(table, column) })),
+  ];
   return (
     <Section title="Columns">
       <SelectGrid>
-        {(Object.keys(targets) as Key[]).map((key) => (
+        {shown.map((key) => (
           <Select
             key={key}
             label={targets[key].label}
-            options={[{ value: undefined, label: "None" }, ...inFile]}
+            options={options}
             value={columns[key]}
-            onChange={(column) => assign(key, column)}
+            onChange={(column) => onChange(withColumn(columns, key, column))}
           />
         ))}
       </SelectGrid>
-      {leftOut.length > 0 && (
-        <Text variant="small" tone="muted">{`Left out: ${leftOut.join(", ")}`}</Text>
+      {hidden.length > 0 && (
+        <Button
+          label="More columns"
+          variant="link"
+          className="self-start"
+          onPress={() => setHidden([])}
+        />
       )}
     </Section>
   );

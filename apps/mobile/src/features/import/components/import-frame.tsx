@@ -5,6 +5,7 @@ import { Progress } from "@outcrop/ui/progress";
 import { Row, RowGroup } from "@outcrop/ui/rows";
 import { Screen } from "@outcrop/ui/screen";
 import { Segments } from "@outcrop/ui/segments";
+import { Text } from "@outcrop/ui/text";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -20,19 +21,38 @@ interface ImportFrameProps {
   readonly controller: ImportController;
   /** What the user has yet to settle. */
   readonly question?: string;
+  /** The controls that settle such things. */
+  readonly questions?: ReactNode;
+  /** What the import would give. */
+  readonly summary?: string;
+  readonly leftOut?: string;
+  /** Set while a long file's rows are being read for the preview. */
+  readonly fractionRead?: number;
   readonly actionLabel: string;
-  readonly onAction: () => void;
+  /** Absent until the action is ready. */
+  readonly onAction: (() => unknown) | undefined;
   readonly children: ReactNode;
 }
 
 export function ImportFrame({
   controller,
   question,
+  questions,
+  summary,
+  leftOut,
+  fractionRead,
   actionLabel,
   onAction,
   children,
 }: ImportFrameProps) {
-  const { task, kind, setKind, file, chooseFile } = controller;
+  const { task, kind, chooseKind, file, chooseFile, chooseHeader, closeFile } = controller;
+  const progress = task.progress
+    ? { ...task.progress, onCancel: task.cancel }
+    : fractionRead !== undefined && {
+        label: "Checking the rows",
+        fraction: fractionRead,
+        onCancel: closeFile,
+      };
   return (
     <Screen
       title="Import"
@@ -40,31 +60,41 @@ export function ImportFrame({
       footer={
         <>
           <Notice tone="danger" text={task.error && `${task.error} Nothing was changed.`} />
-          <Notice tone="caution" text={question} />
-          {task.progress ? (
-            <Progress {...task.progress} onCancel={task.cancel} />
+          {question ? (
+            <Notice tone="caution" text={question} />
+          ) : (
+            <Notice tone="accent" text={summary} />
+          )}
+          {leftOut !== undefined && (
+            <Text variant="small" tone="muted" numberOfLines={3} className="px-3">
+              {leftOut}
+            </Text>
+          )}
+          {progress ? (
+            <Progress {...progress} />
           ) : (
             <Button
               label={actionLabel}
               variant="primary"
-              disabled={question !== undefined}
-              onPress={onAction}
+              disabled={question !== undefined || !onAction}
+              onPress={() => onAction?.()}
             />
           )}
         </>
       }
     >
       <View className="gap-2">
-        <Segments label="What the file holds" options={KINDS} value={kind} onChange={setKind} />
+        <Segments label="What the file holds" options={KINDS} value={kind} onChange={chooseKind} />
         {file && (
           <RowGroup>
-            <Row title={file.name} detail={countOf(file.sheet.rows.length, "row")}>
+            <Row title={file.name} detail={countOf(file.table.rows.length, "row")}>
               <Button label="Choose file" variant="link" onPress={chooseFile} />
             </Row>
           </RowGroup>
         )}
       </View>
-      {file && <PreviewTable sheet={file.sheet} />}
+      {questions}
+      {file && <PreviewTable table={file.table} onChooseHeader={chooseHeader} />}
       {children}
     </Screen>
   );

@@ -1,19 +1,32 @@
-import { cellAt, cutToFit, type Sheet } from "@outcrop/csv";
+import { cellAt, cutToFit, HEADER_WITHIN_ROWS, rowText, type Table } from "@outcrop/csv";
 import { Section } from "@outcrop/ui/rows";
+import { Select } from "@outcrop/ui/select";
 import { Text } from "@outcrop/ui/text";
 import { FlatList, View } from "react-native";
 
 const PREVIEW_ROWS = 10;
 const LONGEST_CELL = 28;
+const LONGEST_ROW = 80;
 
-export function PreviewTable({ sheet }: { readonly sheet: Sheet }) {
-  const rows = sheet.rows.slice(0, PREVIEW_ROWS);
+interface PreviewTableProps {
+  readonly table: Table;
+  readonly onChooseHeader: (index: number) => void;
+}
+
+export function PreviewTable({ table, onChooseHeader }: PreviewTableProps) {
+  const headerOptions = table.fileRows
+    .slice(0, Math.min(HEADER_WITHIN_ROWS, table.fileRows.length - 1))
+    .map((row, index) => ({
+      value: index,
+      label: cutToFit(`Line ${row.line}: ${rowText(row)}`, LONGEST_ROW),
+    }));
+  const rows = table.rows.slice(0, PREVIEW_ROWS);
   const columns = [
     ["Row", ...rows.map((_, index) => String(index + 1))],
-    ...sheet.header.map((name, column) => [name, ...rows.map((row) => cellAt(row, column))]),
+    ...table.header.map((name, column) => [name, ...rows.map((row) => cellAt(row, column))]),
   ];
   return (
-    <Section title={rows.length < sheet.rows.length ? `The first ${PREVIEW_ROWS} rows` : "Preview"}>
+    <Section title={rows.length < table.rows.length ? `The first ${PREVIEW_ROWS} rows` : "Preview"}>
       <FlatList
         horizontal
         role="group"
@@ -35,6 +48,12 @@ export function PreviewTable({ sheet }: { readonly sheet: Sheet }) {
             ))}
           </View>
         )}
+      />
+      <Select
+        label="Header row"
+        options={headerOptions}
+        value={table.headerIndex}
+        onChange={onChooseHeader}
       />
     </Section>
   );

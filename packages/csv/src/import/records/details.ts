@@ -1,0 +1,151 @@
+/* Way up, sense, rake and the other details. One that the record cannot take goes to its notes. */
+import {
+  angleBetween,
+  ATTRIBUTES,
+  DETAIL_KEYS,
+  isWithin,
+  strikeOf,
+  takesDetail,
+  type AttributeKey,
+  type RecordType,
+} from "@outcrop/geology";
+import { endToward, parseAngle, parseSide, splitSide } from "@outcrop/geology/bearings";
+import { cellAt, type Table } from "../../table/table";
+import { memoised, quoted, wordsOf } from "../../text/words";
+import type { RecordColumns } from "../columns/targets";
+import type { PlaneReading } from "./angles";
+import type { CurrentRow } from "./current-row";
+
+export type Values = { [Key in AttributeKey]?: string | number };
+
+const SYNONYMS: readonly (readonly [RegExp, string])[] = [
+  [/\bthrust\b/, "reverse"],
+  [/\bright lateral\b/, "dextral"],
+  [/\bleft lateral\b/, "sinistral"],
+  [/\binverted\b|\bover turned\b|\bupside down\b/, "overturned"],
+  [/\bright (?:way|side) up\b/, "upright"],
+  [/\bunconformable\b/, "unconformity"],
+];
+const DOUBT = /\b(?:not|no|non|possibl[ey]|probabl[ey]|maybe|may|perhaps|or|if)\b|\?/i;
+const YES = /^(?:y|yes|true|t|1|1\.0|x|overturned|inverted)$/i;
+const NO = /^(?:n|no|false|f|0|0\.0)$/i;
+const FACES_UP = /^(?:\+1?|1|1\.0|up)$/i;
+const FACES_DOWN = /^(?:[-−]1|0|-1\.0|0\.0|down)$/i;
+const MENTIONS_WAY_UP = /overturned|inverted|upright|way.up/i;
+/** A phrase that says nothing else: not `overturned fold nearby`. */
+const STATES_WAY_UP =
+  /(?:^|[,;.(])\s?(?:(?:beds?|bedding|strata)(?: is| are)?[ _-])?(overturned|inverted|upright|right.way.up)(?:[ _-](?:beds?|bedding|strata))?\s?(?:$|[,;.)])/i;
+
+/** The one choice that a text names, unless it doubts or denies it. */
+function choiceIn(key: AttributeKey, text: string): string | undefined {
+  const attribute = ATTRIBUTES[key];
+  if (attribute.kind !== "choice" || DOUBT.test(text)) return undefined;
+  const words = SYNONYMS.reduce(
+    (phrase, [pattern, choice]) => phrase.replace(pattern, choice),
+    ` ${wordsOf(text).join(" ")} `,
+  );
+  const named = attribute.choices.filter((choice) => words.includes(` ${choice} `));
+  return named.length === 1 ? named[0] : undefined;
+}
+
+/** The details in a type cell: `overturned bedding`, `Normal fault, inferred`. */
+export function detailsNamedIn(text: string): (readonly [AttributeKey, string])[] {
+  return DETAIL_KEYS.flatMap((key) => {
+    const choice = choiceIn(key, text);
+    return choice ? [[key, choice] as const] : [];
+  });
+}
+
+/** Ours is from the right-hand end. A file's is from its own strike, or from the end it names. */
+function rakeOf(text: string, { dipDirection = 0, strike }: PlaneReading): number {
+  const [angle = text, side] = splitSide(text) ?? [];
+  const rake = parseAngle(angle) ?? NaN;
+  const rightEnd = strikeOf(dipDirection);
+  const from = side ? (endToward(rightEnd, parseSide(side) ?? NaN) ?? NaN) : (strike ?? rightEnd);
+  if (Number.isNaN(from)) return NaN;
+  return angleBetween(from, rightEnd) > 90 ? 180 - rake : rake;
+}
+
+/** `looseColumns` are those that fill nothing else, and the notes: any of them may give the way up. */
+export function createDetailReader(
+  table: Table,
+  columns: RecordColumns,
+  looseColumns: readonly number[],
+) {
+  const keys = DETAIL_KEYS.filter((key) => columns[key] !== undefined);
+  const choiceReaders = new Map(keys.map((key) => [key, memoised((text) => choiceIn(key, text))]));
+  // A dash is a minus, and not a blank, only in a column that has a plus.
+  const hasSigns =
+    columns.wayUp !== undefined && table.rows.some((row) => cellAt(row, columns.wayUp) === "+");
+
+  /** As a sign, a number, or the side that the top faces. */
+  function wayUpOf(text: string, { dipDirection = NaN }: PlaneReading): string | undefined {
+    if (FACES_UP.test(text)) return "upright";
+    if (FACES_DOWN.test(text) || text === "-") return "overturned";
+    const faces = endToward(dipDirection, parseSide(text) ?? NaN);
+    if (faces === undefined) return undefined;
+    return angleBetween(faces, dipDirection) < 90 ? "upright" : "overturned";
+  }
+
+  function valueOf(key: AttributeKey, text: string, plane: PlaneReading) {
+    const attribute = ATTRIBUTES[key];
+    if (attribute.kind === "choice")
+      return choiceReaders.get(key)?.(text) ?? (key === "wayUp" ? wayUpOf(text, plane) : undefined);
+    const angle = key === "rake" ? rakeOf(text, plane) : parseAngle(text);
+    return isWithin(angle, 0, attribute.maxDeg) ? angle : undefined;
+  }
+
+  function readColumn(row: CurrentRow, key: AttributeKey, type: RecordType, plane: PlaneReading) {
+    const attribute = ATTRIBUTES[key];
+    const { label } = attribute;
+    const text = key === "wayUp" && hasSigns && row.text(key) === "-" ? "-" : row.value(key);
+    if (!text) return undefined;
+    const value = valueOf(key, text, plane);
+    if (value === undefined) {
+      const allowed =
+        attribute.kind === "angle" ? `0–${attribute.maxDeg}` : attribute.choices.join(" or ");
+      row.keepUnread(label, text, `${label} must be ${allowed}`);
+    } else if (!takesDetail(type, key, plane)) row.keep(label, text);
+    else {
+      // `Normal, 2 m of throw` says more than the choice.
+      if (typeof value === "string" && /[ ,].*[ ,]/.test(text.slice(0, 80))) row.keep(label, text);
+      return value;
+    }
+    row.unreadKeys.push(key);
+    return undefined;
+  }
+
+  function wayUpElsewhere(row: CurrentRow, isTaken: boolean): string | undefined {
+    const flag = row.value("overturned");
+    const flagged = YES.test(flag) ? "overturned" : /^upright$/i.test(flag) && "upright";
+    if (flagged && isTaken) return flagged;
+    if (flagged) row.keep("Overturned", flag);
+    else if (flag && !NO.test(flag)) row.keepUnread("Overturned", flag);
+    if (flag || !isTaken) return undefined;
+
+    for (const column of looseColumns) {
+      const text = row.cells[column] ?? "";
+      if (!MENTIONS_WAY_UP.test(text)) continue;
+      const [, stated] = STATES_WAY_UP.exec(text) ?? [];
+      if (stated) return choiceIn("wayUp", stated);
+      if (choiceIn("wayUp", text) === "overturned")
+        row.warnings.push(`It was not marked overturned, but says: ${quoted(text.trim())}`);
+    }
+    return undefined;
+  }
+
+  /** Adds the row's details to `values`, which hold any that its type cell named. */
+  return (row: CurrentRow, type: RecordType, plane: PlaneReading, values: Values): void => {
+    for (const key of keys) {
+      const value = readColumn(row, key, type, plane);
+      if (value === undefined || value === values[key]) continue;
+      if (values[key] === undefined) values[key] = value;
+      else row.keepUnread(ATTRIBUTES[key].label, row.text(key), `The type says ${values[key]}`);
+    }
+    if (columns.overturned === undefined && looseColumns.length === 0) return;
+    const isTaken = takesDetail(type, "wayUp", plane);
+    if (values.wayUp === "upright" && YES.test(row.value("overturned")))
+      row.keepUnread("Overturned", row.value("overturned"), "Way up says upright");
+    values.wayUp ??= wayUpElsewhere(row, isTaken);
+  };
+}

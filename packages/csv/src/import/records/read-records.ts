@@ -1,0 +1,101 @@
+import { forEachWithProgress, type OnProgress, type OutcropRecord } from "@outcrop/geology";
+import type { ValueKey } from "@outcrop/geology/merge";
+import { CSV_LIMITS } from "../../limits";
+import { createRowChecker } from "../../table/row-shapes";
+import { cellAt, titleRowsLeftOut, type Table } from "../../table/table";
+import { meansBlank } from "../../text/cell-text";
+import { listOf } from "../../text/words";
+import { aboutRow, leftOutSentence, type ImportContext } from "../import-plan";
+import type { RecordChoices } from "./choices";
+import { CurrentRow } from "./current-row";
+import { createRecordReader, type RecordsFile } from "./record-reader";
+import { spareColumnsOf } from "./spare-columns";
+import { extentOf } from "./summary";
+import { surveyDates } from "./times";
+
+/** Without a cell for each of these, a row cannot be trusted. */
+const VITAL = ["lat", "lon", "point", "dipAmount", "dipDirection", "strike", "reading"] as const;
+
+/** An id on more than one row is the name of a station. */
+async function repeatedIds(table: Table, column: number | undefined, onProgress?: OnProgress) {
+  const seen = new Set<string>();
+  const repeated = new Set<string>();
+  await forEachWithProgress(column === undefined ? [] : table.rows, onProgress, (row) => {
+    const id = cellAt(row, column);
+    if (seen.size === seen.add(id).size) repeated.add(id);
+  });
+  return repeated;
+}
+
+export type ReadRecords = Awaited<ReturnType<typeof readRecords>>;
+
+/**
+ * Reads every row as the choices say, and changes nothing. The preview shows what this finds, and
+ * the import then saves these very records. Those with no name in the file have none yet.
+ */
+export async function readRecords(
+  file: RecordsFile,
+  choices: RecordChoices,
+  context: ImportContext,
+  onProgress?: OnProgress,
+) {
+  const { table } = file;
+  const { columns } = choices;
+  const whileSurveying = onProgress && (() => onProgress(0));
+  const { dateOrder = choices.dateOrder, ambiguousDate } = await surveyDates(
+    table,
+    columns,
+    whileSurveying,
+  );
+  const stations = await repeatedIds(table, columns.id, whileSurveying);
+  const spareColumns = spareColumnsOf(table, choices, context.area);
+  const reader = createRecordReader(file, { ...choices, dateOrder }, context, spareColumns);
+  const check = createRowChecker(
+    table,
+    VITAL.map((target) => columns[target]),
+  );
+
+  const records: OutcropRecord[] = [];
+  const withoutIds: OutcropRecord[] = [];
+  const unreadKeys = new Map<OutcropRecord, readonly ValueKey[]>();
+  const errors: string[] = [];
+  const warnings: string[] = [];
+
+  await forEachWithProgress(table.rows, onProgress, (fileRow, index) => {
+    const { cells, problem, warning } = check(fileRow);
+    const row = new CurrentRow(cells, columns);
+    const id = cellAt(fileRow, columns.id);
+    const isId =
+      !stations.has(id) &&
+      (table.isOwnExport
+        ? id !== ""
+        : id.length <= CSV_LIMITS.nameLength && id !== '"' && !meansBlank(id));
+    const record = problem ? undefined : reader.read(row, isId ? id : undefined);
+    if (!record)
+      return void errors.push(aboutRow(index, fileRow.line, problem ?? row.problems.join(". ")));
+
+    records.push(record);
+    if (!isId) withoutIds.push(record);
+    if (row.unreadKeys.length > 0) unreadKeys.set(record, row.unreadKeys);
+    if (warning) row.warnings.unshift(warning);
+    for (const message of row.warnings) warnings.push(aboutRow(index, fileRow.line, message));
+  });
+
+  const { photosLeftOut, ...findings } = reader.findings();
+  const unticked = spareColumns.flatMap(({ name, isInNotes }) => (isInNotes ? [] : name));
+  return {
+    ...findings,
+    table,
+    choices,
+    context,
+    records,
+    withoutIds,
+    unreadKeys,
+    errors,
+    warnings,
+    ambiguousDate,
+    spareColumns,
+    extent: extentOf(records),
+    leftOut: leftOutSentence([listOf(unticked), ...titleRowsLeftOut(table), ...photosLeftOut]),
+  };
+}
