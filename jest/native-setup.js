@@ -4,6 +4,7 @@ jest.mock("expo-file-system", () => require("./fakes/file-system"));
 jest.mock("expo-location", () => require("./fakes/location"));
 jest.mock("expo-image-picker", () => require("./fakes/image-picker"));
 jest.mock("expo-sharing", () => require("./fakes/sharing"));
+jest.mock("expo-sqlite", () => require("./fakes/sqlite"));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-crypto", () => require("./fakes/crypto"));
 jest.mock("expo-network", () => ({ useNetworkState: () => ({ isConnected: false }) }));
