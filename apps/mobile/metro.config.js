@@ -1,4 +1,8 @@
 const { getDefaultConfig } = require("expo/metro-config");
 const { withUniwindConfig } = require("uniwind/metro");
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), { cssEntryFile: "./global.css" });
+const config = getDefaultConfig(__dirname);
+// In a browser, expo-sqlite is WebAssembly.
+config.resolver.assetExts.push("wasm");
+
+module.exports = withUniwindConfig(config, { cssEntryFile: "./global.css" });

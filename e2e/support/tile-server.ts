@@ -13,6 +13,7 @@ export const answers = {
     response.writeHead(200, { "Content-Type": "text/html" }).end("<h1>Hotel wifi</h1>"),
   cutOff: (response) => response.writeHead(200).end(GRID_TILE.subarray(0, GRID_TILE.length >> 1)),
   blocked: (response) => response.writeHead(200, { "X-Blocked": "policy" }).end(GRID_TILE),
+  endless: (response) => response.writeHead(200).write(Buffer.concat([GRID_TILE], 5e6)),
   silence: () => {},
 };
 

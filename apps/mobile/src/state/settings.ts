@@ -4,18 +4,21 @@ import { z } from "zod";
 import { createStore, useStore } from "zustand";
 import { preference } from "./preferences";
 
+/** A value that is missing or unknown falls back alone, and costs none of the others. */
 const settingsSchema = z.object({
-  mapStyle: z.enum(MAP_STYLES).default("satellite"),
-  distanceUnit: z.enum(["metres", "feet"]).default("metres"),
-  coordinateFormat: z.enum(COORDINATE_FORMATS).default("decimal"),
-  notation: z.enum(NOTATIONS).default("strike-dip"),
+  /** The base map of an area that has none of its own: `satellite`, `street` or a map file's id. */
+  mapStyle: z.string().catch("satellite"),
+  areaMapStyles: z.record(z.string(), z.string()).catch({}),
+  distanceUnit: z.enum(["metres", "feet"]).catch("metres"),
+  coordinateFormat: z.enum(COORDINATE_FORMATS).catch("decimal"),
+  notation: z.enum(NOTATIONS).catch("strike-dip"),
   /** What the user's compass reads from. */
-  north: z.enum(["true", "magnetic"]).default("true"),
-  symbolSize: z.enum(["small", "medium", "large"]).default("medium"),
+  north: z.enum(["true", "magnetic"]).catch("true"),
+  symbolSize: z.enum(["small", "medium", "large"]).catch("medium"),
   /** Record names beside their symbols on the map. */
-  showsNames: z.boolean().default(false),
+  showsNames: z.boolean().catch(false),
   /** Only the addresses that the user has changed. */
-  tileTemplates: z.partialRecord(z.enum(MAP_STYLES), z.string().optional()).default({}),
+  tileTemplates: z.partialRecord(z.enum(MAP_STYLES), z.string().optional()).catch({}),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,24 +1,16 @@
-import { Skia, type SkImage } from "@shopify/react-native-skia";
+import type { SkImage } from "@shopify/react-native-skia";
 import { useNetworkState } from "expo-network";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
 import type { Viewport } from "../map/camera/camera-math";
 import type { MapCamera } from "../map/camera/use-live-camera";
-import { tileRangeOf, tilesIn, type Tile, type TileRange } from "./tile-grid";
-import {
-  createTileLoader,
-  type LoadedTile,
-  type TileLoader,
-  type TileLoaderOptions,
-} from "./tile-loader";
-import { providerOf } from "./tile-providers";
-
-function decode(bytes: Uint8Array): SkImage | null {
-  // The copy has a buffer of its own: `fromBytes` ignores a view's offset.
-  const data = Skia.Data.fromBytes(bytes.slice());
-  return Skia.Image.MakeImageFromEncoded(data);
-}
+import type { BaseMap } from "./base-map";
+import { bannerOf, type ViewFit } from "./base-map-banner";
+import { decodeTile } from "./decode-tile";
+import { tileRangeOf, tileZoomOf, type TileRange } from "./tile-grid";
+import type { LoadedTile } from "./tile-images";
+import { createTileLoader, type TileLoader } from "./tile-loader";
 
 /** Queued behind the new list of tiles, so the UI thread never draws an image that is gone. */
 function dispose(image: SkImage): void {
@@ -28,44 +20,48 @@ function dispose(image: SkImage): void {
   });
 }
 
-export type BaseMap = Pick<TileLoaderOptions<SkImage>, "source" | "cache" | "style" | "template">;
-
+/** The tiles to draw for the view, and what to tell the user about them. */
 export function useTiles(
-  { source, cache, style, template }: BaseMap,
+  baseMap: BaseMap,
   { live }: MapCamera,
   viewport: Viewport,
+  isInFront: boolean,
 ) {
   const tiles = useSharedValue<readonly LoadedTile<SkImage>[]>([]);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [trouble, setTrouble] = useState<string>();
+  const [fit, setFit] = useState<ViewFit>("covered");
   const { isConnected } = useNetworkState();
   const loader = useRef<TileLoader>(undefined);
-  const inView = useRef<readonly Tile[]>([]);
-  const { deepestZoom, credit } = providerOf(template);
+  const { shallowestZoom, deepestZoom } = baseMap;
 
-  useEffect(() => {
-    const onTiles = (next: readonly LoadedTile<SkImage>[]) => tiles.set(next);
-    const opened = createTileLoader({
-      source,
-      cache,
-      style,
-      template,
-      decode,
-      dispose,
-      onTiles,
-      onOfflineChange: setHasFailed,
-    });
-    loader.current = opened;
-    opened.show(inView.current.filter(({ z }) => z <= deepestZoom));
-    return opened.close;
-  }, [source, cache, style, template, deepestZoom, tiles]);
-
-  function show(range: TileRange): void {
-    inView.current = tilesIn(range);
-    loader.current?.show(inView.current);
+  function rangeInView(): TileRange {
+    "worklet";
+    const camera = live.get();
+    return tileRangeOf(camera, viewport, tileZoomOf(camera.zoom, { shallowestZoom, deepestZoom }));
   }
 
+  const show = (range: TileRange) => loader.current?.show(range);
+
+  useEffect(() => {
+    const opened = createTileLoader(baseMap, {
+      decode: decodeTile,
+      dispose,
+      onTiles: (next) => tiles.set(next),
+      onFit: setFit,
+      onTrouble: (cause) => loader.current === opened && setTrouble(cause),
+    });
+    loader.current = opened;
+    return opened.close;
+  }, [baseMap, tiles]);
+
+  const showView = useEffectEvent(() => show(rangeInView()));
+  // While another screen was in front, the cache may have been cleared.
+  useEffect(() => {
+    if (isInFront) showView();
+  }, [baseMap, isInFront]);
+
   useAnimatedReaction(
-    () => tileRangeOf(live.get(), viewport, deepestZoom),
+    () => rangeInView(),
     (range, before) => {
       if (String(range) !== String(before)) scheduleOnRN(show, range);
     },
@@ -75,6 +71,5 @@ export function useTiles(
     if (isConnected) loader.current?.retry();
   }, [isConnected]);
 
-  // A warm cache makes no request that could fail, so the device's own word counts too.
-  return { tiles, credit, isOffline: hasFailed || isConnected === false };
+  return { tiles, banner: bannerOf(baseMap, { trouble, fit, isConnected }) };
 }

@@ -1,14 +1,12 @@
+import { formatSize } from "@outcrop/mobile/tiles";
 import { Button } from "@outcrop/ui/button";
 import { Row, RowGroup } from "@outcrop/ui/rows";
 import { Text } from "@outcrop/ui/text";
 import { useState } from "react";
 import { TaskDialog } from "../../components/task-dialog";
 import { useLoaded } from "../../lib/use-loaded";
+import { clearMapTiles } from "../../state/base-maps";
 import { tileCache } from "../../state/services";
-
-function formatSize(bytes: number): string {
-  return bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${(bytes / 1e6).toFixed(1)} MB`;
-}
 
 function Usage({ onClear }: { readonly onClear: () => void }) {
   const { value: bytes, error } = useLoaded(tileCache.sizeBytes);
@@ -19,7 +17,7 @@ function Usage({ onClear }: { readonly onClear: () => void }) {
         bytes === undefined ? (error ?? "Measuring…") : `${formatSize(bytes)} kept for use offline`
       }
     >
-      <Button label="Clear" variant="link" disabled={!bytes} onPress={onClear} />
+      <Button label="Clear" variant="link" disabled={bytes === 0} onPress={onClear} />
     </Row>
   );
 }
@@ -27,7 +25,7 @@ function Usage({ onClear }: { readonly onClear: () => void }) {
 export function TileCacheRow() {
   const [isAsking, setIsAsking] = useState(false);
   const [timesCleared, setTimesCleared] = useState(0);
-  const clear = () => tileCache.clear().then(() => setTimesCleared(timesCleared + 1));
+  const clear = () => clearMapTiles().then(() => setTimesCleared(timesCleared + 1));
   return (
     <>
       <RowGroup>
@@ -43,8 +41,8 @@ export function TileCacheRow() {
         >
           {() => (
             <Text>
-              The base map will be a plain grid until you are online again. Your records are not
-              touched.
+              Satellite and Street will be a plain grid until you are online again. Your records and
+              map files are not touched.
             </Text>
           )}
         </TaskDialog>
