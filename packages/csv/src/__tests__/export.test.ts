@@ -189,7 +189,12 @@ test("export, import into an empty area and export again gives the same values a
   const kept = VALUE_KEYS.filter((key) => !/formationId|locationSource/i.test(key));
   const valuesOf = (each) => JSON.parse(JSON.stringify(each, kept));
   const filesOf = async (source) => [
-    await recordsCsv({ ...source, records: toTimeline(source.records) }),
+    await recordsCsv({
+      ...source,
+      records: toTimeline(source.records),
+      // Only for elevation does the user have to tick the detail columns.
+      hasDetailColumns: source.records.some(({ elevationM }) => elevationM >= 0) || undefined,
+    }),
     formationsCsv(source.formations),
   ];
 
