@@ -1,7 +1,6 @@
 import {
   formationIdsOf,
   NO_FILTER,
-  type Formation,
   type Instant,
   type OutcropRecord,
   type OnProgress,
@@ -104,15 +103,13 @@ export async function openArea(
     },
 
     /** Throws if records use it. */
-    async deleteFormation(id: string) {
+    async deleteFormation(id: string): Promise<Undoable> {
       const { formationsById, records } = data.getState();
       const recordCount = records.filter((record) => formationIdsOf(record).includes(id)).length;
       if (recordCount > 0)
         refuseIfInUse(formationsById.get(id)?.name ?? "It", { status: "in-use", recordCount });
-      return { status: "deleted" as const, ...(await applyChange({ deletedFormationIds: [id] })) };
+      return applyChange({ deletedFormationIds: [id] });
     },
-    deleteRecord: (id: string) => applyChange({ deletedRecordIds: [id] }),
-    saveFormations: (formations: readonly Formation[]) => applyChange({ formations }),
     saveImport: (change: AreaChange, onProgress: OnProgress) =>
       applyChange(change, { onProgress, isArrival: true }),
 

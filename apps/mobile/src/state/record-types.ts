@@ -46,11 +46,11 @@ export async function loadRecordTypes(): Promise<void> {
     recordTypesStore.setState(next);
 }
 
-/** Gives the screens this area's types until `closing` is aborted. */
-export async function loadRecordTypesOf(area: OpenArea, closing: AbortSignal): Promise<void> {
-  if (closing.aborted) return;
+/** Gives the screens this area's types until `leaving` is aborted. */
+export async function loadRecordTypesOf(area: OpenArea, leaving: AbortSignal): Promise<void> {
+  if (leaving.aborted) return;
   opened = area;
-  closing.addEventListener("abort", () => {
+  leaving.addEventListener("abort", () => {
     if (opened !== area) return;
     opened = undefined;
     loadRecordTypes().catch(logging("Loading the shared record types"));

@@ -42,7 +42,7 @@ export function createAreaChanges(stored: StoredFiles, areas: StoredAreas, share
     if (![types, deletedRecordIds, ...Object.values(change)].some((list) => list?.length))
       return { records: [] };
     const { contents } = area;
-    const { records = [] } = change;
+    const { records = [], erasedRecordIds = [] } = change;
     const {
       summary: { ownTypes },
       age,
@@ -52,7 +52,9 @@ export function createAreaChanges(stored: StoredFiles, areas: StoredAreas, share
       before: liveRecord(contents, after.id),
       after,
     }));
-    const deleted = deletedRecordIds.map((id) => ({ id, before: liveRecord(contents, id) }));
+    const removalOf = (id: string) => ({ id, before: liveRecord(contents, id) });
+    const deleted = deletedRecordIds.map(removalOf);
+    const erased = erasedRecordIds.map(removalOf);
     const { days: ageDays, at: now } = ageNow(age);
     const deletions =
       deleted.length > 0
@@ -78,7 +80,7 @@ export function createAreaChanges(stored: StoredFiles, areas: StoredAreas, share
     );
     const changesFormations = change.formations?.length || change.deletedFormationIds?.length;
     return {
-      records: [...saved, ...deleted],
+      records: [...saved, ...deleted, ...erased],
       ...(changesFormations && { formations: orderedFormations(contents) }),
     };
   }

@@ -39,7 +39,7 @@ export function countsAfter(before: Counts, contents: AreaContents, change: Stor
     if (record) count(record, -1, !contents.notBackedUp.has(id));
   }
   change.records?.forEach((record) => {
-    uncount(record.id);
+    if (contents.records.has(record.id)) uncount(record.id);
     count(record, 1, false);
   });
   change.deletions?.forEach(({ recordIds }) => recordIds.forEach(uncount));

@@ -2,7 +2,7 @@
  * The text of a stored file. It is JSON with a line for each field and for each item of a list,
  * so that the other lines can still be read when one is spoiled:
  *
- *   {"format":2,"checksum":"5d0e41c7a3b2f980","content":{
+ *   {"format":2,"checksum":"5d0e41c7","content":{
  *   "header":{…},
  *   "records":[
  *   {"id":…},
@@ -24,21 +24,26 @@ export interface Remains {
   readonly lostNames: readonly string[];
 }
 
+const BLOCK_BYTES = 32;
+const CRC_32_POLYNOMIAL = 0x04c11db7;
+
 /**
- * Fletcher's two sums over 32-bit words, which any change within one word alters. A library's CRC
- * goes byte by byte, and with no JIT would cost more than parsing the file.
+ * For each block, one step of a CRC's shift register, then XOR with the block's eight words. Any
+ * change within one word alters it. A library's CRC goes byte by byte, and with no JIT would cost
+ * several times as much as parsing the file.
  */
 function checksumOf(text: string): string {
-  // The spaces fill the last word.
-  const bytes = new TextEncoder().encode(`${text}   `);
-  const words = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
+  // The spaces fill the last block.
+  const bytes = new TextEncoder().encode(text + " ".repeat(BLOCK_BYTES - 1));
+  const wordCount = (bytes.length - (bytes.length % BLOCK_BYTES)) / 4;
+  const words = new Int32Array(bytes.buffer, bytes.byteOffset, wordCount);
   let sum = 0;
-  let sumOfSums = 0;
-  for (let index = 0, count = words.length; index < count; index++) {
-    sum = (sum + words[index]!) | 0;
-    sumOfSums = (sumOfSums + sum) | 0;
+  for (let at = 0; at < wordCount; at += 8) {
+    sum = (sum << 1) ^ ((sum >> 31) & CRC_32_POLYNOMIAL);
+    sum ^= words[at]! ^ words[at + 1]! ^ words[at + 2]! ^ words[at + 3]!;
+    sum ^= words[at + 4]! ^ words[at + 5]! ^ words[at + 6]! ^ words[at + 7]!;
   }
-  return [sum, sumOfSums].map((value) => (value >>> 0).toString(16).padStart(8, "0")).join("");
+  return (sum >>> 0).toString(16).padStart(8, "0");
 }
 
 function openingOf(body: string): string {

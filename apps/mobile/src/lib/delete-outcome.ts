@@ -1,1 +1,0 @@
-export { refuseIfInUse } from "@outcrop/mobile/storage";
