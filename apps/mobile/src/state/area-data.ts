@@ -105,7 +105,7 @@ export function withFormations(data: AreaData, formations: readonly Formation[])
 }
 
 /** Adds, replaces or removes one record without going through the others. */
-export function withRecordChange(
+function withRecordChange(
   data: AreaData,
   before: OutcropRecord | undefined,
   after: OutcropRecord | undefined,

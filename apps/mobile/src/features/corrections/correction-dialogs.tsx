@@ -128,7 +128,9 @@ export function TurnDialog(props: CorrectionDialogProps) {
   const isValid = isWithin(angleDeg, -360, 360);
   const readingAfter = (record: OutcropRecord, byDeg: number) =>
     formatReading(turnedBy(record, byDeg), notation);
-  const example = records.find((record) => readingAfter(record, 90) !== readingAfter(record, 0));
+  const example = records.findLast(
+    (record) => readingAfter(record, 90) !== readingAfter(record, 0),
+  );
   const correctedCount = records.filter(({ declinationDeg }) => declinationDeg).length;
 
   return (
@@ -160,7 +162,7 @@ export function TurnDialog(props: CorrectionDialogProps) {
           {correctedCount > 0 && (
             <Notice
               tone="caution"
-              text={`The declination was already added to ${countOf(correctedCount, "record")} of these.`}
+              text={`Among these, ${countOf(correctedCount, "record")} already had the declination added.`}
             />
           )}
         </>

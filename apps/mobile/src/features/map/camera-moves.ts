@@ -1,5 +1,5 @@
-/* Where the camera goes. Each function gives nothing if it should stay. */
-import type { LatLon } from "@outcrop/geology";
+/* Where the camera goes. A move gives nothing if it should stay. */
+import { distanceM, type LatLon } from "@outcrop/geology";
 import {
   frameAll,
   framePlace,
@@ -18,6 +18,7 @@ const COARSEST_PLACING_M_PER_DP = 10;
 const PLACING_M_PER_DP = 1;
 /** A fix wanders while the user stands still, and the map should not. */
 const FOLLOWING_SLACK_DP = 24;
+const AT_USER_WITHIN_M = 50;
 
 function zoomedAt(place: LatLon, camera: Camera, levels: number, { viewport }: MapWindow): Camera {
   return zoomedAbout(camera, levels, toScreen(worldPointOf(place), camera, viewport), viewport);
@@ -36,6 +37,10 @@ export function moveToFocus(focus: Focus, current: Camera, screen: MapWindow): C
   const target = framePlace(focus.place, current, screen);
   const isReadable = isInSight && target.zoom === current.zoom;
   return focus.kind === "approach" && isReadable ? undefined : target;
+}
+
+export function isAtUser(focus: Focus, fix: LatLon | undefined): boolean {
+  return focus.kind !== "all" && !!fix && distanceM(focus.place, fix) <= AT_USER_WITHIN_M;
 }
 
 export function moveToFollow(fix: LatLon, current: Camera, screen: MapWindow): Camera | undefined {

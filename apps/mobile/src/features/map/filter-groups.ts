@@ -49,19 +49,19 @@ export function filterGroupsOf(
       key: "days",
       noun: "day",
       choices: [...newestFirst].map((id) => ({ id, name: formatDayOrToday(id, now) })),
-      foldedCount: 3,
+      foldedCount: 2,
     },
     { key: "typeIds", noun: "type", choices: types },
-    {
-      key: "origins",
-      noun: "source",
-      choices: hasOrigins ? [...origins].map((id) => ({ id, name: id })) : [],
-      foldedCount: 3,
-    },
     {
       key: "formationIds",
       noun: "formation",
       choices: listedFormations(formations, (id) => formationIds.has(id)),
+      foldedCount: 30,
+    },
+    {
+      key: "origins",
+      noun: "source",
+      choices: hasOrigins ? [...origins].map((id) => ({ id, name: id })) : [],
     },
   ];
   return groups.filter(({ choices }) => choices.length > 0);

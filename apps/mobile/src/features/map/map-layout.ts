@@ -60,12 +60,7 @@ function panelFrameOf(
     : { place: "bottom", width, height: sizeDp };
 }
 
-export function mapLayoutOf(
-  window: Viewport,
-  insets: EdgeInsets,
-  shown?: Panel | false,
-): MapLayout {
-  const open = shown || "list";
+export function mapLayoutOf(window: Viewport, insets: EdgeInsets, open: Panel = "list"): MapLayout {
   const { width, height } = window;
   const isSplit = width > height && width >= SPLIT_FROM_DP;
   const panel = panelFrameOf(window, insets.right, isSplit, open);

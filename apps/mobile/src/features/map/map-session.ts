@@ -117,9 +117,11 @@ export function createMapSession(opened: OpenArea, services: Omit<FormServices, 
 
     /** Closes whatever is on top, and says whether there was anything. */
     stepBack(): boolean {
-      if (!store.getState().sheet) return form.stepBack() || closePanel();
-      closeSheet();
-      return true;
+      const { sheet, tickedIds } = store.getState();
+      if (sheet) closeSheet();
+      else if (form.stepBack() || closePanel()) return true;
+      else if (tickedIds) store.setState({ tickedIds: undefined });
+      return Boolean(sheet ?? tickedIds);
     },
 
     openDetail(record: OutcropRecord, kind: "approach" | "reveal"): void {

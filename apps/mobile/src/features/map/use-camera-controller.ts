@@ -2,7 +2,6 @@ import type { LatLon } from "@outcrop/geology";
 import { logging } from "@outcrop/mobile/errors";
 import {
   frameAll,
-  isUncovered,
   useLiveCamera,
   WHOLE_WORLD,
   type MapWindow,
@@ -16,7 +15,7 @@ import { useOpenArea } from "../../state/open-area-context";
 import { positions } from "../../state/services";
 import { NO_FIX_CAUSES } from "../record-form/location-advice";
 import { useFormPlace } from "../record-form/use-form";
-import { moveToFocus, moveToFollow, moveToPlace } from "./camera-moves";
+import { isAtUser, moveToFocus, moveToFollow, moveToPlace } from "./camera-moves";
 import { MapCoversContext } from "./components/map-cover";
 import type { Focus } from "./map-state";
 import { useMapSession, useMapState } from "./use-map-session";
@@ -45,10 +44,8 @@ export function useCameraController(viewport: Viewport, isInSight: boolean) {
   function goTo(focus: Focus): void {
     const target = moveToFocus(focus, camera.live.get(), screen());
     if (!target) return;
-    const fix = positions.currentFix();
-    // The user has asked to look elsewhere, so the next fix must not pull the map back.
-    if (focus.kind !== "centre" || (fix && !isUncovered(fix, target, screen())))
-      setIsFollowing(false);
+    // If the user has asked to look elsewhere, the next fix must not pull the map back.
+    if (!isAtUser(focus, positions.tracking.getState().fix)) setIsFollowing(false);
     awaitsFix.current = false;
     camera.moveTo(target);
   }

@@ -36,7 +36,7 @@ export function MapMessages({ banner }: MapMessagesProps) {
       )}
       <FaultNotice faults={faults} />
       <FilterBanner />
-      {banner && <Banner icon={banner.icon} text={banner.text} />}
+      {banner && <Banner icon={banner.icon} text={banner.text} detail={banner.cause} />}
       <ToastOutlet />
     </>
   );
