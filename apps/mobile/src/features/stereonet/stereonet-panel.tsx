@@ -23,8 +23,8 @@ const NO_READINGS = {
 /** In a panel this much wider than it is tall, the net stands beside its figures. */
 const SIDE_BY_SIDE_FROM = 1.3;
 const SMALLEST_NET_DP = 220;
-/** What stays in sight below the net: the selected record and the figures. */
-const BELOW_NET_DP = 170;
+/** What stays in sight below the net: the selected record, the figures and a sign of more. */
+const BELOW_NET_DP = 190;
 
 interface StereonetPanelProps {
   /** Whether a place is on the map's screen. It must change only when the map comes to rest. */
