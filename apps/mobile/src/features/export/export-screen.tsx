@@ -10,6 +10,7 @@ import { Checkbox } from "@outcrop/ui/toggles";
 import { router } from "expo-router";
 import { useAreaData } from "../../state/open-area-context";
 import { BackupSection } from "../backup/backup-section";
+import { MapSheetSection } from "../map-sheet/map-sheet-section";
 import { useExportController } from "./use-export-controller";
 
 const SCOPES = [
@@ -93,6 +94,7 @@ export function ExportScreen() {
           </Text>
         </Section>
       )}
+      <MapSheetSection />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import type { ImportReport } from "@outcrop/csv";
 import { logging } from "@outcrop/mobile/errors";
 import { createStore } from "zustand";
+import { lastImport, type LastImport } from "../../state/last-import";
 import type { OpenArea, Undoable } from "../../state/open-area";
-import { lastImport, type LastImport } from "./last-import";
 
 interface HistoryState {
   readonly last?: LastImport;

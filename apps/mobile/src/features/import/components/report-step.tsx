@@ -7,7 +7,7 @@ import { Text } from "@outcrop/ui/text";
 import { router } from "expo-router";
 import { View } from "react-native";
 import { Paged } from "../../../components/paged";
-import type { LastImport } from "../last-import";
+import type { LastImport } from "../../../state/last-import";
 import type { ImportController } from "../use-import-controller";
 
 function RowMessages({

@@ -1,6 +1,6 @@
 import type { ImportReport } from "@outcrop/csv";
 import { z } from "zod";
-import { preference } from "../../state/preferences";
+import { preference } from "./preferences";
 
 /** Stored values are small, so a longer list of rows lasts only while its area is open. */
 const MOST_STORED_ROWS = 1000;
