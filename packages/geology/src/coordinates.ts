@@ -39,6 +39,34 @@ export function parseCoordinate(text: string, axis: Axis): number | undefined {
   return ["-", "−", negative].includes(sign) ? 0 - parseSexagesimal(body) : NaN;
 }
 
+const isCoordinate = (text: string, axis: Axis) => Number.isFinite(parseCoordinate(text, axis));
+
+/** The halves of `39.1234, -108.6543` or `39°07′N 108°39′W`. Nothing where it could be cut two ways. */
+export function splitLatLon(pasted: string): Record<Axis, string> | undefined {
+  if (pasted.length > 2 * LONGEST_COORDINATE) return undefined;
+  const text = pasted.trim().replace(/^\((.*)\)$/, "$1");
+  const cutsAt = (separator: RegExp) =>
+    [...text.matchAll(separator)]
+      .map(({ 0: gap, index }) => ({
+        lat: text.slice(0, index),
+        lon: text.slice(index + gap.length),
+      }))
+      .filter(({ lat, lon }) => isCoordinate(lat, "lat") && isCoordinate(lon, "lon"));
+  const clearCuts = cutsAt(/,\s+|[;\t]/g);
+  // A bare comma may be a decimal mark, and a space may stand between degrees and minutes.
+  const isOne = isCoordinate(text, "lat") || isCoordinate(text, "lon");
+  const cuts = clearCuts.length > 0 || isOne ? clearCuts : cutsAt(/,|\s+/g);
+  return cuts.length === 1 ? cuts[0] : undefined;
+}
+
+const WHOLE_UTM = /^(\d{1,2} ?[a-z]{1,5})[,;\s]+([\d.]{6,12}) ?m?E?[,;\s]+([\d.]{1,12}) ?m?N?$/i;
+
+/** The parts of `12 north, 456221 E, 4228124 N`. */
+export function splitUtm(pasted: string) {
+  const [, zone, easting = "", northing = ""] = WHOLE_UTM.exec(pasted.trim()) ?? [];
+  return zone === undefined ? undefined : { zone, easting, northing };
+}
+
 function formatSexagesimal(degrees: number, axis: Axis): string {
   const hundredths = Math.round(Math.abs(degrees) * 360_000);
   const minutes = String(Math.floor(hundredths / 6000) % 60).padStart(2, "0");

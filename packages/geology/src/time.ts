@@ -1,4 +1,4 @@
-import type { ObservedTime } from "./entities";
+import type { Instant, ObservedTime } from "./entities";
 
 const MS_PER_MINUTE = 60_000;
 
@@ -20,6 +20,27 @@ export function observedTimeFromClock(
 ): ObservedTime {
   const observedAt = new Date(clockMs - (utcOffsetMinutes ?? 0) * MS_PER_MINUTE).toISOString();
   return { observedAt, utcOffsetMinutes };
+}
+
+/** The time at which this device's own clock read `clockMs`, in summer time or out of it. */
+export function localTimeFromClock(clockMs: number): Required<ObservedTime> {
+  // With no zone, a date and time is read as local.
+  return observedTimeOf(new Date(new Date(clockMs).toISOString().slice(0, -1)));
+}
+
+/** The time set to another reading of its clock. One recorded in another zone keeps its offset. */
+export function withClock(time: ObservedTime, clockMs: number): ObservedTime {
+  const isLocal =
+    time.observedAt === undefined ||
+    time.utcOffsetMinutes === observedTimeOf(new Date(time.observedAt)).utcOffsetMinutes;
+  return isLocal
+    ? localTimeFromClock(clockMs)
+    : observedTimeFromClock(clockMs, time.utcOffsetMinutes);
+}
+
+/** Now, or just after `earlier` if the clock has been set back since then. */
+export function instantAfter(earlier: Instant | undefined): Instant {
+  return new Date(Math.max(Date.now(), earlier ? Date.parse(earlier) + 1 : 0)).toISOString();
 }
 
 /** What the clock at the outcrop read, `2027-06-14T09:05:00`, wherever the tablet is now. */

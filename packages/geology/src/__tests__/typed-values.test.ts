@@ -7,10 +7,12 @@ import {
   formatIsoTime,
   formatLatLon,
   formatPlainNumber,
+  nextNameInStation,
   nextRecordName,
   parseColorHex,
   parseCoordinate,
   parseTypedNumber,
+  stationNameOf,
   unusedRecordNames,
 } from "..";
 
@@ -97,6 +99,15 @@ test.each([
   ["Quarry", "Quarry-2"],
 ])("after %p comes %p", (last, next) => {
   expect(nextRecordName(last, "North Ridge")).toBe(next);
+});
+
+test.each([
+  ["NR-017", /^$/, "NR-017b"],
+  ["NR-017b", /[bc]$/, "NR-017d"],
+  ["NR-017", /7[a-z]$/, "NR-017aa"],
+  ["Quarry", /^$/, "Quarry-b"],
+])("at a station that begins with %p, with %p in use, the next name is %p", (first, used, next) => {
+  expect(nextNameInStation(stationNameOf(first), (name) => used.test(name))).toBe(next);
 });
 
 test("a generated name fits the limit, and passes over names in use", () => {
