@@ -1,4 +1,4 @@
-import { fixOf, type PositionSource } from "./position-source";
+import { elevationAbove, fixOf, type PositionSource } from "./position-source";
 
 export const devicePositions: PositionSource = {
   // A browser reports only changes, so a running watch's last fix is where the user still is.
@@ -6,7 +6,11 @@ export const devicePositions: PositionSource = {
 
   watch({ onFix, onLost }) {
     const watchId = navigator.geolocation.watchPosition(
-      (position) => onFix(fixOf(position)),
+      (position) => {
+        const fix = fixOf(position, elevationAbove("ellipsoid", position.coords.altitude));
+        if (fix) onFix(fix);
+        else onLost(undefined);
+      },
       (error) => onLost(error.code === error.PERMISSION_DENIED ? "denied" : undefined),
       { enableHighAccuracy: true, maximumAge: 0 },
     );

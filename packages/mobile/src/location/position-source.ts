@@ -1,12 +1,12 @@
-import type { LatLon } from "@outcrop/geology";
+import { firstProblem, positionProblems, type Elevation, type LatLon } from "@outcrop/geology";
 
-export interface Fix extends LatLon {
+export interface Fix extends LatLon, Elevation {
   /** Absent when the device does not know it. */
   readonly accuracyM?: number;
   readonly takenAtMs: number;
 }
 
-export type LocationTrouble = "denied" | "services-off";
+export type LocationTrouble = "denied" | "approximate" | "services-off";
 
 export interface PositionListener {
   onFix(fix: Fix): void;
@@ -17,8 +17,8 @@ export interface PositionListener {
 export interface PositionSource {
   /** For how long after it was taken a fix still says where the user is. */
   readonly freshForMs: number;
-  /** Reports fixes until the returned function is called. `mayAsk` allows a permission prompt. */
-  watch(listener: PositionListener, mayAsk: boolean): () => void;
+  /** Reports fixes until the returned function is called. `claimPrompt` allows one permission prompt. */
+  watch(listener: PositionListener, claimPrompt: () => boolean): () => void;
 }
 
 interface DevicePosition {
@@ -30,13 +30,31 @@ interface DevicePosition {
   readonly timestamp: number;
 }
 
-/** Seven places are a centimetre. An accuracy of 0, like none, means that it is unknown. */
-export function fixOf({ coords, timestamp }: DevicePosition): Fix {
+export function elevationAbove(
+  datum: Elevation["elevationDatum"],
+  altitudeM: number | null,
+): Elevation {
+  if (altitudeM === null || !Number.isFinite(altitudeM)) return {};
+  return { elevationM: Number(altitudeM.toFixed(1)), elevationDatum: datum };
+}
+
+/**
+ * Nothing for what is no position: a receiver with no lock may report 0, 0, and iOS marks a bad
+ * fix with a negative accuracy. An accuracy of 0 is unknown. Seven places are a centimetre.
+ */
+export function fixOf(
+  { coords, timestamp }: DevicePosition,
+  elevation: Elevation,
+): Fix | undefined {
+  const { latitude: lat, longitude: lon } = coords;
+  const accuracyM = coords.accuracy ?? 0;
+  const isOnEarth = !firstProblem(positionProblems({ lat, lon })) && (lat !== 0 || lon !== 0);
+  if (!isOnEarth || !Number.isFinite(accuracyM) || accuracyM < 0) return undefined;
   return {
-    lat: Number(coords.latitude.toFixed(7)),
-    lon: Number(coords.longitude.toFixed(7)),
-    accuracyM:
-      coords.accuracy && coords.accuracy > 0 ? Number(coords.accuracy.toPrecision(3)) : undefined,
+    lat: Number(lat.toFixed(7)),
+    lon: Number(lon.toFixed(7)),
+    accuracyM: accuracyM > 0 ? Number(accuracyM.toPrecision(3)) : undefined,
+    ...elevation,
     takenAtMs: timestamp,
   };
 }

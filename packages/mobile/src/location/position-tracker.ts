@@ -12,6 +12,8 @@ export interface PositionTracker {
   readonly tracking: StoreApi<Tracking>;
   /** Checks the fix's age again: timers do not run while a tablet sleeps. */
   currentFix(): Fix | undefined;
+  /** The last moment at which there was a fresh fix. */
+  lastKnownAtMs(): number | undefined;
   start(): void;
   stop(): void;
   /** If there is trouble, tries again, asking for permission where the system still allows it. */
@@ -25,8 +27,21 @@ export function createPositionTracker(source: PositionSource): PositionTracker {
   let expiry: ReturnType<typeof setTimeout> | undefined;
   // Android sends the app to the background for its prompt, so asking on each start would loop.
   let hasAsked = false;
+  let lostAtMs: number | undefined;
+
+  function claimPrompt(): boolean {
+    const mayAsk = !hasAsked;
+    hasAsked = true;
+    return mayAsk;
+  }
+
+  function lastKnownAtMs(): number | undefined {
+    const { fix } = tracking.getState();
+    return fix ? Date.now() + Math.min(0, freshnessLeftMs(fix)) : lostAtMs;
+  }
 
   function report(next: Tracking): void {
+    lostAtMs = lastKnownAtMs();
     clearTimeout(expiry);
     const leftMs = next.fix && Math.min(freshnessLeftMs(next.fix), source.freshForMs);
     if (Number.isFinite(leftMs)) expiry = setTimeout(() => report({}), leftMs);
@@ -47,9 +62,8 @@ export function createPositionTracker(source: PositionSource): PositionTracker {
         onFix: (fix) => isWatching && freshnessLeftMs(fix) >= 0 && report({ fix }),
         onLost: (trouble) => isWatching && report({ trouble }),
       },
-      !hasAsked,
+      claimPrompt,
     );
-    hasAsked = true;
     stopWatch = () => {
       isWatching = false;
       unwatch();
@@ -62,6 +76,7 @@ export function createPositionTracker(source: PositionSource): PositionTracker {
       const { fix } = tracking.getState();
       return fix && freshnessLeftMs(fix) >= 0 ? fix : undefined;
     },
+    lastKnownAtMs,
     start,
     stop,
     retry() {
