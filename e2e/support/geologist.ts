@@ -88,8 +88,10 @@ export function geologistAt(page) {
     /** Fills the open form. Keys are the names of its inputs and radio groups. */
     async fill(values) {
       for (const [name, value] of Object.entries(values)) {
-        if (name === "Latitude" && !(await input(name).isVisible())) await press("Enter manually");
-        if (/^Type$|formation$/i.test(name)) await radio(name, value).click();
+        if (/^(Latitude|UTM zone)$/.test(name) && !(await input(name).isVisible()))
+          await press("Enter manually");
+        if (/^(Type|Sense|Certainty|Contact kind)$|formation$/i.test(name))
+          await radio(name, value).click();
         else await input(name).fill(String(value));
       }
     },

@@ -1,155 +1,132 @@
-/* What a draft means. What the form shows is what is saved, so both are decided here. */
+/* What a draft stores. */
 import {
+  ANGLE_PAIRS,
+  ATTRIBUTE_KEYS,
   customKeyOf,
   FIELD_SLOTS,
   fieldInSlot,
-  firstProblem,
-  parseCoordinate,
-  parseTypedNumber,
-  positionProblems,
-  recordProblems,
+  slotLabelOf,
+  takesDetail,
   tidyCustomValue,
   tidyMeasurement,
-  type CustomValues,
+  type CustomKey,
   type FieldSlot,
-  type FormationLinks,
-  type LatLon,
+  type FormationsById,
+  type Instant,
   type Measurement,
   type OutcropRecord,
-  type Position,
   type RecordType,
 } from "@outcrop/geology";
-import type { Draft, Place } from "./draft";
+import {
+  displacedValues,
+  FORMATION_ROLES,
+  hasDirection,
+  notesWith,
+  type LabelledValue,
+  type ValueKey,
+} from "@outcrop/geology/retype";
+import { fieldKeyOf, filledFields, fromKeys, type Draft } from "./draft";
+import { positionAt, type Place } from "./place";
+import { declinationOf, trueMeasurement, validMeasurement } from "./reading";
+import { shownInputs } from "./shown-inputs";
 
-export interface ShownInputs {
-  readonly angles: boolean;
-  readonly formation: boolean;
-  /** The upper and lower formations. */
-  readonly contact: boolean;
-  readonly slots: readonly FieldSlot[];
+export type TypeOf = (typeId: string) => RecordType;
+
+/** What gives a draft's ids their meaning. */
+export interface Lookups {
+  readonly typeOf: TypeOf;
+  readonly formationsById: FormationsById;
 }
 
-export function shownInputs(
-  { held, wantsAngles }: Pick<Draft, "held" | "wantsAngles">,
-  type: RecordType,
-): ShownInputs {
-  return {
-    angles: type.planar || held.angles || (type.kind === "other" && wantsAngles),
-    formation: type.kind !== "contact" || held.formation,
-    contact: type.kind === "contact" || held.contact,
-    slots: FIELD_SLOTS.filter(
-      (slot) => fieldInSlot(type, slot) !== undefined || slot in held.custom,
-    ),
-  };
+/** Every key is there, if only as `undefined`, so that leaving one out fails to compile. */
+type Whole<Value> = Value & Record<keyof Value, unknown>;
+
+export function customText({ custom, typeId }: Draft, slot: FieldSlot): string {
+  return custom[fieldKeyOf(typeId, slot)] ?? "";
 }
 
-export function changedType(draft: Draft, typeId: string): Partial<Draft> {
-  return { typeId, wantsAngles: draft.dipAmount !== "" || draft.dipDirection !== "" };
+export function customValuesOf(draft: Draft, type: RecordType) {
+  const { slots } = shownInputs(draft, type);
+  const values = FIELD_SLOTS.map((slot) => [
+    customKeyOf(slot),
+    tidyCustomValue(slots.includes(slot) ? customText(draft, slot) : "", fieldInSlot(type, slot)),
+  ]);
+  return Object.fromEntries(values) as Record<CustomKey, string | undefined>;
 }
 
-export function customText({ custom, held, typeId }: Draft, slot: FieldSlot): string {
-  return custom[`${typeId}/${slot}`] ?? held.custom[slot] ?? "";
-}
-
-export function changedCustom(draft: Draft, slot: FieldSlot, text: string): Partial<Draft> {
-  return { custom: { ...draft.custom, [`${draft.typeId}/${slot}`]: text } };
-}
-
-/** While a draft lay stored, its type may have lost a field or gone. What was typed stays in sight. */
-export function fittedToType(draft: Draft, type: RecordType): Draft {
-  const stranded = FIELD_SLOTS.filter((slot) => !fieldInSlot(type, slot))
-    .map((slot) => [slot, customText(draft, slot)] as const)
-    .filter(([, text]) => text !== "");
-  return {
-    ...draft,
-    ...(type.id !== draft.typeId && changedType(draft, type.id)),
-    held: { ...draft.held, custom: { ...draft.held.custom, ...Object.fromEntries(stranded) } },
-  };
-}
-
-/** Missing and unreadable coordinates are `NaN`, which the record's rules refuse. */
-function positionOf(place: Place): Position {
-  switch (place.source) {
-    case "pending":
-      return { locationSource: "manual", lat: NaN, lon: NaN };
-    case "manual":
-      return {
-        locationSource: "manual",
-        lat: parseCoordinate(place.lat, "lat") ?? NaN,
-        lon: parseCoordinate(place.lon, "lon") ?? NaN,
-      };
-    default:
-      return {
-        locationSource: place.source,
-        lat: place.lat,
-        lon: place.lon,
-        accuracyM: place.accuracyM,
-      };
-  }
-}
-
-export function latLonOfPlace(place: Place): LatLon | undefined {
-  const position = positionOf(place);
-  return firstProblem(positionProblems(position)) ? undefined : position;
-}
-
-function valuesOf(draft: Draft, type: RecordType) {
-  const shown = shownInputs(draft, type);
-  const measurement: Measurement = shown.angles
-    ? {
-        dipAmount: parseTypedNumber(draft.dipAmount),
-        dipDirection: parseTypedNumber(draft.dipDirection),
-        wayUp: draft.overturned ? "overturned" : undefined,
-      }
-    : {};
-  const links: FormationLinks = {
-    formationId: (shown.formation && draft.formationId) || undefined,
-    upperFormationId: (shown.contact && draft.upperFormationId) || undefined,
-    lowerFormationId: (shown.contact && draft.lowerFormationId) || undefined,
-  };
-  const custom: CustomValues = Object.fromEntries(
-    shown.slots.map((slot) => [
-      customKeyOf(slot),
-      tidyCustomValue(customText(draft, slot), fieldInSlot(type, slot)),
-    ]),
-  );
+/** What can be drawn so far. Until both of its angles are valid, a reading implies no orientation. */
+export function previewOf(draft: Draft, type: RecordType) {
+  const { pairs, details, roles } = shownInputs(draft, type);
+  const valid = validMeasurement(draft, ANGLE_PAIRS.flat());
+  const angles = pairs.filter((pair) => pair.every((key) => valid[key] !== undefined)).flat();
+  const measurement = tidyMeasurement(trueMeasurement(draft, [...angles, ...details]), type);
   return {
     typeId: type.id,
-    name: draft.name,
-    ...positionOf(draft.place),
-    ...draft.time,
-    ...measurement,
-    ...links,
-    ...custom,
-    notes: draft.notes.trim() || undefined,
-    photos: draft.photos.length > 0 ? draft.photos : undefined,
+    ...(fromKeys(ATTRIBUTE_KEYS, (key) => measurement[key]) as Whole<Measurement>),
+    ...fromKeys(FORMATION_ROLES, (role) => (roles.includes(role) && draft[role]) || undefined),
   };
 }
 
-export function draftProblems(draft: Draft, type: RecordType) {
-  return recordProblems(valuesOf(draft, type), type);
+/** The values that this type has a place for, lying as measured. */
+export function storedKeysOf(draft: Draft, type: RecordType): ValueKey[] {
+  const { pairs, details, roles } = shownInputs(draft, type);
+  const read = validMeasurement(draft);
+  // Save refuses half a plane, so its details are not in question yet.
+  const isBeingTyped =
+    draft.dipAmount + draft.dipDirection !== "" &&
+    (read.dipAmount === undefined || read.dipDirection === undefined);
+  const suited = details.filter((key) => isBeingTyped || takesDetail(type, key, read));
+  return [...pairs.flat(), ...suited, ...roles];
+}
+
+export function displacedFields(draft: Draft, type: RecordType) {
+  const { slots } = shownInputs(draft, type);
+  return filledFields(draft).filter(
+    ({ typeId, slot }) => typeId !== type.id || !slots.includes(slot),
+  );
+}
+
+/** What the draft holds and its type has no place for. Save puts it in the notes. */
+export function displacedOf(draft: Draft, { typeOf, formationsById }: Lookups): LabelledValue[] {
+  const type = typeOf(draft.typeId);
+  const storedKeys = storedKeysOf(draft, type);
+  const links = fromKeys(FORMATION_ROLES, (role) =>
+    storedKeys.includes(role) || draft[role] !== draft.carried?.links[role]
+      ? draft[role]
+      : undefined,
+  );
+  return [
+    ...displacedValues({ ...trueMeasurement(draft), ...links }, storedKeys, formationsById),
+    ...displacedFields(draft, type).map(({ typeId, slot, text }) => ({
+      label: slotLabelOf(typeOf(typeId), slot),
+      text: text.trim(),
+    })),
+  ];
+}
+
+interface Saving extends Lookups {
+  readonly areaId: string;
+  readonly savedAt: Instant;
 }
 
 /** For a draft with no problems. */
-export function recordOf(draft: Draft, type: RecordType, areaId: string, now: Date): OutcropRecord {
-  const updatedAt = now.toISOString();
+export function recordOf(draft: Draft, place: Place, saving: Saving): Whole<OutcropRecord> {
+  const type = saving.typeOf(draft.typeId);
+  const observed = previewOf(draft, type);
   return {
     id: draft.recordId,
-    areaId,
-    ...valuesOf(draft, type),
-    createdAt: draft.editing?.createdAt ?? updatedAt,
-    updatedAt,
+    areaId: saving.areaId,
+    name: draft.name,
+    ...positionAt(place),
+    observedAt: draft.time.observedAt,
+    utcOffsetMinutes: draft.time.utcOffsetMinutes,
+    ...observed,
+    declinationDeg: hasDirection(observed) ? declinationOf(draft)?.declinationDeg : undefined,
+    ...customValuesOf(draft, type),
+    notes: notesWith(draft.notes.trim(), displacedOf(draft, saving)),
+    photos: draft.photos.length > 0 ? draft.photos : undefined,
+    origin: draft.editing?.origin,
+    createdAt: draft.editing?.createdAt ?? saving.savedAt,
+    updatedAt: saving.savedAt,
   };
-}
-
-/** What can be drawn so far. Until both angles are valid it implies no orientation. */
-export function previewOf(draft: Draft, type: RecordType) {
-  const values = valuesOf(draft, type);
-  const problems = recordProblems(values, type);
-  const measurement = tidyMeasurement(
-    problems.dipAmount || problems.dipDirection ? {} : values,
-    type,
-  );
-  const unmeasured = { dipAmount: undefined, dipDirection: undefined, wayUp: undefined };
-  return { ...values, ...unmeasured, ...measurement };
 }

@@ -1,80 +1,122 @@
-/* What the form holds, as typed. Drafts are stored, so this shape is part of storage format 1. */
-import { bareName } from "@outcrop/mobile/storage";
+/* What the form holds, as typed. Drafts are stored, so this shape is part of the storage format. */
+import { ATTRIBUTE_KEYS, type FieldSlot, type Origin, type Photo } from "@outcrop/geology";
+import { VALUE_KEYS } from "@outcrop/geology/retype";
 import { z } from "zod";
+import { placeSchema, typedPlaceSchema } from "./place";
 
-const placeSchema = z.discriminatedUnion("source", [
-  z.object({ source: z.literal("pending") }),
-  z.object({
-    source: z.enum(["gps", "none"]),
-    lat: z.number(),
-    lon: z.number(),
-    accuracyM: z.number().optional(),
-  }),
-  z.object({ source: z.literal("manual"), lat: z.string(), lon: z.string() }),
-]);
+/** An object with every one of these keys. */
+export function fromKeys<Key extends string, Value>(
+  keys: readonly Key[],
+  valueOf: (key: Key) => Value,
+): Record<Key, Value> {
+  return Object.fromEntries(keys.map((key) => [key, valueOf(key)])) as Record<Key, Value>;
+}
 
-const photoSchema = z.object({
+const photoSchema: z.ZodType<Photo> = z.object({
   id: z.string(),
   recordId: z.string(),
-  localUri: z.string().transform(bareName),
+  localUri: z.string(),
   takenAt: z.string(),
   width: z.number(),
   height: z.number(),
 });
 
-const draftSchema = z.object({
+export const draftSchema = z.object({
   /** Set from the start, so that a crash just after Save cannot make a second record. */
   recordId: z.string(),
-  /** The stamps of the record being edited. */
-  editing: z.object({ createdAt: z.string(), updatedAt: z.string() }).optional(),
+  /** What the record being edited has that the form does not show. */
+  editing: z
+    .object({
+      createdAt: z.string(),
+      updatedAt: z.string(),
+      origin: z.custom<Origin>().optional(),
+    })
+    .optional(),
+  /** What an edited or duplicated record came with. It keeps all of it while it keeps its type. */
+  original: z.object({ typeId: z.string(), keys: z.array(z.string()) }).optional(),
   typeId: z.string(),
   name: z.string(),
   time: z.object({ observedAt: z.string().optional(), utcOffsetMinutes: z.number().optional() }),
-  place: placeSchema,
-  dipAmount: z.string(),
-  dipDirection: z.string(),
-  overturned: z.boolean(),
-  /** Whether the optional angles of an Other record are unfolded. */
-  wantsAngles: z.boolean(),
-  formationId: z.string(),
-  upperFormationId: z.string(),
-  lowerFormationId: z.string(),
-  /** The record that the formation was carried over from, until the wheel is touched. */
-  formationFrom: z.string().optional(),
-  notes: z.string(),
-  /** By `<type id>/<slot>`, so that changing type and back loses nothing. */
-  custom: z.record(z.string(), z.string()),
-  /** What the record already holds. The form shows it under any type. Custom values are by slot. */
-  held: z.object({
-    angles: z.boolean(),
-    formation: z.boolean(),
-    contact: z.boolean(),
-    custom: z.record(z.string(), z.string()),
-  }),
-  photos: z.array(photoSchema).readonly(),
+  place: placeSchema.optional(),
+  typedPlace: typedPlaceSchema.optional(),
+  /** The station that the record is added to, for as long as it lies there. */
+  station: z.object({ name: z.string(), lat: z.number(), lon: z.number() }).optional(),
+
+  /** Every attribute and formation, whatever the type, so that changing type and back loses nothing. */
+  ...fromKeys(VALUE_KEYS, () => z.string().default("")),
+  /** By `fieldKeyOf`, for the same reason. */
+  custom: z.record(z.string(), z.string()).default({}),
+  /** Whether the type's optional angles are unfolded. */
+  wantsAngles: z.boolean().default(false),
+  /** Whether the dip direction is the 0 that stands in for a horizontal plane's. */
+  isDirectionAssumed: z.boolean().default(false),
+  /** Whether the typed directions are from magnetic north. */
+  isMagnetic: z.boolean().default(false),
+  /** The declination that a stored reading was taken with. A new one's follows its place and date. */
+  declinationDeg: z.number().optional(),
+  /** Whether the typed rake is from the left-hand end of the strike line. */
+  isRakeFromLeft: z.boolean().default(false),
+  /** For each detail that names a side or an end, the dip direction as it was typed at the time. */
+  sidesPickedAt: z.record(z.string(), z.number().optional()).default({}),
+  /** The formations that came from the record before, which are not this record's to keep in its notes. */
+  carried: z.object({ from: z.string(), links: z.record(z.string(), z.string()) }).optional(),
+
+  notes: z.string().default(""),
+  photos: z.array(photoSchema).readonly().default([]),
 });
 
-/** A draft, and what it would be if the user had changed nothing. */
-export const entrySchema = z.object({ draft: draftSchema, untouched: draftSchema });
-
-export type Place = Readonly<z.infer<typeof placeSchema>>;
 export type Draft = Readonly<z.infer<typeof draftSchema>>;
-export type Entry = Readonly<z.infer<typeof entrySchema>>;
 
-function fingerprintOf(draft: Draft): string {
-  const typed = { ...draft, wantsAngles: undefined, formationFrom: undefined };
-  return JSON.stringify(typed, (_, value) => (value === "" && !draft.editing ? undefined : value));
+export interface DraftPair {
+  readonly draft: Draft;
+  /** What the draft would be if the user had changed nothing. */
+  readonly untouched: Draft;
 }
 
-export function isChanged({ draft, untouched }: Entry): boolean {
+export function fieldKeyOf(typeId: string, slot: FieldSlot | string): string {
+  return `${typeId}/${slot}`;
+}
+
+/** Every custom field that has text, under any type. */
+export function filledFields({ custom }: Pick<Draft, "custom">) {
+  return Object.entries(custom)
+    .filter(([, text]) => text.trim() !== "")
+    .map(([key, text]) => ({
+      key,
+      typeId: key.slice(0, -2),
+      slot: Number(key.slice(-1)) as FieldSlot,
+      text,
+    }));
+}
+
+function fingerprintOf(draft: Draft): string {
+  const { typeId, name, time, place, typedPlace, isRakeFromLeft, notes, photos } = draft;
+  const values = [...VALUE_KEYS.map((key) => draft[key]), ...filledFields(draft)];
+  return JSON.stringify([
+    typeId,
+    name,
+    time,
+    place,
+    typedPlace,
+    values,
+    isRakeFromLeft,
+    notes,
+    photos,
+  ]);
+}
+
+export function isChanged({ draft, untouched }: DraftPair): boolean {
   return fingerprintOf(draft) !== fingerprintOf(untouched);
 }
 
-/** Whether the user has begun to describe an outcrop, which ties the draft to its place. */
-export function hasObservation({ draft, untouched }: Entry): boolean {
-  const texts = [draft.dipAmount, draft.dipDirection, draft.notes, ...Object.values(draft.custom)];
-  const namesContact =
+/** Whether the form describes an outcrop, which ties it to its place. */
+export function isDescribed({ draft, untouched }: DraftPair): boolean {
+  return (
+    draft.original !== undefined ||
+    ATTRIBUTE_KEYS.some((key) => draft[key] !== "") ||
     draft.upperFormationId !== untouched.upperFormationId ||
-    draft.lowerFormationId !== untouched.lowerFormationId;
-  return namesContact || draft.photos.length > 0 || texts.some(Boolean);
+    draft.lowerFormationId !== untouched.lowerFormationId ||
+    draft.notes !== "" ||
+    draft.photos.length + filledFields(draft).length > 0
+  );
 }

@@ -1,119 +1,86 @@
+/* What the form starts with, for each way of opening it. */
 import {
+  ATTRIBUTE_KEYS,
   BUILT_IN,
   customKeyOf,
+  describeType,
   FIELD_SLOTS,
   formatPlainNumber,
   NO_FORMATION_ID,
   observedTimeOf,
-  type LatLon,
+  turnedBy,
   type OutcropRecord,
+  type RecordType,
 } from "@outcrop/geology";
-import type { Draft, Place } from "./draft";
+import { FORMATION_ROLES, hasDirection, VALUE_KEYS } from "@outcrop/geology/retype";
+import { draftSchema, fieldKeyOf, fromKeys, type Draft } from "./draft";
+import { asManual, placeOfRecord, type Place } from "./place";
 
-/** What makes a draft a new record. */
-export interface Fresh {
-  readonly recordId: string;
-  readonly name: string;
-  readonly now: Date;
+export function blankDraft(recordId: string, isMagnetic: boolean): Draft {
+  const time = observedTimeOf(new Date());
+  return draftSchema.parse({ recordId, typeId: BUILT_IN.bedding.id, name: "", time, isMagnetic });
 }
 
-export function manualPlaceAt({ lat, lon }: LatLon): Place {
-  return { source: "manual", lat: formatPlainNumber(lat), lon: formatPlainNumber(lon) };
+export function carriedFormations(from: OutcropRecord | undefined, roles = FORMATION_ROLES) {
+  const links = fromKeys(
+    FORMATION_ROLES,
+    (role) => (roles.includes(role) && from?.[role]) || NO_FORMATION_ID,
+  );
+  return { ...links, carried: from && { from: from.name, links } };
 }
 
-/** Six places are a tenth of a metre, which is finer than any finger. */
-export function pressedPlaceAt({ lat, lon }: LatLon): Place {
-  return manualPlaceAt({ lat: Number(lat.toFixed(6)), lon: Number(lon.toFixed(6)) });
+/** The next place is in the last record's formation, unless that record lay on a boundary. */
+export function formationsAfter(last: OutcropRecord | undefined, lastType: RecordType) {
+  return carriedFormations(describeType(lastType).isBoundary ? undefined : last, ["formationId"]);
 }
 
-function placeOf(record: OutcropRecord): Place {
-  const { locationSource: source, lat, lon, accuracyM } = record;
-  return source === "manual" ? manualPlaceAt(record) : { source, lat, lon, accuracyM };
+/** The new record is entered here, so the source of its position is known. */
+export function placeSharedWith(record: OutcropRecord): Place {
+  const place = placeOfRecord(record);
+  return place.source === "gps" && !record.origin ? place : asManual(place);
 }
 
-/** Starts from the last record's type, and from its formation unless the unit has probably changed. */
-export function draftAfter(
-  last: OutcropRecord | undefined,
-  { recordId, name, now }: Fresh,
-  place: Place = { source: "pending" },
-): Draft {
-  const crossedBoundary =
-    last?.typeId === BUILT_IN.contact.id || last?.typeId === BUILT_IN.fault.id;
-  const formationId = crossedBoundary ? undefined : last?.formationId;
-  return {
-    recordId,
-    typeId: last?.typeId ?? BUILT_IN.bedding.id,
-    name,
-    time: observedTimeOf(now),
-    place,
-    dipAmount: "",
-    dipDirection: "",
-    overturned: false,
-    wantsAngles: false,
-    formationId: formationId ?? NO_FORMATION_ID,
-    upperFormationId: NO_FORMATION_ID,
-    lowerFormationId: NO_FORMATION_ID,
-    formationFrom: formationId === undefined ? undefined : last?.name,
-    notes: "",
-    custom: {},
-    held: { angles: false, formation: false, contact: false, custom: {} },
-    photos: [],
-  };
-}
-
-function formationsOf(record: OutcropRecord) {
-  return {
-    formationId: record.formationId ?? NO_FORMATION_ID,
-    upperFormationId: record.upperFormationId ?? NO_FORMATION_ID,
-    lowerFormationId: record.lowerFormationId ?? NO_FORMATION_ID,
-  };
-}
-
-/** For "Save and add another": the same place, type and formations, and the rest afresh. */
-export function draftBeside(saved: OutcropRecord, fresh: Fresh): Draft {
-  return { ...draftAfter(saved, fresh, placeOf(saved)), ...formationsOf(saved) };
-}
-
-export function draftEditing(record: OutcropRecord): Draft {
-  const { observedAt, utcOffsetMinutes, createdAt, updatedAt } = record;
-  const custom = FIELD_SLOTS.flatMap((slot) => {
-    const value = record[customKeyOf(slot)];
-    return value === undefined ? [] : [[slot, value] as const];
-  });
+/** A reading shows as it was taken. `isMagnetic` is for one that the record does not have yet. */
+export function draftEditing(record: OutcropRecord, type: RecordType, isMagnetic: boolean): Draft {
+  const { observedAt, utcOffsetMinutes, createdAt, updatedAt, origin, declinationDeg } = record;
+  const read = turnedBy(record, -(declinationDeg ?? 0));
+  const slots = FIELD_SLOTS.filter((slot) => record[customKeyOf(slot)] !== undefined);
+  const keys = VALUE_KEYS.filter((key) => record[key] !== undefined);
   return {
     recordId: record.id,
-    editing: { createdAt, updatedAt },
-    typeId: record.typeId,
+    editing: { createdAt, updatedAt, origin },
+    original: { typeId: type.id, keys: [...keys, ...slots.map(customKeyOf)] },
+    typeId: type.id,
     name: record.name,
     time: { observedAt, utcOffsetMinutes },
-    place: placeOf(record),
-    dipAmount: formatPlainNumber(record.dipAmount),
-    dipDirection: formatPlainNumber(record.dipDirection),
-    overturned: record.wayUp === "overturned",
+    place: placeOfRecord(record),
+    ...fromKeys(VALUE_KEYS, (key) => {
+      const value = read[key];
+      return typeof value === "string" ? value : formatPlainNumber(value);
+    }),
+    custom: Object.fromEntries(
+      slots.map((slot) => [fieldKeyOf(type.id, slot), record[customKeyOf(slot)] ?? ""]),
+    ),
     wantsAngles: false,
-    ...formationsOf(record),
+    isDirectionAssumed: record.dipAmount === 0 && record.dipDirection === 0,
+    isMagnetic: hasDirection(record) ? declinationDeg !== undefined : isMagnetic,
+    declinationDeg,
+    isRakeFromLeft: false,
+    sidesPickedAt: fromKeys(ATTRIBUTE_KEYS, () => (read.dipAmount ? read.dipDirection : undefined)),
     notes: record.notes ?? "",
-    custom: {},
-    held: {
-      angles: record.dipAmount !== undefined,
-      formation: record.formationId !== undefined,
-      contact: (record.upperFormationId ?? record.lowerFormationId) !== undefined,
-      custom: Object.fromEntries(custom),
-    },
     photos: record.photos ?? [],
   };
 }
 
-export function draftDuplicating(record: OutcropRecord, { recordId, name, now }: Fresh): Draft {
-  // The copy is entered here, so it cannot claim to be imported.
-  const place = record.locationSource === "none" ? manualPlaceAt(record) : placeOf(record);
+/** The record's values and place, with the blank draft's id and time, and no photos. */
+export function draftDuplicating(record: OutcropRecord, type: RecordType, blank: Draft): Draft {
+  const { recordId, time, photos, isMagnetic } = blank;
   return {
-    ...draftEditing(record),
+    ...draftEditing(record, type, isMagnetic),
     recordId,
     editing: undefined,
-    name,
-    time: observedTimeOf(now),
-    place,
-    photos: [],
+    time,
+    place: placeSharedWith(record),
+    photos,
   };
 }

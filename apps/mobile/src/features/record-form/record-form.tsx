@@ -1,103 +1,136 @@
+import { describeType } from "@outcrop/geology";
 import { Button } from "@outcrop/ui/button";
-import { Notice } from "@outcrop/ui/notice";
 import { ScrollingForm } from "@outcrop/ui/screen";
 import { Text } from "@outcrop/ui/text";
-import { useEffect, useRef } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useWindowDimensions, View, type ScrollView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PanelHeader } from "../../components/panel-header";
-import { AngleEntry } from "./components/angle-entry";
+import { AngleInputs } from "./components/angle-inputs";
 import { CustomInput } from "./components/custom-input";
-import { ContactWheels, FormationWheel } from "./components/formation-wheels";
+import { DetailInputs } from "./components/detail-inputs";
+import { FormationWheels } from "./components/formation-wheels";
 import { LocationCard } from "./components/location-card";
-import { PhotoStrip } from "./components/photo-strip";
+import { PhotoButtons, PhotoStrip, useCameraAccess } from "./components/photo-inputs";
 import { NameInput, NotesInput, TimeInput, TypePicker } from "./components/plain-inputs";
+import { RoseCard } from "./components/rose-card";
 import { SaveBar } from "./components/save-bar";
-import { SymbolPreview } from "./components/symbol-preview";
-import { shownInputs } from "./draft-values";
-import { useDraft, useDraftType, useFormSession, useFormState, useProblem } from "./use-form";
+import { StationMoveDialog } from "./components/station-move-dialog";
+import { inputProblems } from "./draft-problems";
+import { formLayoutOf, type FormLayout } from "./form-layout";
+import { useDraftType, useFormSession, useOpenForm, useShownInputs } from "./use-form";
 
-const TWO_COLUMNS_FROM_DP = 480;
+interface InputsProps {
+  readonly layout: FormLayout;
+  readonly formScrolls: boolean;
+}
 
-function Inputs({ widthDp }: { readonly widthDp: number }) {
-  const { change } = useFormSession();
-  const type = useDraftType();
-  const shown = shownInputs(
-    useDraft(({ held, wantsAngles }) => ({ held, wantsAngles })),
-    type,
+function Measurements({ layout }: Pick<InputsProps, "layout">) {
+  const { unfoldAngles } = useFormSession();
+  const { optionalAngles } = describeType(useDraftType());
+  const { isWide, anglesDp } = layout;
+  if (useShownInputs().pairs.length === 0) {
+    return (
+      optionalAngles && (
+        <Button label="Add a measurement" icon="plus" variant="tonal" onPress={unfoldAngles} />
+      )
+    );
+  }
+  return (
+    <View
+      className={`gap-1.5 ${isWide ? "flex-row" : ""}`}
+      style={isWide && { minHeight: anglesDp }}
+    >
+      <View className={isWide ? "flex-[47]" : ""}>
+        <RoseCard layout={layout} />
+      </View>
+      <View className={isWide ? "min-w-69 flex-[53]" : ""}>
+        <AngleInputs />
+      </View>
+    </View>
   );
-  const isWide = widthDp >= TWO_COLUMNS_FROM_DP;
-  const roseDp = Math.round(Math.min(widthDp * 0.33, useWindowDimensions().height * 0.3));
-  const pair = isWide ? "flex-row gap-1.5" : "gap-1.5";
-  const half = isWide ? "flex-1" : "";
+}
+
+function Inputs({ layout, formScrolls }: InputsProps) {
+  const { roles, slots } = useShownInputs();
+  const camera = useCameraAccess();
+  const { isWide, hasTimeBesideName, wheelsDp } = layout;
+  const hasRoomBesideWheel = isWide && roles.length === 1;
+  const row = isWide ? "flex-row gap-1.5" : "gap-1.5";
 
   return (
-    <View className="grow gap-1.5 px-4">
-      <Notice tone="accent" text={useFormState("news")} />
-      <TypePicker />
+    <View className="gap-1.5 px-4">
+      <TypePicker perRow={layout.typesPerRow} />
       <View className="flex-row items-start gap-1.5">
-        <View className="flex-1">
-          <NameInput />
-        </View>
-        <View className={isWide ? "flex-1" : "w-54"}>
-          <TimeInput />
-        </View>
+        <NameInput />
+        {hasTimeBesideName && <TimeInput className="w-52" />}
+        <PhotoButtons camera={camera} />
       </View>
-      {shown.angles && (
-        <View className={`${pair} ${isWide ? "max-h-[480px] grow-[3]" : ""}`}>
-          <View className={half}>
-            <SymbolPreview roseDp={isWide ? roseDp : undefined} />
-          </View>
-          <View className={half}>
-            <AngleEntry />
-          </View>
+      <PhotoStrip camera={camera} />
+      <Measurements layout={layout} />
+      <DetailInputs isWide={isWide} />
+      <View className={row} style={isWide && { minHeight: wheelsDp }}>
+        <View className={isWide ? "flex-[47]" : ""}>
+          <FormationWheels isWide={isWide} needsTap={formScrolls} />
         </View>
-      )}
-      {!shown.angles && type.kind === "other" && (
-        <Button
-          label="Add a measurement"
-          icon="plus"
-          variant="tonal"
-          onPress={() => change({ wantsAngles: true })}
-        />
-      )}
-      {shown.contact && <ContactWheels />}
-      <View className={`${pair} ${isWide ? "max-h-[260px] grow" : ""}`}>
-        {shown.formation && (
-          <View className={half}>
-            <FormationWheel />
-          </View>
-        )}
-        <View className={half}>
-          <NotesInput />
-        </View>
+        {hasRoomBesideWheel && <NotesInput className="min-w-69 flex-[53]" />}
       </View>
-      {shown.slots.map((slot) => (
+      {slots.map((slot) => (
         <CustomInput key={slot} slot={slot} />
       ))}
-      <LocationCard />
-      <PhotoStrip />
+      <View className={row}>
+        {!hasRoomBesideWheel && <NotesInput className={isWide ? "flex-[2]" : "min-h-24"} />}
+        <LocationCard isWide={isWide} />
+      </View>
+      {!hasTimeBesideName && <TimeInput />}
+    </View>
+  );
+}
+
+function ScrollingInputs({ layout }: Pick<InputsProps, "layout">) {
+  const { store } = useFormSession();
+  const type = useDraftType();
+  const refusals = useOpenForm((form) => form.refusals);
+  const scroller = useRef<ScrollView>(null);
+  const [roomDp, setRoomDp] = useState(Infinity);
+  const [contentDp, setContentDp] = useState(0);
+
+  // The name and the angles are at the top, and the notes and custom fields at the end.
+  const revealProblem = useEffectEvent(() => {
+    const form = store.getState();
+    const problems = form ? Object.entries(inputProblems(form, type)) : [];
+    const [input] = problems.find(([, problem]) => problem) ?? [];
+    if (input === "notes" || input?.startsWith("custom")) scroller.current?.scrollToEnd();
+    else if (input) scroller.current?.scrollTo({ y: 0 });
+  });
+  useEffect(() => {
+    if (refusals > 0) revealProblem();
+  }, [refusals]);
+
+  return (
+    <View className="flex-1" onLayout={({ nativeEvent }) => setRoomDp(nativeEvent.layout.height)}>
+      <ScrollingForm scrollRef={scroller}>
+        <View onLayout={({ nativeEvent }) => setContentDp(nativeEvent.layout.height)}>
+          <Inputs layout={layout} formScrolls={contentDp > roomDp + 1} />
+        </View>
+      </ScrollingForm>
     </View>
   );
 }
 
 export function RecordForm({ widthDp }: { readonly widthDp: number }) {
   const { cancel } = useFormSession();
-  const { recordId, editing } = useDraft((draft) => ({
+  const { recordId, isEdit, savedName } = useOpenForm(({ draft, ...form }) => ({
     recordId: draft.recordId,
-    editing: draft.editing,
+    isEdit: draft.editing !== undefined,
+    savedName: form.savedName,
   }));
-  const savedName = useFormState("savedName");
-  const scroller = useRef<ScrollView>(null);
-  const isPending = useDraft(({ place }) => place.source === "pending");
-  const lacksPosition = useProblem("lat") !== undefined && isPending;
-
-  useEffect(() => {
-    if (lacksPosition) scroller.current?.scrollToEnd();
-  }, [lacksPosition]);
+  const { top, bottom } = useSafeAreaInsets();
+  const layout = formLayoutOf(widthDp, useWindowDimensions().height - top - bottom);
 
   return (
     <View role="form" aria-label="Record" className="flex-1">
-      <PanelHeader title={editing ? "Edit record" : "New record"}>
+      <PanelHeader title={isEdit ? "Edit record" : "New record"}>
         {savedName !== undefined && (
           <Text
             role="status"
@@ -111,10 +144,9 @@ export function RecordForm({ widthDp }: { readonly widthDp: number }) {
         )}
         <Button label="Cancel" variant="link" onPress={() => cancel()} />
       </PanelHeader>
-      <ScrollingForm key={recordId} scrollRef={scroller}>
-        <Inputs widthDp={widthDp} />
-      </ScrollingForm>
-      <SaveBar />
+      <ScrollingInputs key={recordId} layout={layout} />
+      <SaveBar isWide={layout.isWide} />
+      <StationMoveDialog />
     </View>
   );
 }

@@ -1,12 +1,16 @@
-import { parseTypedNumber, type RecordInput } from "@outcrop/geology";
+import { ATTRIBUTE_KEYS, parseTypedNumber } from "@outcrop/geology";
 import { createContext, use } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { useRecordTypes } from "../../state/record-types";
 import type { Draft } from "./draft";
-import { draftProblems, latLonOfPlace, previewOf } from "./draft-values";
+import { draftProblems, type FormInput } from "./draft-problems";
+import { previewOf } from "./draft-values";
+import { currentPlace } from "./place";
+import { sideQuestion } from "./reading";
 import type { FormSession } from "./session/form-session";
-import type { FormState } from "./session/form-state";
+import type { OpenForm } from "./session/form-state";
+import { shownInputs } from "./shown-inputs";
 
 export const FormSessionContext = createContext<FormSession | undefined>(undefined);
 
@@ -16,63 +20,83 @@ export function useFormSession(): FormSession {
   return session;
 }
 
-export function useFormState<Key extends keyof FormState>(key: Key): FormState[Key] {
-  return useStore(useFormSession().store, (state) => state[key]);
+function useIfOpen<Value>(select: (form: OpenForm) => Value): Value | undefined {
+  return useStore(
+    useFormSession().store,
+    useShallow((form) => form && select(form)),
+  );
+}
+
+export function useIsFormOpen(): boolean {
+  return useIfOpen(() => true) ?? false;
+}
+
+export function useIsPlacing(): boolean {
+  return useIfOpen(({ phase }) => phase.name === "placing") ?? false;
+}
+
+export function usePhase() {
+  return useIfOpen(({ phase }) => phase);
+}
+
+/** The record in the form, as far as the map can draw it. */
+export function useFormPreview() {
+  const { typeOf } = useRecordTypes();
+  const draft = useIfOpen((form) => form.draft);
+  const place = draft && currentPlace(draft);
+  if (!place) return undefined;
+  return {
+    plotted: { ...previewOf(draft, typeOf(draft.typeId)), lat: place.lat, lon: place.lon },
+    replacesId: draft.editing && draft.recordId,
+  };
+}
+
+export function useFormPlace() {
+  return useIfOpen(({ draft }) => {
+    const place = currentPlace(draft);
+    return place && { lat: place.lat, lon: place.lon, isTyped: draft.typedPlace !== undefined };
+  });
 }
 
 /**
- * Part of the draft, for the components of an open form. Each takes only what it shows, so that
+ * Part of the state, for the components of an open form. Each takes only what it shows, so that
  * a key press renders the angles and nothing else.
  */
+export function useOpenForm<Value>(select: (form: OpenForm) => Value): Value {
+  // It is `undefined` only for a component that is about to unmount, and does not render again.
+  return useIfOpen(select) as Value;
+}
+
 export function useDraft<Value>(select: (draft: Draft) => Value): Value {
-  // When the form closes this runs once more, for a component that is about to unmount.
-  return useStore(
-    useFormSession().store,
-    useShallow(({ entry }) => entry && select(entry.draft)),
-  ) as Value;
+  return useOpenForm(({ draft }) => select(draft));
 }
 
 export function useDraftType() {
   return useRecordTypes().typeOf(useDraft(({ typeId }) => typeId));
 }
 
-/** An angle out of range shows as it is typed. Other problems wait for the first Save. */
-export function useProblem(input: RecordInput): string | undefined {
+export function useShownInputs() {
+  return shownInputs(
+    useDraft(({ original, wantsAngles }) => ({ original, wantsAngles })),
+    useDraftType(),
+  );
+}
+
+/** An angle out of range, and a side to pick, show at once. Other problems wait for the first Save. */
+function showsAtOnce(draft: Draft, input: FormInput): boolean {
+  const key = ATTRIBUTE_KEYS.find((each) => each === input);
+  return !!key && (Number.isFinite(parseTypedNumber(draft[key])) || !!sideQuestion(draft, key));
+}
+
+export function useProblems(inputs: readonly FormInput[]): string[] {
   const type = useDraftType();
-  const hasTriedSaving = useFormState("hasTriedSaving");
-  return useDraft((draft) => {
-    const isTypedAngle =
-      (input === "dipAmount" || input === "dipDirection") &&
-      Number.isFinite(parseTypedNumber(draft[input]));
-    return hasTriedSaving || isTypedAngle ? draftProblems(draft, type)[input]?.message : undefined;
+  return useOpenForm((form) => {
+    const due = inputs.filter((input) => form.refusals > 0 || showsAtOnce(form.draft, input));
+    const problems = due.length > 0 ? draftProblems(form, type) : {};
+    return due.flatMap((input) => problems[input]?.message ?? []);
   });
 }
 
-export function useIsFormOpen(): boolean {
-  return useStore(useFormSession().store, ({ entry }) => entry !== undefined);
-}
-
-export function useIsPlacing(): boolean {
-  return useFormState("isPlacing") === true;
-}
-
-/** The record in the form, as far as the map can draw it. */
-export function useFormPreview() {
-  const { typeOf } = useRecordTypes();
-  const draft = useFormState("entry")?.draft;
-  if (!draft || !latLonOfPlace(draft.place)) return undefined;
-  return {
-    plotted: previewOf(draft, typeOf(draft.typeId)),
-    replacesId: draft.editing && draft.recordId,
-  };
-}
-
-export function useFormPlace() {
-  return useStore(
-    useFormSession().store,
-    useShallow(({ entry }) => {
-      const at = entry && latLonOfPlace(entry.draft.place);
-      return at && { lat: at.lat, lon: at.lon, isTyped: entry.draft.place.source === "manual" };
-    }),
-  );
+export function useProblem(input: FormInput): string | undefined {
+  return useProblems([input])[0];
 }

@@ -3,6 +3,8 @@ import { ScrollView, View } from "react-native";
 import { Pressable } from "../pressable";
 import { Swatch } from "../swatch";
 import { Text } from "../text";
+import { LockHint } from "./lock-hint";
+import { useWheelLock } from "./use-wheel-lock";
 import { WHEEL_HEIGHT_DP, type WheelProps } from "./wheel-props";
 
 const ROW_DP = 48;
@@ -15,10 +17,11 @@ const NEAR_ROWS = 20;
  * A snapping wheel, for the platforms where the system's picker is a drop-down. The value follows
  * the middle row while the wheel turns, so that what shows is always what a Save would store.
  */
-export function Wheel({ label, options, value, onChange }: WheelProps) {
+export function Wheel({ label, options, value, needsTap, onChange }: WheelProps) {
+  const { isLocked, keepFree } = useWheelLock(needsTap);
   const scroller = useRef<ScrollView>(null);
   const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const isHeld = useRef(false);
+  const isDragged = useRef(false);
   const shownIndex = useRef(0);
   const [contentDp, setContentDp] = useState(0);
   const index = Math.max(
@@ -42,10 +45,11 @@ export function Wheel({ label, options, value, onChange }: WheelProps) {
     const middle = Math.max(0, Math.min(options.length - 1, Math.round(offsetDp / ROW_DP)));
     if (middle !== shownIndex.current && middle !== index) onChange(options[middle]!.value);
     shownIndex.current = middle;
+    if (!isLocked) keepFree();
     clearTimeout(settling.current);
     // A browser has no `snapToInterval`.
     settling.current = setTimeout(() => {
-      if (!isHeld.current && Math.abs(offsetDp - middle * ROW_DP) > 1)
+      if (!isDragged.current && Math.abs(offsetDp - middle * ROW_DP) > 1)
         scroller.current?.scrollTo({ y: middle * ROW_DP });
     }, SETTLE_MS);
   }
@@ -53,7 +57,7 @@ export function Wheel({ label, options, value, onChange }: WheelProps) {
   return (
     <View style={{ height: WHEEL_HEIGHT_DP }}>
       <View
-        className="absolute inset-x-2 rounded-[12px] border border-line bg-raised"
+        className={`absolute inset-x-2 rounded-[12px] border bg-raised ${needsTap && !isLocked ? "border-accent" : "border-line"}`}
         style={{ top: END_DP + 2, height: ROW_DP - 4 }}
       />
       <ScrollView
@@ -61,12 +65,16 @@ export function Wheel({ label, options, value, onChange }: WheelProps) {
         role="radiogroup"
         aria-label={label}
         nestedScrollEnabled
+        scrollEnabled={!isLocked}
+        // In a browser, a list that cannot scroll would keep the page from scrolling too.
+        className="web:touch-pan-y!"
+        keyboardShouldPersistTaps="handled"
         snapToInterval={ROW_DP}
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={16}
         onContentSizeChange={(_, height) => setContentDp(height)}
-        onScrollBeginDrag={() => (isHeld.current = true)}
-        onScrollEndDrag={() => (isHeld.current = false)}
+        onScrollBeginDrag={() => (isDragged.current = true)}
+        onScrollEndDrag={() => (isDragged.current = false)}
         onScroll={(event) => follow(event.nativeEvent.contentOffset.y)}
         contentContainerStyle={{ height: options.length * ROW_DP + 2 * END_DP }}
       >
@@ -80,7 +88,10 @@ export function Wheel({ label, options, value, onChange }: WheelProps) {
               aria-checked={isOn}
               // Tabbing through the other rows would scroll them to the middle, and choose them.
               tabIndex={isOn ? 0 : -1}
-              onPress={() => onChange(option.value)}
+              onPress={() => {
+                keepFree();
+                onChange(option.value);
+              }}
               className="absolute inset-x-0 flex-row items-center justify-center gap-2 px-4"
               style={{ top: END_DP + (first + offset) * ROW_DP, height: ROW_DP }}
             >
@@ -97,6 +108,7 @@ export function Wheel({ label, options, value, onChange }: WheelProps) {
           );
         })}
       </ScrollView>
+      {isLocked && options.length > 2 && <LockHint />}
     </View>
   );
 }

@@ -1,93 +1,243 @@
-import { expect, test } from "@jest/globals";
-import { BUILT_IN } from "@outcrop/geology";
-import { changedCustom, changedType, previewOf, recordOf } from "../draft-values";
-import { afterKey, BACKSPACE } from "../keypad-entry";
-import { draftAfter, draftDuplicating, draftEditing } from "../new-drafts";
+import { describe, expect, test } from "@jest/globals";
+import { indexRecords, nameKey } from "@outcrop/geology";
+import { changedCustom, contactAt, withoutDisplaced } from "../draft-changes";
+import { draftHints } from "../draft-problems";
+import { afterKey, BACKSPACE } from "../keypad-keys";
+import { draftDuplicating, formationsAfter } from "../new-drafts";
+import { storedFormSchema } from "../stored-form";
+import {
+  after,
+  as,
+  BLANK,
+  editing,
+  FORMATIONS,
+  NOW,
+  problemsOf,
+  saved,
+  typed,
+  typeOf,
+} from "./support/drafts";
 
-const now = new Date("2027-06-14T15:05:00Z");
-const fresh = { recordId: "new", name: "NR-002", now };
-const blank = draftAfter(undefined, fresh, { source: "gps", lat: 1, lon: 2 });
-const saved = (draft, type = BUILT_IN[draft.typeId]) => recordOf(draft, type, "ridge", now);
-const retyped = (draft, typeId) => ({ ...draft, ...changedType(draft, typeId) });
-
-const IMPORTED = {
+const STORED = {
   id: "7",
   areaId: "ridge",
-  typeId: "other",
-  name: "Hinge",
+  name: "NR-001",
   lat: 1,
   lon: 2,
-  locationSource: "none",
-  dipAmount: 0,
-  dipDirection: 0,
-  upperFormationId: "a",
-  custom4: "tight",
-  photos: [{ id: "p" }],
+  locationSource: "gps",
+  accuracyM: 4,
+  elevationM: 1482.5,
+  elevationDatum: "ellipsoid",
   createdAt: "2020-01-01T00:00:00.000Z",
-  updatedAt: now.toISOString(),
+  updatedAt: NOW,
 };
+const PLANE = { dipAmount: 60, dipDirection: 120 };
+const IMPORTED = {
+  ...STORED,
+  typeId: "other",
+  locationSource: "none",
+  origin: { kind: "import", name: "old.csv" },
+  plunge: 20,
+  trend: 357,
+  upperFormationId: "Mancos",
+  custom4: "tight",
+  photos: [{ id: "p", recordId: "7", localUri: "p.jpg", takenAt: NOW, width: 4, height: 3 }],
+};
+const FAULT = {
+  ...STORED,
+  ...PLANE,
+  typeId: "fault",
+  sense: "normal",
+  rake: 135,
+  certainty: "inferred",
+  declinationDeg: 9.8,
+};
+const CONTACT = {
+  ...STORED,
+  ...PLANE,
+  typeId: "contact",
+  upperFormationId: "Mancos",
+  lowerFormationId: "Dakota",
+};
+const VEIN = { ...STORED, typeId: "vein", custom1: "Calcite", custom2: "3 cm" };
+
+const throughDisk = (form) => storedFormSchema.parse(JSON.parse(JSON.stringify(form))).draft;
 
 test.each([
-  ["", undefined],
-  ["0", 0],
-  ["1,5", 1.5],
-])("a dip typed as %p is saved as %p", (dipAmount, value) => {
-  expect(saved({ ...blank, dipAmount }).dipAmount).toBe(value);
-});
+  IMPORTED,
+  FAULT,
+  { ...FAULT, dipAmount: 90, sense: "reverse" },
+  { ...CONTACT, contactKind: "intrusive", wayUp: "overturned", notes: "Baked" },
+  { ...STORED, typeId: "bedding", dipAmount: 0, dipDirection: 0 },
+  { ...STORED, typeId: "hinge", plunge: 0, trend: 3, declinationDeg: 9.8 },
+  VEIN,
+])(
+  "an edit of a $typeId that changes nothing keeps every value, through a force-quit too",
+  (record) => {
+    const draft = throughDisk({ draft: editing(record, true), untouched: BLANK });
+    expect([problemsOf(draft), saved(draft)]).toEqual([[], record]);
+  },
+);
 
-test("an edit that changes nothing keeps every value, even those that its type would not show", () => {
-  expect(saved(draftEditing(IMPORTED))).toEqual(IMPORTED);
-});
-
-test("a duplicate has the values and place, with the next name, the time now and no photos", () => {
-  expect(saved(draftDuplicating(IMPORTED, fresh))).toMatchObject({
+test("a duplicate has the values and place, but no photos, and was not imported", () => {
+  expect(saved(draftDuplicating(IMPORTED, typeOf("other"), BLANK))).toMatchObject({
     id: "new",
-    name: "NR-002",
     lat: 1,
+    locationSource: "manual",
+    trend: 357,
     custom4: "tight",
-    observedAt: now.toISOString(),
     photos: undefined,
+    origin: undefined,
   });
 });
 
-test("what the form hides is not saved, and is still there on changing back", () => {
-  const vein = { id: "vein", kind: "custom", planar: false, fields: [{ slot: 1, kind: "number" }] };
-  const asVein = retyped(
-    { ...blank, dipAmount: "30", dipDirection: "120", formationId: "a", upperFormationId: "b" },
-    "vein",
-  );
-  const asContact = retyped({ ...asVein, ...changedCustom(asVein, 1, "1,5") }, "contact");
-  expect(saved(asContact)).toMatchObject({
-    dipAmount: 30,
-    formationId: undefined,
-    upperFormationId: "b",
+describe("a change of type", () => {
+  test("moves a contact's units into a bed's notes", () => {
+    expect(saved(as("bedding", editing(CONTACT)))).toEqual({
+      ...STORED,
+      ...PLANE,
+      typeId: "bedding",
+      notes: "Upper formation: Mancos\nLower formation: Dakota",
+    });
   });
-  expect(saved(asContact)).not.toHaveProperty("custom1");
-  expect(saved(retyped(asContact, "vein"), vein)).toMatchObject({
-    custom1: "1.5",
-    formationId: "a",
-    upperFormationId: undefined,
+
+  test("shows no value under another's label, and loses nothing on changing back", () => {
+    const sample = as("sample", editing(VEIN));
+    expect(saved(sample)).toEqual({
+      ...STORED,
+      typeId: "sample",
+      custom3: "3 cm",
+      notes: "Mineral: Calcite",
+    });
+    expect(saved(as("vein", sample))).toEqual(VEIN);
   });
-  expect(saved(asVein, vein)).not.toHaveProperty("dipAmount");
+
+  test("notes what was typed in a new record, unless the user leaves it out", () => {
+    const joint = as(
+      "joint",
+      as(
+        "fault",
+        after(typed(as("vein"), { dipAmount: "9", dipDirection: "8" }), changedCustom, 1, "Quartz"),
+      ),
+    );
+    const withSense = typed(joint, { sense: "normal" });
+    expect(saved(withSense)).toMatchObject({
+      sense: undefined,
+      notes: "Sense: Normal\nMineral: Quartz",
+    });
+    expect(saved(after(withSense, withoutDisplaced, typeOf("joint")))).toMatchObject({
+      dipAmount: 9,
+      notes: undefined,
+    });
+  });
 });
 
 test.each([
-  ["bedding", "a"],
-  ["joint", "a"],
-  ["fault", ""],
-  ["contact", ""],
-])("after a %s in formation a, the wheel starts at %p", (typeId, formationId) => {
-  expect(draftAfter({ typeId, formationId: "a", overturned: true }, fresh)).toMatchObject({
-    typeId,
-    formationId,
-    overturned: false,
+  ["Dakota", "top", "Mancos", "Dakota"],
+  ["Dakota", "base", "Dakota", "Morrison"],
+  ["Mancos", "top", undefined, "Mancos"],
+  ["Morrison", "base", "Morrison", undefined],
+])("%s's %s has %s over %s", (formationId, edge, upperFormationId, lowerFormationId) => {
+  expect(
+    saved(after(as("contact", { ...BLANK, formationId }), contactAt, edge, FORMATIONS)),
+  ).toMatchObject({
+    upperFormationId,
+    lowerFormationId,
+    formationId: undefined,
+    notes: undefined,
   });
 });
 
-test("the preview implies no orientation while an angle is wrong", () => {
-  expect(
-    previewOf({ ...blank, dipAmount: "30", dipDirection: "400" }, BUILT_IN.bedding).dipDirection,
-  ).toBeUndefined();
+test.each([
+  ["bedding", "Dakota"],
+  ["joint", "Dakota"],
+  ["fault", undefined],
+  ["contact", undefined],
+])(
+  "after a %s in Dakota the next place is in %p, and no note says so of a contact",
+  (typeId, formationId) => {
+    const next = {
+      ...BLANK,
+      ...formationsAfter({ name: "NR-001", formationId: "Dakota" }, typeOf(typeId)),
+    };
+    expect([saved(next).formationId, saved(as("contact", next)).notes]).toEqual([
+      formationId,
+      undefined,
+    ]);
+  },
+);
+
+test.each([
+  [{ name: "nr-001 " }, /nr-001 is already in use/],
+  [{ time: { observedAt: "2999-01-01T00:00:00.000Z" } }, /in the future/],
+  [{ typeId: "contact", upperFormationId: "Dakota", lowerFormationId: "Dakota" }, /with itself/],
+  [
+    { typeId: "fault", dipAmount: "60", dipDirection: "120", sense: "normal", rake: "5" },
+    /rules out/,
+  ],
+  [{ isMagnetic: true, time: { observedAt: "2012-01-01T00:00:00.000Z" } }, /for 2012/],
+])("%j gets a hint, and can still be saved", (change, words) => {
+  const draft = { ...BLANK, ...change };
+  const byName = indexRecords([FAULT], ({ name }) => nameKey(name));
+  expect(draftHints({ draft, untouched: BLANK }, typeOf(draft.typeId), byName)).toEqual([
+    expect.stringMatching(words),
+  ]);
+  expect(problemsOf(draft)).toEqual([]);
+});
+
+describe("a form stored in format 1", () => {
+  const OLD = {
+    recordId: "7",
+    typeId: "bedding",
+    name: "NR-001",
+    time: {},
+    place: { source: "manual", lat: "33 54 S", lon: "151,2" },
+    dipAmount: "60",
+    dipDirection: "120",
+    overturned: true,
+    wantsAngles: false,
+    formationId: "",
+    upperFormationId: "",
+    lowerFormationId: "",
+    notes: "Ripples",
+    custom: {},
+    held: { angles: false, formation: false, contact: false, custom: {} },
+    photos: [{ ...IMPORTED.photos[0], localUri: "areas/ridge/photos/p.jpg" }],
+  };
+  const upgraded = (draft) => throughDisk({ draft, untouched: draft });
+
+  test("keeps its typed position, way up and photos", () => {
+    expect(saved(upgraded(OLD))).toMatchObject({
+      ...PLANE,
+      lat: -33.9,
+      lon: 151.2,
+      wayUp: "overturned",
+      notes: "Ripples",
+      photos: IMPORTED.photos,
+    });
+  });
+
+  test("keeps all that an imported record came with", () => {
+    const draft = upgraded({
+      ...OLD,
+      typeId: "other",
+      editing: { createdAt: STORED.createdAt, updatedAt: NOW },
+      place: { source: "none", lat: 1, lon: 2 },
+      held: { ...OLD.held, angles: true, custom: { 4: "tight" } },
+    });
+    expect(saved(draft)).toMatchObject({
+      ...PLANE,
+      custom4: "tight",
+      notes: "Ripples",
+      origin: { kind: "import" },
+      createdAt: STORED.createdAt,
+    });
+  });
+
+  test("loses only its position to a fix that was not a number", () => {
+    const draft = upgraded({ ...OLD, place: { source: "gps", lat: NaN, lon: NaN } });
+    expect([draft.place, draft.dipAmount]).toEqual([undefined, "60"]);
+  });
 });
 
 test.each([

@@ -13,26 +13,26 @@ beforeEach(async () => {
 });
 
 test("a Save that waits for a better fix does not store a half-typed correction", async () => {
-  app.form.change({ dipAmount: "4" });
+  app.form.setValue("dipAmount", "4");
   await wait(11_000);
   expect(app.records()).toEqual([]);
-  expect(app.state().error).toMatch(/^Not saved yet/);
-  app.form.change({ dipAmount: "45" });
+  expect(app.state().phase.reason).toMatch(/^Not saved yet/);
+  app.form.setValue("dipAmount", "45");
   await app.save();
   expect(app.records()).toMatchObject([{ dipAmount: 45 }]);
 });
 
 test("a Save that waits for a better fix does not close the form behind the camera", async () => {
   camera.answer = () => new Promise((resolve) => setTimeout(resolve, 15_000, camera.shoot()));
-  void app.form.photos.take();
+  void app.form.takePhoto();
   await wait(16_000);
   await app.save();
   expect(app.records()).toMatchObject([{ dipAmount: 30, photos: [{ width: 4032 }] }]);
 });
 
 test("a key that lands after Save has begun is not stored in that record", async () => {
-  app.form.saveNow();
-  app.form.change({ dipAmount: "8" });
+  app.form.keepPlace();
+  app.form.setValue("dipAmount", "8");
   await wait();
   expect(app.records()).toMatchObject([{ dipAmount: 30 }]);
 });

@@ -1,12 +1,11 @@
 import { Button } from "@outcrop/ui/button";
 import { Dialog } from "@outcrop/ui/dialog";
 import { Text } from "@outcrop/ui/text";
-import { useFormSession, useFormState } from "../use-form";
+import { useFormSession, usePhase } from "../use-form";
 
 export function DiscardDialog() {
-  const { store, discard } = useFormSession();
-  const keepEditing = () => store.setState({ afterDiscard: undefined });
-  if (!useFormState("afterDiscard")) return null;
+  const { keepEditing, discard } = useFormSession();
+  if (usePhase()?.name !== "asking-to-discard") return null;
   return (
     <Dialog
       title="Discard your changes?"

@@ -1,30 +1,33 @@
-import { Button, IconButton } from "@outcrop/ui/button";
+import { capitalised, NO_FORMATION, type FormationRole } from "@outcrop/geology";
+import { ROLE_LABELS } from "@outcrop/geology/retype";
+import { IconButton } from "@outcrop/ui/button";
+import { Pressable } from "@outcrop/ui/pressable";
 import { Text } from "@outcrop/ui/text";
-import { Wheel } from "@outcrop/ui/wheel";
-import { NO_FORMATION, type FormationLinks } from "@outcrop/geology";
+import { Wheel, type WheelProps } from "@outcrop/ui/wheel";
 import { useState } from "react";
 import { View } from "react-native";
 import { useAreaData } from "../../../state/open-area-context";
 import { FormationDialog } from "../../formations/formation-dialog";
-import { useDraft, useFormSession } from "../use-form";
+import { useDraft, useFormSession, useShownInputs } from "../use-form";
+import { SmallButton } from "./small-button";
 
-interface WheelCardProps {
-  readonly link: keyof FormationLinks;
-  readonly label: string;
+interface WheelCardProps extends Pick<WheelProps, "needsTap"> {
+  readonly role: FormationRole;
   readonly hint?: string;
 }
 
-function WheelCard({ link, label, hint }: WheelCardProps) {
-  const { change } = useFormSession();
+function WheelCard({ role, hint, needsTap }: WheelCardProps) {
+  const { setFormation, setWheelTurning } = useFormSession();
   const formations = useAreaData("formations");
-  const value = useDraft((draft) => draft[link]);
+  const value = useDraft((draft) => draft[role]);
   const [isAdding, setIsAdding] = useState(false);
+  const label = ROLE_LABELS[role];
   const options = [NO_FORMATION, ...formations].map(({ id, name, colorHex }) => ({
     value: id,
     label: name,
     color: colorHex,
   }));
-  const choose = (id: string) => change({ [link]: id, formationFrom: undefined });
+  const choose = (id: string) => setFormation(role, id);
 
   return (
     <View className="grow overflow-hidden rounded-large bg-surface">
@@ -38,7 +41,14 @@ function WheelCard({ link, label, hint }: WheelCardProps) {
         {hint ? `${label} · ${hint}` : label}
       </Text>
       <View className="grow justify-center">
-        <Wheel label={label} options={options} value={value} onChange={choose} />
+        <Wheel
+          label={label}
+          options={options}
+          value={value}
+          needsTap={needsTap}
+          onChange={choose}
+          onTurningChange={(isTurning) => setWheelTurning(role, isTurning)}
+        />
       </View>
       <View className="absolute right-0 top-0">
         <IconButton
@@ -53,29 +63,63 @@ function WheelCard({ link, label, hint }: WheelCardProps) {
   );
 }
 
-export function FormationWheel() {
-  const from = useDraft(({ formationFrom }) => formationFrom);
-  return <WheelCard link="formationId" label="Formation" hint={from && `same as ${from}`} />;
+/** With a unit carried over, one tap fills both wheels from the stratigraphic order. */
+function ContactButtons({ isWide }: { readonly isWide: boolean }) {
+  const { setContactAt, swap } = useFormSession();
+  const unit = useAreaData("formationsById").get(useDraft((draft) => draft.formationId));
+  const edgeButton = (edge: "top" | "base") =>
+    unit && (
+      <Pressable
+        onPress={() => setContactAt(edge)}
+        className="flex-1 items-center justify-center rounded-large bg-accent-wash px-2"
+      >
+        <Text variant="label" tone="accent" numberOfLines={2} className="max-w-full text-center">
+          {`${capitalised(edge)} of ${unit.name}`}
+        </Text>
+      </Pressable>
+    );
+  return (
+    <View className={`justify-center ${isWide ? (unit ? "w-28" : "") : "flex-row gap-1.5"}`}>
+      {edgeButton("top")}
+      <SmallButton
+        label="Swap upper and lower"
+        shortLabel="Swap"
+        icon="repeat"
+        onPress={() => swap(["upperFormationId", "lowerFormationId"])}
+      />
+      {edgeButton("base")}
+    </View>
+  );
 }
 
-export function ContactWheels() {
-  const { change } = useFormSession();
-  const swap = () =>
-    change((draft) => ({
-      upperFormationId: draft.lowerFormationId,
-      lowerFormationId: draft.upperFormationId,
-    }));
+interface FormationWheelsProps extends Pick<WheelProps, "needsTap"> {
+  readonly isWide: boolean;
+}
+
+export function FormationWheels({ isWide, needsTap }: FormationWheelsProps) {
+  const { roles } = useShownInputs();
+  const sameAs = useDraft(({ carried, formationId }) =>
+    formationId && formationId === carried?.links.formationId
+      ? `same as ${carried.from}`
+      : undefined,
+  );
+  const half = isWide ? "flex-1" : "";
   return (
-    <View className="rounded-large bg-surface">
-      <View className="flex-row flex-wrap">
-        <View className="min-w-56 flex-1">
-          <WheelCard link="upperFormationId" label="Upper formation" hint="younger" />
+    <View className="grow gap-1.5">
+      {roles.some((role) => role !== "formationId") && (
+        <View className={`grow gap-1.5 ${isWide ? "flex-row" : ""}`}>
+          <View className={half}>
+            <WheelCard role="upperFormationId" hint="younger" needsTap={needsTap} />
+          </View>
+          <ContactButtons isWide={isWide} />
+          <View className={half}>
+            <WheelCard role="lowerFormationId" hint="older" needsTap={needsTap} />
+          </View>
         </View>
-        <View className="min-w-56 flex-1">
-          <WheelCard link="lowerFormationId" label="Lower formation" hint="older" />
-        </View>
-      </View>
-      <Button label="Swap upper and lower" icon="repeat" variant="link" onPress={swap} />
+      )}
+      {roles.includes("formationId") && (
+        <WheelCard role="formationId" hint={sameAs} needsTap={needsTap} />
+      )}
     </View>
   );
 }

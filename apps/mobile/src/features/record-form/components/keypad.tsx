@@ -1,4 +1,4 @@
-import { BUILT_IN, symbolOf } from "@outcrop/geology";
+import type { SymbolGeometry } from "@outcrop/geology";
 import { Icon } from "@outcrop/ui/icon";
 import { Pressable } from "@outcrop/ui/pressable";
 import { SymbolIcon } from "@outcrop/ui/symbol";
@@ -7,7 +7,7 @@ import { useThemeColor } from "@outcrop/ui/theme";
 import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { BACKSPACE } from "../keypad-entry";
+import { BACKSPACE } from "../keypad-keys";
 
 interface KeyProps {
   readonly label: string;
@@ -42,28 +42,28 @@ function Key({
   );
 }
 
-const HORIZONTAL_BED = symbolOf(BUILT_IN.bedding, { dipAmount: 0, dipDirection: 0 });
 const DIGIT_ROWS = ["123", "456", "789", "0."];
 
 interface KeypadProps {
+  readonly horizontalSymbol: SymbolGeometry;
   readonly onKey: (key: string) => void;
   readonly onHorizontal: () => void;
   readonly onNext: () => void;
 }
 
-export function Keypad({ onKey, onHorizontal, onNext }: KeypadProps) {
+export function Keypad({ horizontalSymbol, onKey, onHorizontal, onNext }: KeypadProps) {
   return (
-    <View role="group" aria-label="Keypad" className="min-h-[210px] grow flex-row gap-1.5">
-      <View className="grow-[3] basis-3 gap-1.5">
+    <View role="group" aria-label="Keypad" className="min-h-[204px] grow flex-row gap-1">
+      <View className="grow-[3] basis-2 gap-1">
         {DIGIT_ROWS.map((row) => (
-          <View key={row} className="flex-1 flex-row gap-1.5">
+          <View key={row} className="flex-1 flex-row gap-1">
             {[...row].map((key) => (
               <Key
                 key={key}
                 label={key === "." ? "Decimal point" : key}
                 isRepeatable
                 onPress={() => onKey(key)}
-                className={key === "0" ? "grow-[2] basis-1.5 bg-surface" : undefined}
+                className={key === "0" ? "grow-[2] basis-1 bg-surface" : undefined}
               >
                 <Text variant="key">{key}</Text>
               </Key>
@@ -71,13 +71,13 @@ export function Keypad({ onKey, onHorizontal, onNext }: KeypadProps) {
           </View>
         ))}
       </View>
-      <View className="flex-1 gap-1.5">
+      <View className="flex-1 gap-1">
         <Key label="Backspace" isRepeatable onPress={() => onKey(BACKSPACE)}>
           <Icon name="delete" size={22} />
         </Key>
         <Key label="Horizontal" onPress={onHorizontal}>
           <SymbolIcon
-            symbol={HORIZONTAL_BED}
+            symbol={horizontalSymbol}
             color={useThemeColor("ink")}
             hasHalo={false}
             width={48}
@@ -87,7 +87,7 @@ export function Keypad({ onKey, onHorizontal, onNext }: KeypadProps) {
             Horizontal
           </Text>
         </Key>
-        <Key label="Next" onPress={onNext} className="grow-[2] basis-1.5 bg-accent-wash">
+        <Key label="Next" onPress={onNext} className="grow-[2] basis-1 bg-accent-wash">
           <Text variant="strong" tone="accent" numberOfLines={1} adjustsFontSizeToFit>
             Next
           </Text>

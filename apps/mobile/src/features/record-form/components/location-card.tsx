@@ -1,103 +1,165 @@
-import { formatLatLon, formatPositionSource, type Axis } from "@outcrop/geology";
-import { Button } from "@outcrop/ui/button";
-import { Notice } from "@outcrop/ui/notice";
+import { formatDistance, formatLatLon, formatPositionSource } from "@outcrop/geology";
 import { Text } from "@outcrop/ui/text";
 import { TextBox } from "@outcrop/ui/text-box";
 import { Keyboard, Platform, View } from "react-native";
 import { useStore } from "zustand";
 import { positions } from "../../../state/services";
 import { useSettings } from "../../../state/settings";
-import { accuracyWarning, noFixAdvice } from "../location-advice";
-import { manualPlaceAt } from "../new-drafts";
-import { useDraft, useFormSession, useFormState, useProblem } from "../use-form";
+import { noFixAdvice } from "../location-advice";
+import { PLACE_LABELS, splitPlace, textOfPlace, type PlaceInput, type TypedPlace } from "../place";
+import { useDraft, useFormSession, useOpenForm, useProblem } from "../use-form";
+import { SmallButton } from "./small-button";
 
-const NOTHING_TYPED = { source: "manual", lat: "", lon: "" } as const;
+const EXAMPLES: Readonly<Record<PlaceInput, string>> = {
+  lat: "−33.9 or 33 54 S",
+  lon: "151.2 or 151 12 E",
+  zone: "12 north",
+  easting: "metres",
+  northing: "metres",
+};
 
-function CoordinateInput({ axis, label }: { readonly axis: Axis; readonly label: string }) {
-  const { setPlace } = useFormSession();
-  const typed = useDraft(({ place }) => (place.source === "manual" ? place : NOTHING_TYPED));
+export function useLocationTrouble() {
+  return useStore(positions.tracking, ({ trouble }) => trouble);
+}
+
+function useShowsPlaceInputs(): boolean {
+  const trouble = useLocationTrouble();
+  return useOpenForm(
+    ({ draft, locating, wantsPlaceInputs = false }) =>
+      wantsPlaceInputs ||
+      draft.typedPlace !== undefined ||
+      (draft.place
+        ? draft.place.source === "manual" && !draft.station
+        : noFixAdvice(draft, locating, trouble) !== undefined),
+  );
+}
+
+function PlaceButtons({ offersInputs = false }) {
+  const { reacquire, enterManually, startPlacing } = useFormSession();
+  return (
+    <View className="flex-row">
+      <SmallButton label="Re-acquire" icon="crosshair" onPress={reacquire} />
+      {offersInputs && (
+        <SmallButton
+          label="Enter manually"
+          shortLabel="Enter"
+          icon="edit-3"
+          onPress={enterManually}
+        />
+      )}
+      <SmallButton
+        label="Place on map"
+        shortLabel="On map"
+        icon="map-pin"
+        onPress={() => {
+          Keyboard.dismiss();
+          startPlacing();
+        }}
+      />
+    </View>
+  );
+}
+
+interface PlaceBoxProps {
+  readonly typed: TypedPlace;
+  readonly input: PlaceInput;
+  readonly text: string;
+}
+
+function PlaceBox({ typed, input, text }: PlaceBoxProps) {
+  const { typePlace } = useFormSession();
+  const isMetres = input === "easting" || input === "northing";
+
+  // Key by key, a whole position would be cut up before its end had been typed.
+  function change(next: string): void {
+    const isOneKey = next.slice(0, -1) === text || text.slice(0, -1) === next;
+    typePlace((!isOneKey && splitPlace(next)) || { ...typed, [input]: next });
+  }
+
+  function leave(): void {
+    const whole = splitPlace(text);
+    if (whole) typePlace(whole);
+  }
+
   return (
     <TextBox
-      label={label}
-      className="flex-1"
+      label={PLACE_LABELS[input]}
+      placeholder={EXAMPLES[input]}
+      className="grow basis-26"
       // Coordinates need a minus sign, spaces and hemisphere letters, which no number pad has.
-      keyboardType={Platform.OS === "ios" ? "numbers-and-punctuation" : "default"}
-      autoCapitalize="characters"
-      value={typed[axis]}
-      error={useProblem(axis)}
-      onChangeText={(text) => setPlace({ ...typed, [axis]: text })}
+      keyboardType={
+        isMetres ? "decimal-pad" : Platform.OS === "ios" ? "numbers-and-punctuation" : "default"
+      }
+      autoCapitalize={input === "zone" ? "none" : "characters"}
+      value={text}
+      error={useProblem(input)}
+      onChangeText={change}
+      onBlur={leave}
     />
   );
 }
 
-function useNoFixAdvice(): string | undefined {
-  const place = useDraft((draft) => draft.place);
-  const trouble = useStore(positions.tracking, (tracking) => tracking.trouble);
-  return noFixAdvice(place, useFormState("locating"), trouble);
+interface LayoutProps {
+  readonly isWide: boolean;
 }
 
-/** Pinned above Save: on a small screen the position itself is scrolled out of sight. */
-export function LocationNotice() {
-  const { distanceUnit } = useSettings();
-  const warning = useDraft(({ place }) => accuracyWarning(place, distanceUnit));
-  return <Notice tone="caution" text={useNoFixAdvice() ?? warning} />;
+function PlaceInputs({ isWide }: LayoutProps) {
+  const isUtm = useSettings().coordinateFormat === "utm";
+  const { place, typedPlace } = useDraft((draft) => ({
+    place: draft.place,
+    typedPlace: draft.typedPlace,
+  }));
+  const typed = typedPlace ?? textOfPlace(place, isUtm);
+  return (
+    <View className={`gap-x-1.5 ${isWide ? "flex-row items-start" : "items-end"}`}>
+      <View className={`flex-row items-start gap-1.5 self-stretch ${isWide ? "flex-1" : ""}`}>
+        {Object.entries(typed).map(([input, text]) => (
+          <PlaceBox key={input} typed={typed} input={input as PlaceInput} text={text} />
+        ))}
+      </View>
+      <PlaceButtons />
+    </View>
+  );
 }
 
-export function LocationCard() {
-  const { store, setPlace, reacquire } = useFormSession();
+/** For a record with no fix they stand above Save, where they are in sight on any screen. */
+export function MissingPlaceInputs({ isWide }: LayoutProps) {
+  const hasPlace = useDraft(({ place }) => place !== undefined);
+  return useShowsPlaceInputs() && !hasPlace && <PlaceInputs isWide={isWide} />;
+}
+
+export function LocationCard({ isWide }: LayoutProps) {
   const { distanceUnit, coordinateFormat } = useSettings();
   const place = useDraft((draft) => draft.place);
-  const locating = useFormState("locating");
-  const advice = useNoFixAdvice();
-  const fixed = place.source === "gps" || place.source === "none" ? place : undefined;
-  const isTyping = place.source === "manual" || (!fixed && advice !== undefined);
-  const source =
-    place.source === "pending"
-      ? undefined
-      : formatPositionSource(place.source, fixed?.accuracyM, distanceUnit);
-  const status = locating === "refining" && !advice && source ? "refining" : undefined;
+  const isLooking = useOpenForm(({ locating }) => ["seeking", "refining"].includes(locating.state));
+  if (useShowsPlaceInputs()) {
+    return (
+      place && (
+        <View className={isWide ? "flex-[6]" : ""}>
+          <PlaceInputs isWide={isWide} />
+        </View>
+      )
+    );
+  }
+  const facts = place && [
+    formatPositionSource(place.source, place.accuracyM, distanceUnit),
+    isLooking && "refining",
+    place.elevationM !== undefined && `elev. ${formatDistance(place.elevationM, distanceUnit)}`,
+  ];
 
   return (
-    <View className="gap-1.5">
-      {isTyping && (
-        <View className="flex-row items-start gap-1.5">
-          <CoordinateInput axis="lat" label="Latitude" />
-          <CoordinateInput axis="lon" label="Longitude" />
-        </View>
-      )}
-      <View className="min-h-14 flex-row flex-wrap items-center justify-end rounded-large bg-surface pl-3.5 pr-1.5">
-        <View className="max-w-full grow py-1.5">
-          <Text variant="caption" tone="muted">
-            {["Location", source, status].filter(Boolean).join(" · ")}
-          </Text>
-          {fixed ? (
-            <Text>{formatLatLon(fixed, coordinateFormat)}</Text>
-          ) : (
-            <Text variant="small" tone="muted">
-              {isTyping ? "As −33.9 or 33 54 00 S" : "Finding your position…"}
-            </Text>
-          )}
-        </View>
-        <View className="flex-row">
-          <Button label="Re-acquire" variant="link" onPress={reacquire} />
-          {isTyping ? (
-            <Button
-              label="Place on map"
-              variant="link"
-              onPress={() => {
-                Keyboard.dismiss();
-                store.setState({ isPlacing: true });
-              }}
-            />
-          ) : (
-            <Button
-              label="Enter manually"
-              variant="link"
-              onPress={() => setPlace(fixed ? manualPlaceAt(fixed) : NOTHING_TYPED)}
-            />
-          )}
-        </View>
+    <View
+      className={`flex-row items-center rounded-large bg-surface pl-3.5 pr-1.5 ${isWide ? "flex-[3]" : ""}`}
+    >
+      <View className="flex-1">
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {["Location", ...(facts ?? [])].filter(Boolean).join(" · ")}
+        </Text>
+        <Text variant="small" tone={place ? "ink" : "muted"}>
+          {place ? formatLatLon(place, coordinateFormat) : "Finding your position…"}
+        </Text>
       </View>
+      <PlaceButtons offersInputs />
     </View>
   );
 }

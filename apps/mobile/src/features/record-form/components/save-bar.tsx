@@ -1,59 +1,94 @@
-import { customKeyOf, FIELD_SLOTS, slotLabelOf, type RecordType } from "@outcrop/geology";
+import { countOf, LIMITS } from "@outcrop/geology";
 import { Button } from "@outcrop/ui/button";
 import { Notice } from "@outcrop/ui/notice";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import type { Draft } from "../draft";
-import { draftProblems } from "../draft-values";
-import { useDraft, useDraftType, useFormSession, useFormState } from "../use-form";
-import { LocationNotice } from "./location-card";
+import { clearMapTiles } from "../../../state/base-maps";
+import { pointerToProblems } from "../draft-problems";
+import { isInDoubt } from "../locating";
+import { useDraft, useDraftType, useFormSession, useOpenForm } from "../use-form";
+import { MissingPlaceInputs } from "./location-card";
+import { PlaceNotices } from "./place-notices";
+import { ValueNotices } from "./value-notices";
 
-/** Each problem stands beside its input, which may be scrolled out of sight. This points to them. */
-function pointerToProblems(draft: Draft, type: RecordType): string | undefined {
-  const names: Record<string, string> = {
-    lat: "position",
-    lon: "position",
-    dipAmount: "dip",
-    dipDirection: "dip direction",
-    ...Object.fromEntries(FIELD_SLOTS.map((slot) => [customKeyOf(slot), slotLabelOf(type, slot)])),
-  };
-  const inputs = new Set(
-    Object.keys(draftProblems(draft, type)).map((input) => names[input] ?? input),
+function PhotoNotices() {
+  const { undoPhotoRemoval } = useFormSession();
+  const error = useOpenForm(({ photoError }) => photoError);
+  const removedCount = useOpenForm(({ removedPhotos }) => removedPhotos.length);
+  const isFull = useDraft(({ photos }) => photos.length >= LIMITS.photosPerRecord);
+  return (
+    <>
+      {removedCount > 0 && (
+        <Notice tone="accent" text={`Removed ${countOf(removedCount, "photo")}.`}>
+          <Button label="Undo" variant="link" disabled={isFull} onPress={undoPhotoRemoval} />
+        </Notice>
+      )}
+      <Notice tone="danger" text={error} />
+    </>
   );
-  return inputs.size > 0 ? `Not saved yet. Check the ${[...inputs].join(" and the ")}.` : undefined;
 }
 
-export function SaveBar() {
-  const { save, saveAndAddAnother, saveNow } = useFormSession();
-  const type = useDraftType();
-  const hasTriedSaving = useFormState("hasTriedSaving");
-  const isWaiting = useFormState("waitingSave") !== undefined;
-  const error = useFormState("error");
-  const pointer = useDraft((draft) =>
-    hasTriedSaving && !isWaiting ? pointerToProblems(draft, type) : undefined,
+function WaitNotice() {
+  const { keepPlace } = useFormSession();
+  const { isBusy, hasQuestion, hasPlace } = useOpenForm(({ busyInputs, locating, draft }) => ({
+    isBusy: busyInputs.length > 0,
+    hasQuestion: isInDoubt(locating),
+    hasPlace: draft.place !== undefined,
+  }));
+  if (isBusy) return <Notice tone="accent" text="Saving in a moment…" />;
+  if (hasQuestion) return <Notice tone="danger" text="Not saved yet. Your answer saves it." />;
+  return (
+    <Notice tone="accent" text="Waiting a few seconds for a better position, then saving.">
+      {hasPlace && <Button label="Save now" variant="link" onPress={keepPlace} />}
+    </Notice>
   );
+}
+
+function SaveNotice() {
+  const { freeStorageAndSave } = useFormSession();
+  const type = useDraftType();
+  const phase = useOpenForm((form) => form.phase);
+  const trouble = useOpenForm(
+    (form) => (form.refusals > 0 && pointerToProblems(form, type)) || form.draftError,
+  );
+  if (phase.name === "waiting") return <WaitNotice />;
+  if (phase.name !== "not-saved") return <Notice tone="danger" text={trouble} />;
+  return (
+    <Notice tone="danger" text={phase.reason}>
+      {phase.retry && (
+        <Button
+          label="Clear map tiles and save"
+          variant="link"
+          onPress={() => freeStorageAndSave(clearMapTiles)}
+        />
+      )}
+    </Notice>
+  );
+}
+
+/** Messages stand here, where they are always in sight and move no control. */
+export function SaveBar({ isWide }: { readonly isWide: boolean }) {
+  const { save, saveAndAddAnother } = useFormSession();
   const isNew = useDraft(({ editing }) => !editing);
-  const hasPlace = useDraft(({ place }) => place.source !== "pending");
+  const news = useOpenForm((form) => form.news);
 
   return (
     <KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }}>
-      <View className="gap-1.5 bg-ground px-4 pb-2 pt-1.5">
-        <LocationNotice />
-        <Notice tone="danger" text={pointer ?? error} />
-        <Notice
-          tone="accent"
-          text={isWaiting ? "Waiting a few seconds for a better position, then saving." : undefined}
-        >
-          {hasPlace && <Button label="Save now" variant="link" onPress={saveNow} />}
-        </Notice>
-        <View className="min-h-13 flex-row gap-1.5">
+      <View className="gap-1 bg-ground px-4 pb-2 pt-1">
+        <Notice tone="accent" text={news} />
+        <PhotoNotices />
+        <ValueNotices />
+        <PlaceNotices />
+        <SaveNotice />
+        <MissingPlaceInputs isWide={isWide} />
+        <View className="flex-row gap-1.5">
           {isNew && (
             <Button
               label="Save and add another"
               variant="tonal"
               className="flex-1 px-2"
-              onPress={({ timeStamp }) => saveAndAddAnother(timeStamp)}
+              onPress={saveAndAddAnother}
             />
           )}
           <Button label="Save" variant="primary" className="flex-1 px-2" onPress={save} />

@@ -1,65 +1,79 @@
-import type { Repository } from "@outcrop/mobile/storage";
+import { logError } from "@outcrop/mobile/errors";
 import { AppState } from "react-native";
+import { shallow } from "zustand/shallow";
 import { messageOf } from "../../../lib/error-message";
-import { entrySchema, isChanged, type Entry } from "../draft";
-import type { FormStore } from "./form-state";
+import type { OpenArea } from "../../../state/open-area";
+import { isChanged } from "../draft";
+import { isInDoubt } from "../locating";
+import { storedFormSchema, type StoredForm } from "../stored-form";
+import type { FormStore, OpenForm } from "./form-state";
 
 const KEEP_WITHIN_MS = 250;
 
+function storedFormOf({ draft, untouched, locating }: OpenForm): StoredForm {
+  return { draft, untouched, isPlaceInDoubt: isInDoubt(locating) };
+}
+
 export type DraftKeeper = ReturnType<typeof createDraftKeeper>;
 
-/**
- * Keeps a changed form on disk, so that a crash or a force-quit loses nothing. An untouched form
- * is not kept: it would come back later with the place and time of another outcrop.
- */
-export function createDraftKeeper(form: FormStore, repository: Repository, areaId: string) {
+/** Keeps a changed form on disk, so that a crash or a force-quit loses nothing. */
+export function createDraftKeeper(form: FormStore, { drafts, getRecord }: OpenArea) {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let kept: Entry | undefined;
+  let kept: StoredForm | undefined;
 
-  async function keepNow({ evenIfUntouched = false } = {}): Promise<void> {
+  /** Says whether the disk now has the form as it is. */
+  async function keepNow({ evenIfUntouched = false } = {}): Promise<boolean> {
     clearTimeout(timer);
     timer = undefined;
-    const { entry } = form.getState();
-    const isKeptAlready = kept?.draft.recordId === entry?.draft.recordId;
-    const wanted =
-      entry && (evenIfUntouched || isKeptAlready || isChanged(entry)) ? entry : undefined;
-    if (wanted === kept) return;
+    const state = form.getState();
+    const isKeptAlready = kept?.draft.recordId === state?.draft.recordId;
+    const isWorthKeeping = state && (evenIfUntouched || isKeptAlready || isChanged(state));
+    const wanted = isWorthKeeping ? storedFormOf(state) : undefined;
+    if (shallow(wanted, kept)) return true;
     const before = kept;
     kept = wanted;
     try {
-      if (wanted)
-        await repository.drafts.save(areaId, {
-          form: wanted,
-          photoUris: wanted.draft.photos.map(({ localUri }) => localUri),
-        });
-      else await repository.drafts.delete(areaId);
+      const photoUris = wanted?.draft.photos.map(({ localUri }) => localUri);
+      await (photoUris ? drafts.save({ form: wanted, photoUris }) : drafts.delete());
+      if (form.getState()?.draftError) form.update({ draftError: undefined });
+      return true;
     } catch (error) {
+      logError("Keeping the open form", error);
       if (kept === wanted) kept = before;
-      if (wanted && !form.getState().error)
-        form.setState({ error: `This form is not being kept as you type. ${messageOf(error)}` });
+      const draftError = `This form is not being kept as you type. ${messageOf(error)}`;
+      if (wanted) form.update({ draftError });
+      return false;
     }
   }
 
   return {
     keepNow,
 
-    /** The form that was open when the app last stopped, unless its Save had gone through. */
-    async recover(): Promise<Entry | undefined> {
-      const stored = await repository.drafts.get(areaId);
-      if (!stored) return undefined;
-      const entry = entrySchema.parse(stored.form);
-      const record = await repository.records.get(areaId, entry.draft.recordId);
-      if (record === undefined || record.updatedAt === entry.draft.editing?.updatedAt)
-        return (kept = entry);
-      await repository.drafts.delete(areaId);
+    /**
+     * The form that was open when the app last stopped, unless its Save had gone through. If it
+     * cannot be read this throws, and the form stays on disk for the next try.
+     */
+    async recover(): Promise<StoredForm | undefined> {
+      const file = await drafts.get();
+      if (!file) return undefined;
+      const { data: stored, error } = storedFormSchema.safeParse(file.form);
+      if (error) {
+        await drafts.setAside();
+        throw error;
+      }
+      const { recordId, editing } = stored.draft;
+      const record = await getRecord(recordId);
+      if (record === undefined || record.updatedAt === editing?.updatedAt) return (kept = stored);
+      await drafts.delete();
       return undefined;
     },
 
     /** Keeps the draft until the returned function is called. */
     connect(): () => void {
       const appState = AppState.addEventListener("change", () => void keepNow());
-      const unsubscribe = form.subscribe(({ entry }, before) => {
-        if (entry !== before.entry) timer ??= setTimeout(keepNow, KEEP_WITHIN_MS);
+      const unsubscribe = form.subscribe((state, before) => {
+        if (state?.draft !== before?.draft || state?.locating !== before?.locating)
+          timer ??= setTimeout(keepNow, KEEP_WITHIN_MS);
       });
       return () => {
         appState.remove();

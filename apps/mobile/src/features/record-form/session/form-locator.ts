@@ -1,111 +1,136 @@
-import { distanceM, observedTimeOf, type LatLon } from "@outcrop/geology";
+import { observedTimeOf } from "@outcrop/geology";
 import type { Fix, PositionTracker } from "@outcrop/mobile/location";
-import { hasObservation } from "../draft";
-import type { FormStore, Locating } from "./form-state";
+import { isDescribed } from "../draft";
+import {
+  checking,
+  following,
+  hasLeft,
+  isInDoubt,
+  isWorthWaiting,
+  keepingInView,
+  REFINE_MS,
+  seeking,
+  SETTLED,
+  stepLocating,
+  type Locating,
+} from "../locating";
+import { asManual, placeOfFix, type Place } from "../place";
+import type { StoredForm } from "../stored-form";
+import type { FormStore, OpenForm } from "./form-state";
+import type { RecordSeries } from "./record-series";
 
-const REFINE_MS = 10_000;
-/** Save does not wait for a fix better than this. */
-const GOOD_ENOUGH_M = 20;
-const WALKED_M = 30;
+/** A form that has stood blank for longer takes the time at which its reading is begun. */
+const STALE_TIME_MS = 120_000;
 
-const WALKED_NEWS = "You have moved on, so this record takes the new place and time.";
+const WALKED_NEWS = "You have moved on, so this record takes the new place.";
+
+/** Saving a blank form says that there is something here, too. */
+const describes = (form: OpenForm) => isDescribed(form) || form.phase.name === "waiting";
 
 export type FormLocator = ReturnType<typeof createFormLocator>;
 
-/** Keeps the form's place in step with the GPS. */
-export function createFormLocator(form: FormStore, positions: PositionTracker) {
+/** Runs the machine in `locating.ts` on the GPS, the clock and the form. */
+export function createFormLocator(
+  form: FormStore,
+  positions: PositionTracker,
+  series: RecordSeries,
+) {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  /** The most accurate fix since the form last asked for one. */
-  let best: Fix | undefined;
-  /**
-   * Where the user stood when the form got its place. It is dropped at the first fix after they
-   * begin to describe the outcrop; until then, walking away takes the form along.
-   */
-  let stoodAt: LatLon | undefined;
+  /** A step changes the form, which would otherwise start another step in the middle of it. */
+  let isStepping = false;
 
-  function enter(locating: Locating, whenTimeIsUp?: () => Locating): void {
-    clearTimeout(timer);
-    if (whenTimeIsUp) timer = setTimeout(() => enter(whenTimeIsUp()), REFINE_MS);
-    form.setState({ locating });
+  /** A record has a station's letter only while it lies at that station. */
+  function proposeName(): void {
+    const draft = form.draft();
+    if (draft?.station) form.propose({ name: series.nameFor(draft) });
   }
-
-  const refine = () => enter("refining", () => (best ? "idle" : "listening"));
 
   function take(fix: Fix): void {
-    best = fix;
-    form.fillIn({ place: { source: "gps", lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM } });
+    form.fillIn({ place: placeOfFix(fix), typedPlace: undefined });
+    proposeName();
   }
 
-  function consider(): void {
-    const fix = positions.currentFix();
-    const { entry, locating } = form.getState();
-    if (!fix || !entry) return;
-    // A poor fix wanders, so it has to be further off than its own error.
-    const hasWalked =
-      stoodAt !== undefined &&
-      distanceM(stoodAt, fix) > Math.max(WALKED_M, fix.accuracyM ?? 0, best?.accuracyM ?? 0);
-    const isWanted = locating === "refining" || locating === "listening";
-    const isBetter =
-      isWanted && fix !== best && (fix.accuracyM ?? Infinity) <= (best?.accuracyM ?? Infinity);
+  function step(): void {
+    const state = form.getState();
+    if (!state || isStepping) return;
+    const nowMs = Date.now();
+    const { locating, taken, hasWalkedOn } = stepLocating(state.locating, {
+      nowMs,
+      fix: positions.currentFix(),
+      lastKnownAtMs: positions.lastKnownAtMs(),
+      isDescribed: describes(state),
+    });
 
-    if (hasObservation(entry) || entry.draft.editing) stoodAt = undefined;
-    else if (hasWalked || isBetter) stoodAt = fix;
+    clearTimeout(timer);
+    if (locating.state === "seeking" || locating.state === "refining")
+      timer = setTimeout(step, locating.sinceMs + REFINE_MS - nowMs);
 
-    if (hasWalked || isBetter) take(fix);
-    if (hasWalked) {
-      form.fillIn({ time: observedTimeOf(new Date()) });
-      form.setState({ news: WALKED_NEWS });
+    isStepping = true;
+    if (taken) take(taken);
+    if (hasWalkedOn) {
+      form.propose({ time: observedTimeOf(new Date()), ...series.nextPlace() });
+      form.update({ news: WALKED_NEWS, movedFrom: undefined });
     }
-    if (hasWalked || locating === "listening") refine();
-    else if (locating === "checking") enter("idle");
+    isStepping = false;
+    if (locating !== state.locating) form.update({ locating });
   }
 
-  function hold(): void {
-    best = stoodAt = undefined;
-    enter("idle");
+  function keepTimeFresh(state: OpenForm | undefined, before: OpenForm | undefined): void {
+    if (!state || !before || !describes(state) || describes(before) || state.draft.original) return;
+    if (Date.now() - Date.parse(state.draft.time.observedAt ?? "") > STALE_TIME_MS)
+      form.propose({ time: observedTimeOf(new Date()) });
   }
+
+  /** For a blank form at the place of an earlier record. */
+  const locatingAt = (place: Place): Locating =>
+    place.source === "gps" ? following(place) : keepingInView(positions.currentFix() ?? place);
 
   return {
-    /** Leaves the place as it is, whatever fixes come. */
-    hold,
+    proposeName,
+    locatingAt,
 
-    /** Takes the current fix at once, and the most accurate of the next ten seconds. */
-    acquire(): void {
-      best = stoodAt = undefined;
-      refine();
-      consider();
+    /** A station that the user picks counts as a GPS position only while the GPS puts them there. */
+    placeChosen(place: Place): Place {
+      const fix = positions.currentFix();
+      return fix && !hasLeft(place, fix) ? place : asManual(place);
     },
 
-    /** Keeps the place for as long as the user stays near `start`. */
-    keepNear(start: LatLon | undefined): void {
-      hold();
-      stoodAt = start;
-      consider();
+    locatingAfterRestart(stored: StoredForm): Locating {
+      const { place, typedPlace, editing } = stored.draft;
+      const begunAtMs = Date.parse(stored.untouched.time.observedAt ?? "");
+      if (editing || typedPlace) return SETTLED;
+      if (!place) return seeking(Date.now(), begunAtMs);
+      if (stored.isPlaceInDoubt) return checking(place, begunAtMs);
+      return place.source === "gps" && !isDescribed(stored) ? following(place) : SETTLED;
     },
 
-    /** After the screen has been off, a kept place is not saved until a fix has vouched for it. */
-    checkBeforeSaving(): void {
-      if (!stoodAt || positions.currentFix() || form.getState().locating !== "idle") return;
-      enter("checking", () => {
-        stoodAt = undefined;
-        return "idle";
-      });
+    /** The answer that the record belongs at the fix in question. */
+    acceptFix(): void {
+      const locating = form.getState()?.locating;
+      if (locating?.state !== "asking") return;
+      take(locating.fix);
+      form.update({ locating: SETTLED });
     },
 
-    isWorthWaitingFor(): boolean {
-      const { locating } = form.getState();
-      if (positions.tracking.getState().trouble) return false;
-      return (
-        locating === "checking" ||
-        (locating === "refining" && (!best || (best.accuracyM ?? 0) > GOOD_ENOUGH_M))
-      );
+    /** The answer that the record belongs where it is. It also ends a wait for a better fix. */
+    keepPlace(): void {
+      const state = form.getState();
+      if (!state?.draft.place) return;
+      const { locating, draft } = state;
+      const isOwnFix = draft.editing || ("isOwnFix" in locating && locating.isOwnFix);
+      if (isInDoubt(locating) && !isOwnFix) form.fillIn({ place: asManual(state.draft.place) });
+      form.update({ locating: SETTLED });
     },
+
+    holdsSave: (locating: Locating): boolean =>
+      isInDoubt(locating) || (isWorthWaiting(locating) && !positions.tracking.getState().trouble),
 
     /** Listens until the returned function is called. */
     connect(): () => void {
       const stops = [
-        positions.tracking.subscribe(consider),
-        form.subscribe(({ entry }) => stoodAt && entry && hasObservation(entry) && consider()),
+        positions.tracking.subscribe(step),
+        form.subscribe(keepTimeFresh),
+        form.subscribe(step),
         () => clearTimeout(timer),
       ];
       return () => stops.forEach((stop) => stop());

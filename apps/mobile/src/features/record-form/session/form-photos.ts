@@ -1,75 +1,88 @@
 import { countOf, LIMITS, type Photo } from "@outcrop/geology";
+import { logError } from "@outcrop/mobile/errors";
 import { choosePhotos, recoverPhotos, takePhoto, type PickedPhoto } from "@outcrop/mobile/photos";
-import type { Repository } from "@outcrop/mobile/storage";
 import { messageOf } from "../../../lib/error-message";
+import type { OpenArea } from "../../../state/open-area";
 import type { DraftKeeper } from "./draft-keeper";
 import type { FormStore } from "./form-state";
-
-interface PhotoServices {
-  readonly repository: Repository;
-  readonly newId: () => string;
-}
 
 export function createFormPhotos(
   form: FormStore,
   keeper: DraftKeeper,
-  areaId: string,
-  { repository, newId }: PhotoServices,
+  files: OpenArea["photos"],
+  newId: () => string,
 ) {
   const room = () => LIMITS.photosPerRecord - (form.draft()?.photos.length ?? 0);
-  let copying: Promise<unknown> = Promise.resolve();
 
   /** A photo joins the draft only once its file is in the notebook. */
   async function copyIn(picked: readonly PickedPhoto[], recordId: string): Promise<void> {
-    const fitting = picked.slice(0, room());
-    for (const { uri, extension, width, height } of fitting) {
+    const pictures = picked.filter(({ isPicture }) => isPicture);
+    const fitting = pictures.slice(0, room());
+    for (const { uri, extension, takenAt, width, height } of fitting) {
       const id = newId();
-      const localUri = await repository.photoFiles.add(areaId, uri, `${id}.${extension}`);
-      const photo = { id, recordId, localUri, takenAt: new Date().toISOString(), width, height };
-      if (form.draft()?.recordId !== recordId)
-        return repository.photoFiles.release(areaId, [photo]);
+      const localUri = await files.add(uri, `${id}.${extension}`);
+      const photo = { id, recordId, localUri, takenAt, width, height };
+      if (form.draft()?.recordId !== recordId) return files.discard([photo]);
       form.change(({ photos }) => ({ photos: [...photos, photo] }));
       await keeper.keepNow();
     }
-    const leftOut = picked.length - fitting.length;
+    const refusals = picked
+      .filter(({ isPicture }) => !isPicture)
+      .map(({ fileName = "That file" }) => `${fileName} is not a picture that can be shown.`);
+    const leftOut = pictures.length - fitting.length;
     if (leftOut > 0)
-      form.setState({
-        photoError: `${countOf(leftOut, "photo")} did not fit. Add them to another record.`,
-      });
+      refusals.push(`${countOf(leftOut, "photo")} did not fit. Add them to another record.`);
+    if (refusals.length > 0) fail(refusals.join(" "));
+  }
+
+  /** A Save that was waiting for the photo stops, so that the user sees why it is missing. */
+  function fail(photoError: string): void {
+    if (form.phase()?.name === "waiting")
+      form.enter({ name: "not-saved", reason: "Not saved yet." });
+    form.update({ photoError });
   }
 
   async function add(pick: () => Promise<PickedPhoto[]>): Promise<void> {
     const draft = form.draft();
     if (!draft || room() <= 0) return;
-    form.setState({ photoError: undefined });
+    const copying = newId();
+    form.update({ photoError: undefined });
     try {
       // Android may kill the app while the picker is open.
       await keeper.keepNow({ evenIfUntouched: true });
-      const copy = copyIn(await pick(), draft.recordId);
-      copying = Promise.allSettled([copying, copy]);
-      await copy;
+      const picked = await pick();
+      form.setBusy(copying, true);
+      await copyIn(picked, draft.recordId);
     } catch (error) {
-      form.setState({ photoError: `The photo could not be added. ${messageOf(error)}` });
+      logError("Adding a photo", error);
+      fail(`The photo could not be added. ${messageOf(error)}`);
     }
+    form.setBusy(copying, false);
   }
-
-  /** A file that cannot be removed now is cleared away on a later run of the app. */
-  const release = (photos: readonly Photo[]) =>
-    repository.photoFiles.release(areaId, photos).catch(() => {});
 
   return {
     take: () => add(takePhoto),
     choose: () => add(() => choosePhotos(room())),
     recover: () => add(recoverPhotos),
-    release,
-    /** Resolves when no picked photo is still on its way into the draft. */
-    settled: () => copying,
-    async remove(photo: Photo): Promise<void> {
-      form.change(({ photos }) => ({ photos: photos.filter(({ id }) => id !== photo.id) }));
-      await keeper.keepNow();
-      await release([photo]);
-    },
+
+    remove: (photo: Photo) =>
+      form.update(({ draft, removedPhotos }) => {
+        const index = draft.photos.indexOf(photo);
+        if (index < 0) return {};
+        return {
+          draft: { ...draft, photos: draft.photos.filter((other) => other !== photo) },
+          removedPhotos: [...removedPhotos, { photo, index }],
+          photoError: undefined,
+        };
+      }),
+
+    undoRemoval: () =>
+      form.update(({ draft, removedPhotos }) => {
+        const last = removedPhotos.at(-1);
+        if (!last || room() <= 0) return {};
+        const photos = [...draft.photos];
+        photos.splice(last.index, 0, last.photo);
+        return { draft: { ...draft, photos }, removedPhotos: removedPhotos.slice(0, -1) };
+      }),
   };
 }
-
-export type FormPhotos = ReturnType<typeof createFormPhotos>;

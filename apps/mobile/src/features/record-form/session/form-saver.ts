@@ -1,88 +1,134 @@
-import { firstProblem, type OutcropRecord, type RecordType } from "@outcrop/geology";
+import {
+  firstProblem,
+  instantAfter,
+  isSamePlace,
+  stationAt,
+  type OutcropRecord,
+} from "@outcrop/geology";
+import { isStorageFull, logError } from "@outcrop/mobile/errors";
 import { messageOf } from "../../../lib/error-message";
-import type { OpenArea } from "../../../state/open-area";
-import { isChanged } from "../draft";
-import { draftProblems, recordOf } from "../draft-values";
+import { recordById } from "../../../state/area-data";
+import type { OpenArea, Undoable } from "../../../state/open-area";
+import { isChanged, type Draft } from "../draft";
+import { inputProblems } from "../draft-problems";
+import { recordOf, type TypeOf } from "../draft-values";
+import { currentPlace, positionAt, type Place } from "../place";
 import type { FormLocator } from "./form-locator";
-import type { FormPhotos } from "./form-photos";
-import type { AfterSave, FormStore } from "./form-state";
-
-/** The second tap of a double tap on "Save and add another" must not save the blank form. */
-const DOUBLE_TAP_MS = 700;
+import { EDITING, type AfterSave, type FormStore, type OpenForm } from "./form-state";
 
 const EDITED_SINCE = "Not saved yet, as you went on editing. Press Save when you are done.";
+
+export interface SaveOutcome {
+  readonly draft: Draft;
+  readonly record: OutcropRecord;
+  readonly undo: Undoable["undo"];
+  readonly after: AfterSave;
+}
 
 interface SaverParts {
   readonly form: FormStore;
   readonly locator: FormLocator;
-  readonly photos: FormPhotos;
   readonly opened: OpenArea;
-  readonly typeOf: (typeId: string) => RecordType;
-  readonly onSaved: (record: OutcropRecord, after: AfterSave) => void;
+  readonly typeOf: TypeOf;
+  readonly onSaved: (outcome: SaveOutcome) => void;
+  readonly onNothingToSave: () => void;
 }
 
-export function createFormSaver({ form, locator, photos, opened, typeOf, onSaved }: SaverParts) {
-  let lastTapAtMs = -Infinity;
+/** The form that "Save and add another" opened, with nothing added. */
+function isUnwanted(state: OpenForm): boolean {
+  return state.savedName !== undefined && state.busyInputs.length === 0 && !isChanged(state);
+}
 
-  async function store(after: AfterSave): Promise<void> {
-    const typed = form.draft();
-    if (!typed) return;
-    form.setState({ isSaving: true, waitingSave: undefined, error: undefined });
-    await photos.settled();
-    const draft = { ...typed, photos: form.draft()?.photos ?? typed.photos };
-    const type = typeOf(draft.typeId);
-    if (firstProblem(draftProblems(draft, type)))
-      return form.setState({ isSaving: false, hasTriedSaving: true });
+export function createFormSaver({ form, locator, opened, typeOf, ...events }: SaverParts) {
+  function fail(error: unknown, after: AfterSave): void {
+    logError("Saving a record", error);
+    const retry = isStorageFull(error) ? after : undefined;
+    form.enter({ name: "not-saved", reason: `Not saved. ${messageOf(error)}`, retry });
+  }
+
+  /** `others` move to the record's place, in the same change. */
+  async function store(after: AfterSave, others: readonly OutcropRecord[] = []): Promise<void> {
+    const draft = form.draft();
+    const place = draft && currentPlace(draft);
+    if (!place) return;
+    form.enter({ name: "saving" });
+    const { lastEntered, formationsById } = opened.data.getState();
+    // Stamps keep the order of saving even when the clock has been set back.
+    const savedAt = instantAfter(draft.editing?.updatedAt ?? lastEntered?.createdAt);
+    const areaId = opened.area.id;
     try {
-      const record = recordOf(draft, type, opened.area.id, new Date());
-      await opened.saveRecord(record, (saved) => onSaved(saved, after));
+      await opened.saveRecord(
+        recordOf(draft, place, { areaId, savedAt, typeOf, formationsById }),
+        (record, undo) => events.onSaved({ draft, record, undo, after }),
+        others.map((other) => ({ ...other, ...positionAt(place), updatedAt: savedAt })),
+      );
     } catch (error) {
-      form.setState({ isSaving: false, error: `Not saved. ${messageOf(error)}` });
+      fail(error, after);
     }
   }
 
-  function saveNow(): void {
-    const { waitingSave } = form.getState();
-    if (waitingSave) void store(waitingSave);
+  /** The rest of the station that an edited record is about to leave. */
+  function leftBehind({ recordId }: Draft, place: Place): OutcropRecord[] {
+    const data = opened.data.getState();
+    const stored = recordById(data, recordId);
+    if (!stored || isSamePlace(stored, place)) return [];
+    return stationAt(data.stations, stored).filter(({ id }) => id !== recordId);
+  }
+
+  /** Takes a waiting Save as far as it can go. */
+  function proceed(): void {
+    const state = form.getState();
+    if (state?.phase.name !== "waiting" || state.busyInputs.length > 0) return;
+    const { draft, phase, locating, refusals } = state;
+    if (isUnwanted(state)) return save(phase.after);
+    const isValid = !firstProblem(inputProblems(state, typeOf(draft.typeId)));
+    if (isValid && locator.holdsSave(locating)) return;
+    const place = currentPlace(draft);
+    if (!isValid || !place) return form.update({ phase: EDITING, refusals: refusals + 1 });
+    const others = leftBehind(draft, place);
+    if (others.length > 0) form.enter({ name: "asking-to-move", others });
+    else void store(phase.after);
   }
 
   function save(after: AfterSave): void {
-    const { entry, isSaving } = form.getState();
-    if (!entry || isSaving) return;
-    const problems = draftProblems(entry.draft, typeOf(entry.draft.typeId));
-    const isOtherwiseValid = !firstProblem({ ...problems, lat: undefined, lon: undefined });
-    if (isOtherwiseValid) locator.checkBeforeSaving();
-    if (isOtherwiseValid && locator.isWorthWaitingFor())
-      form.setState({ waitingSave: after, error: undefined });
-    else void store(after);
+    const state = form.getState();
+    if (!state || state.phase.name === "saving") return;
+    if (!isUnwanted(state)) form.enter({ name: "waiting", after });
+    else if (after === "close") events.onNothingToSave();
+    else form.enter(EDITING);
   }
 
   return {
-    save: () => save("close"),
+    save,
+    proceed,
 
-    /** The time is the tap's own: a busy tablet can hear of it much later. */
-    saveAndAddAnother(tapAtMs: number): void {
-      const { entry } = form.getState();
-      const isSecondTap = tapAtMs - lastTapAtMs < DOUBLE_TAP_MS;
-      lastTapAtMs = tapAtMs;
-      if (!isSecondTap || (entry && isChanged(entry))) save("another");
+    answerMove(movesOthers: boolean): void {
+      const phase = form.phase();
+      if (phase?.name === "asking-to-move") void store("close", movesOthers ? phase.others : []);
     },
 
-    /** Ends a Save's wait for a better position. */
-    saveNow,
+    async freeStorageAndSave(freeStorage: () => Promise<void>): Promise<void> {
+      const phase = form.phase();
+      if (phase?.name !== "not-saved" || !phase.retry) return;
+      form.enter({ name: "saving" });
+      try {
+        await freeStorage();
+        form.enter({ name: "waiting", after: phase.retry });
+      } catch (error) {
+        fail(error, phase.retry);
+      }
+    },
 
-    /** A wait could end on a half-typed value or behind the camera, so an edit calls it off. */
-    endingWait<Args extends unknown[], Result>(edit: (...args: Args) => Result) {
-      return (...args: Args): Result => {
-        if (form.getState().waitingSave)
-          form.setState({ waitingSave: undefined, error: EDITED_SINCE });
-        return edit(...args);
+    /**
+     * Makes an action of the user's safe beside Save. A wait could end on a half-typed value or
+     * behind the camera, so the action calls it off. Once the record is being written, it is too late.
+     */
+    asEdit<Args extends unknown[], Result>(action: (...args: Args) => Result) {
+      return (...args: Args): Result | undefined => {
+        const phase = form.phase();
+        if (phase?.name === "waiting") form.enter({ name: "not-saved", reason: EDITED_SINCE });
+        return phase?.name === "saving" ? undefined : action(...args);
       };
-    },
-
-    /** Call on every change of the form or the GPS. */
-    saveIfWaitIsOver(): void {
-      if (!locator.isWorthWaitingFor()) saveNow();
     },
   };
 }

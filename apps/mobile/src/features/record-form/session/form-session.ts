@@ -1,178 +1,221 @@
-import {
-  nextRecordName,
-  unusedRecordNames,
-  type LatLon,
-  type OutcropRecord,
-  type RecordType,
-} from "@outcrop/geology";
+import type { LatLon, OutcropRecord } from "@outcrop/geology";
 import type { PositionTracker } from "@outcrop/mobile/location";
-import type { Repository } from "@outcrop/mobile/storage";
-import type { OpenArea } from "../../../state/open-area";
-import { isChanged, type Draft, type Place } from "../draft";
-import { fittedToType } from "../draft-values";
+import type { OpenArea, Undoable } from "../../../state/open-area";
+import { settingsStore } from "../../../state/settings";
+import { isChanged, isDescribed, type Draft } from "../draft";
+import { changedType } from "../draft-changes";
+import type { TypeOf } from "../draft-values";
+import { checking, seeking, SETTLED } from "../locating";
 import {
-  draftAfter,
-  draftBeside,
+  blankDraft,
+  carriedFormations,
   draftDuplicating,
   draftEditing,
-  pressedPlaceAt,
-  type Fresh,
+  placeSharedWith,
 } from "../new-drafts";
+import { currentPlace, pressedPlaceAt, type Place } from "../place";
 import { createDraftKeeper } from "./draft-keeper";
+import { createFormEdits } from "./form-edits";
 import { createFormLocator } from "./form-locator";
+import { createFormMover } from "./form-mover";
 import { createFormPhotos } from "./form-photos";
 import { createFormSaver } from "./form-saver";
-import { createFormStore, type FormState } from "./form-state";
+import { createFormStore, EDITING, type OpenForm } from "./form-state";
+import { createRecordSeries } from "./record-series";
 
 export interface FormServices {
-  readonly repository: Repository;
+  readonly repository?: unknown;
   readonly positions: PositionTracker;
   readonly newId: () => string;
-  readonly typeOf: (typeId: string) => RecordType;
-  readonly onSaved: (
-    record: OutcropRecord,
-    undo?: () => Promise<{ records: readonly OutcropRecord[]; notice?: string }>,
-  ) => void;
+  readonly typeOf: TypeOf;
+  /** An Edit comes with its `undo`, which also puts back a station that moved with it. */
+  readonly onSaved: (record: OutcropRecord, undo?: Undoable["undo"]) => void;
 }
 
 export type FormSession = ReturnType<typeof createFormSession>;
 
+const readsMagnetic = () => settingsStore.getState().north === "magnetic";
+
 /** The record form of one open area, from opening to Save or Discard. It outlives every render. */
 export function createFormSession(opened: OpenArea, services: FormServices) {
-  const { repository, positions, newId, typeOf } = services;
+  const { positions, newId, typeOf } = services;
   const form = createFormStore();
-  const locator = createFormLocator(form, positions);
-  const keeper = createDraftKeeper(form, repository, opened.area.id);
-  const photos = createFormPhotos(form, keeper, opened.area.id, services);
+  const series = createRecordSeries(opened, typeOf);
+  const locator = createFormLocator(form, positions, series);
+  const mover = createFormMover(form, locator, positions);
+  const keeper = createDraftKeeper(form, opened);
+  const photos = createFormPhotos(form, keeper, opened.photos, newId);
 
-  function fresh(): Fresh {
-    const { lastEntered, records } = opened.data.getState();
-    const areaName = opened.area.name;
-    const name = lastEntered
-      ? nextRecordName(lastEntered.name, areaName)
-      : unusedRecordNames(records, areaName)();
-    return { recordId: newId(), name, now: new Date() };
+  const isOpen = () => form.getState() !== undefined;
+  const blank = () => blankDraft(newId(), readsMagnetic());
+
+  function openNamed(draft: Draft, rest?: Partial<OpenForm>): void {
+    form.open({ ...draft, name: series.nameFor(draft) }, rest);
   }
 
-  /** Puts another draft in the form, or none, and clears away what only the last one held. */
-  function show(draft: Draft | undefined, state?: Partial<FormState>): void {
-    const last = form.getState().entry;
-    form.reset({ entry: draft && { draft, untouched: draft }, ...state });
-    locator.hold();
-    if (last)
-      void keeper
-        .keepNow()
-        .then(() => photos.release([...last.draft.photos, ...last.untouched.photos]));
+  /** What a reading takes over from the one before it at the same station. */
+  const sameAs = (record: OutcropRecord) => ({
+    typeId: typeOf(record.typeId).id,
+    ...carriedFormations(record),
+  });
+
+  function openBeside(record: OutcropRecord, place: Place, savedName?: string): void {
+    openNamed(
+      { ...blank(), ...sameAs(record), place, station: series.stationOf(record) },
+      { locating: locator.locatingAt(place), savedName },
+    );
+  }
+
+  /** Closes the form, or lets `next` replace it, and clears away the photos that were never saved. */
+  function finish(next: () => void = form.close): void {
+    const last = form.getState();
+    if (!last) return;
+    const added = [...last.draft.photos, ...last.removedPhotos.map(({ photo }) => photo)];
+    next();
+    void keeper.keepNow().then((isCleared) => isCleared && void opened.photos.discard(added));
   }
 
   const saver = createFormSaver({
     form,
     locator,
-    photos,
     opened,
     typeOf,
-    onSaved(saved, after) {
-      if (after === "close") show(undefined);
-      else {
-        show(draftBeside(saved, fresh()), { savedName: saved.name });
-        locator.keepNear(saved.locationSource === "gps" ? saved : positions.currentFix());
-      }
-      services.onSaved(saved);
+    onNothingToSave: finish,
+    onSaved({ draft, record, undo, after }) {
+      series.noteSaved(draft);
+      if (after === "close") finish();
+      else finish(() => openBeside(record, placeSharedWith(record), record.name));
+      services.onSaved(record, draft.editing && undo);
     },
   });
-
-  const { endingWait } = saver;
-
-  const setPlace = endingWait((place: Place) => {
-    form.setState({ isPlacing: false });
-    locator.hold();
-    form.change({ place });
-  });
+  const { asEdit } = saver;
 
   /** Nothing opens over a form that is already open. */
   function whenClosed<Args extends unknown[]>(open: (...args: Args) => void) {
-    return (...args: Args) => (form.draft() ? undefined : open(...args));
+    return (...args: Args) => (isOpen() ? undefined : open(...args));
   }
 
-  const nextDraft = (place?: Place) =>
-    draftAfter(opened.data.getState().lastEntered, fresh(), place);
+  /** A thumb resting on the map must not move a record that has a place. */
+  function takesLongPress(): boolean {
+    const state = form.getState();
+    return !state || state.phase.name === "placing" || !currentPlace(state.draft);
+  }
 
-  const session = {
-    store: form,
-    isOpen: () => form.draft() !== undefined,
-    addHere: whenClosed((record: OutcropRecord) => show(draftBeside(record, fresh()))),
-    stopPlacing: () => form.setState({ isPlacing: false }),
-    takesLongPress: () =>
-      form.getState().isPlacing || (form.draft()?.place.source ?? "pending") === "pending",
-    stepBack(): boolean {
-      if (!form.draft()) return false;
-      if (form.getState().isPlacing) session.stopPlacing();
-      else session.cancel();
-      return true;
-    },
-    change: endingWait(form.change),
-    setPlace,
-    photos: { ...photos, take: endingWait(photos.take), choose: endingWait(photos.choose) },
-    save: saver.save,
-    saveAndAddAnother: saver.saveAndAddAnother,
-    saveNow: saver.saveNow,
+  /** Closes the form and then calls `onDiscarded`, after asking if anything would be lost. */
+  function cancel(onDiscarded: () => void = () => {}): void {
+    const state = form.getState();
+    if (state?.phase.name === "saving") return;
+    if (state && isChanged(state)) return form.enter({ name: "asking-to-discard", onDiscarded });
+    finish();
+    onDiscarded();
+  }
 
-    openNew: whenClosed(() => {
-      show(nextDraft());
-      locator.acquire();
+  return {
+    store: form.readable,
+    isOpen,
+
+    openNew: whenClosed(() =>
+      openNamed({ ...blank(), ...series.nextPlace() }, { locating: seeking(Date.now()) }),
+    ),
+    openEdit: whenClosed((record: OutcropRecord) =>
+      form.open(draftEditing(record, typeOf(record.typeId), readsMagnetic())),
+    ),
+    openDuplicate: whenClosed((record: OutcropRecord) => {
+      const draft = draftDuplicating(record, typeOf(record.typeId), blank());
+      const isFromGps = draft.place?.source === "gps";
+      openNamed(draft, { locating: isFromGps ? checking(record, Date.now()) : SETTLED });
     }),
-    openEdit: whenClosed((record: OutcropRecord) => show(draftEditing(record))),
-    openDuplicate: whenClosed((record: OutcropRecord) => show(draftDuplicating(record, fresh()))),
+    addHere: whenClosed((record: OutcropRecord) =>
+      openBeside(record, locator.placeChosen(placeSharedWith(record))),
+    ),
 
-    /** A long press on the map moves the open record there, or starts one. */
+    /** The name of the station that `joinStation` would add this draft to. */
+    stationToJoin(draft: Draft): string | undefined {
+      const record = series.recordToJoin(draft);
+      return record && series.stationOf(record).name;
+    },
+    joinStation: asEdit(() => {
+      const state = form.getState();
+      const record = state && series.recordToJoin(state.draft);
+      if (!record) return;
+      const place = locator.placeChosen(placeSharedWith(record));
+      form.update({ locating: locator.locatingAt(place), movedFrom: undefined });
+      form.fillIn({ place, typedPlace: undefined, station: series.stationOf(record) });
+      if (!isDescribed(state)) form.propose(sameAs(record));
+      locator.proposeName();
+    }),
+
+    ...createFormEdits(form, saver, opened, typeOf),
+    takePhoto: asEdit(photos.take),
+    choosePhotos: asEdit(photos.choose),
+    removePhoto: asEdit(photos.remove),
+    undoPhotoRemoval: asEdit(photos.undoRemoval),
+
+    takesLongPress,
+    /** A long press on the map starts a record there, or moves the open one. */
     placeAt(pressed: LatLon): void {
-      if (form.draft()) setPlace(pressedPlaceAt(pressed));
-      else show(nextDraft(pressedPlaceAt(pressed)));
+      if (!isOpen())
+        openNamed({ ...blank(), ...series.nextPlace(), place: pressedPlaceAt(pressed) });
+      else if (takesLongPress()) asEdit(mover.pressAt)(pressed);
     },
+    startPlacing: asEdit(mover.startPlacing),
+    stopPlacing: mover.stopPlacing,
+    enterManually: asEdit(mover.enterManually),
+    typePlace: asEdit(mover.typePlace),
+    reacquire: asEdit(mover.reacquire),
+    undoMove: asEdit(mover.undoMove),
+    acceptFix: locator.acceptFix,
+    keepPlace: locator.keepPlace,
 
-    reacquire(): void {
-      positions.retry();
-      locator.acquire();
-    },
+    save: () => saver.save("close"),
+    saveAndAddAnother: () => saver.save("another"),
+    answerMove: saver.answerMove,
+    freeStorageAndSave: saver.freeStorageAndSave,
 
-    /** Closes the form and then calls `then`, after asking if anything would be lost. */
-    cancel(then: () => void = () => {}): void {
-      const { entry, isSaving } = form.getState();
-      if (isSaving) return;
-      if (entry && isChanged(entry))
-        return form.setState({ afterDiscard: then, waitingSave: undefined });
-      show(undefined);
-      then();
-    },
-
+    cancel,
+    keepEditing: () => form.enter(EDITING),
     discard(): void {
-      const { afterDiscard } = form.getState();
-      show(undefined);
-      afterDiscard?.();
+      const phase = form.phase();
+      finish();
+      if (phase?.name === "asking-to-discard") phase.onDiscarded();
+    },
+    /** For the system's Back. Says whether the form took it. */
+    stepBack(): boolean {
+      const phase = form.phase();
+      if (phase?.name === "placing") mover.stopPlacing();
+      else if (phase) cancel();
+      return phase !== undefined;
     },
 
-    /** Brings back the form that a crash or a force-quit interrupted. */
+    /** Brings back the form that a crash or a force-quit interrupted. Its type may be gone by now. */
     async recover(): Promise<void> {
-      const entry = await keeper.recover();
-      if (!entry) return;
-      form.reset({
-        entry: { ...entry, draft: fittedToType(entry.draft, typeOf(entry.draft.typeId)) },
-        news: "This form was still open when the app closed. It is as you left it.",
-      });
-      locator.hold();
+      const stored = await keeper.recover();
+      if (!stored) return;
+      const { draft, untouched } = stored;
+      const type = typeOf(draft.typeId);
+      form.open(
+        type.id === draft.typeId ? draft : { ...draft, ...changedType(draft, type, typeOf) },
+        {
+          untouched,
+          locating: locator.locatingAfterRestart(stored),
+          news: "This form was still open when the app closed. It is as you left it.",
+        },
+      );
+      if (!draft.editing && series.isInUse(draft.name))
+        form.propose({ name: series.nameFor(draft) });
       await photos.recover();
     },
 
     /** Follows the GPS and keeps the draft until the returned function is called. */
     connect(): () => void {
+      // The locator hears of each change first, so that Save goes by the place as it then is.
       const stops = [
         locator.connect(),
         keeper.connect(),
-        form.subscribe(saver.saveIfWaitIsOver),
-        positions.tracking.subscribe(saver.saveIfWaitIsOver),
+        form.subscribe(saver.proceed),
+        positions.tracking.subscribe(saver.proceed),
       ];
       return () => stops.forEach((stop) => stop());
     },
   };
-  return session;
 }

@@ -6,10 +6,13 @@ import { createFileRepository } from "@outcrop/mobile/storage";
 import { randomUUID } from "node:crypto";
 import { disk } from "../../../../../../../jest/fakes/file-system";
 import { openArea } from "../../../../state/open-area";
+import { placeQuestion } from "../../location-advice";
 import { createFormSession } from "../../session/form-session";
 
-beforeEach(() => void jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+let quit = () => {};
+
+beforeEach(() => void jest.useFakeTimers({ now: new Date("2027-06-14T15:05:00Z") }));
+afterEach(() => quit());
 
 export const wait = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
@@ -19,9 +22,9 @@ export const storedPictures = () =>
     .map(([, content]) => String(content));
 
 /** Starts the app on the tablet's own adapters. Calling it again is a restart after a crash. */
-export async function startApp() {
-  jest.clearAllTimers();
-  const repository = createFileRepository(openDeviceFiles("notebook"));
+export async function startApp({ customTypes = [], files = openDeviceFiles("notebook") } = {}) {
+  quit();
+  const repository = createFileRepository(files);
   const now = new Date().toISOString();
   if (!(await repository.areas.get("ridge")))
     await repository.areas.save({
@@ -32,31 +35,41 @@ export async function startApp() {
     });
   const opened = await openArea(repository, "ridge");
   const positions = createPositionTracker(devicePositions);
+  const onSaved = jest.fn();
   const form = createFormSession(opened, {
-    repository,
     positions,
     newId: randomUUID,
-    typeOf: (id) => typeById(BUILT_IN_TYPES, id),
-    onSaved() {},
+    typeOf: (id) => typeById([...BUILT_IN_TYPES, ...customTypes], id),
+    onSaved,
   });
+  quit = () => {
+    positions.stop();
+    jest.clearAllTimers();
+  };
   form.connect();
   positions.start();
-  await form.recover();
+  const recoveryError = await form.recover().catch((error) => error);
   await wait();
+  const state = form.store.getState;
+  const saving = (press) => async () => {
+    press();
+    await wait();
+  };
   return {
     form,
+    opened,
     positions,
-    draft: form.store.draft,
-    state: form.store.getState,
+    onSaved,
+    recoveryError,
+    state,
+    draft: () => state()?.draft,
+    question: () => placeQuestion(state().locating, state().draft.place, "metres"),
     records: () => opened.data.getState().records,
-    measure: () => form.change({ dipAmount: "30", dipDirection: "120" }),
-    async save() {
-      form.save();
-      await wait();
+    measure(dip = "30", direction = "120") {
+      form.setValue("dipAmount", dip);
+      form.setValue("dipDirection", direction);
     },
-    async saveAndAddAnother(tapAtMs = Date.now()) {
-      form.saveAndAddAnother(tapAtMs);
-      await wait();
-    },
+    save: saving(form.save),
+    saveAndAddAnother: saving(form.saveAndAddAnother),
   };
 }

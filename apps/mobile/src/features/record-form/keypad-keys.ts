@@ -1,5 +1,3 @@
-export type AngleInput = "dipAmount" | "dipDirection";
-
 export const BACKSPACE = "⌫";
 const LONGEST_ANGLE = 6;
 
