@@ -3,7 +3,6 @@ import {
   NO_FILTER,
   type Instant,
   type OutcropRecord,
-  type OnProgress,
   type Photo,
   type RecordFilter,
 } from "@outcrop/geology";
@@ -110,8 +109,6 @@ export async function openArea(
         refuseIfInUse(formationsById.get(id)?.name ?? "It", { status: "in-use", recordCount });
       return applyChange({ deletedFormationIds: [id] });
     },
-    saveImport: (change: AreaChange, onProgress: OnProgress) =>
-      applyChange(change, { onProgress, isArrival: true }),
 
     /** For when records have changed by another way than these actions, or could not all be read. */
     async reload(): Promise<void> {

@@ -25,6 +25,7 @@ export function preference<Value>(key: string, schema: ZodType<Value>) {
         throw new Error("The saved settings could not be read. Close the app and open it again.");
       await AsyncStorage.setItem(key, JSON.stringify(value));
     },
+    isUnread: () => isUnread,
     remove: () => AsyncStorage.removeItem(key),
   };
 }

@@ -1,6 +1,7 @@
 import { logging } from "../errors";
 import type { FileStore } from "../files/file-store";
 import { createMemoryFiles } from "../files/memory-files";
+import { createQueue } from "../files/queue";
 import { createAreaChanges } from "./area-changes";
 import { areaCollections } from "./area-collections";
 import { draftCollection } from "./draft-collection";
@@ -16,25 +17,6 @@ import { isSame, type PastChange } from "./undo";
 
 type Call = (...args: never[]) => Promise<unknown>;
 
-/** Makes every call wait for all the calls made before it. */
-function createQueue() {
-  let last: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(call: () => Promise<Result>): Promise<Result> {
-    const result = last.then(call);
-    // The queue keeps no result alive: one can be a photo, or a whole area.
-    last = Promise.allSettled([result]).then(() => {});
-    return result;
-  }
-  function queued<Calls extends Record<string, Call>>(calls: Calls): Calls {
-    const pairs = Object.entries(calls).map(([name, call]): [string, Call] => [
-      name,
-      (...args) => inTurn(() => call(...args)),
-    ]);
-    return Object.fromEntries(pairs) as Calls;
-  }
-  return { inTurn, queued };
-}
-
 /** The repository as JSON files. Nothing is read until it is asked for. */
 export function createFileRepository(files: FileStore): Repository {
   const stored = createStoredFiles(files);
@@ -43,7 +25,15 @@ export function createFileRepository(files: FileStore): Repository {
   const changes = createAreaChanges(stored, storedAreas, shared);
   const { recordTypes, fieldDefs } = typeCollections(stored, storedAreas, shared);
   const { areas, formations, records, photos } = areaCollections(stored, storedAreas, changes);
-  const { inTurn, queued } = createQueue();
+  const inTurn = createQueue();
+
+  function queued<Calls extends Record<string, Call>>(calls: Calls): Calls {
+    const pairs = Object.entries(calls).map(([name, call]): [string, Call] => [
+      name,
+      (...args) => inTurn(() => call(...args)),
+    ]);
+    return Object.fromEntries(pairs) as Calls;
+  }
 
   /** A type that has been edited or used since stays. */
   async function removeAddedTypes(areaId: string, { types }: PastChange): Promise<void> {

@@ -72,10 +72,7 @@ export function photoFileCollection(
   areas: StoredAreas,
 ): Repository["photoFiles"] {
   const { files } = stored;
-  const collection: Repository["photoFiles"] = {
-    release: (areaId, photos) => collection.discard(areaId, photos),
-    uriOf: async (areaId, photo) => (await collection.addressOf(areaId, photo.localUri)).uri,
-
+  return {
     async add(areaId, sourceUri, fileName) {
       // Opening first gets the area tidied before this file could look like a leftover.
       await areas.open(areaId);
@@ -112,5 +109,4 @@ export function photoFileCollection(
       return (await files.exists(path)) ? files.readBytes(path) : undefined;
     },
   };
-  return collection;
 }

@@ -199,8 +199,6 @@ export interface Repository {
     add(areaId: string, sourceUri: string, fileName: string): Promise<string>;
     /** Removes the files that no record was ever saved with. An Undo may need the others. */
     discard(areaId: string, photos: readonly Photo[]): Promise<void>;
-    release(areaId: string, photos: readonly Photo[]): Promise<void>;
-    uriOf(areaId: string, photo: Photo): Promise<string>;
     /** Throws if the file is missing. */
     addressOf(areaId: string, localUri: string): Promise<FileAddress>;
     /** Absent if the file is missing. */

@@ -2,6 +2,7 @@ import { logging } from "@outcrop/mobile/errors";
 import { claimStorage } from "@outcrop/mobile/files";
 import { loadFonts } from "@outcrop/ui/theme";
 import { unlockAsync } from "expo-screen-orientation";
+import { loadMapFiles } from "../../state/base-maps";
 import { loadRecordTypes } from "../../state/record-types";
 import { loadSettings } from "../../state/settings";
 import { keepErrorLog } from "../../state/stored-error-log";
@@ -11,6 +12,6 @@ export async function launch(onWaitingForOtherTab: () => void): Promise<true> {
   // The layout follows the window either way, so a device that refuses loses nothing.
   unlockAsync().catch(logging("Unlocking the screen's orientation"));
   await Promise.all([loadFonts(), claimStorage(onWaitingForOtherTab)]);
-  await Promise.all([keepErrorLog(), loadSettings(), loadRecordTypes()]);
+  await Promise.all([keepErrorLog(), loadSettings(), loadRecordTypes(), loadMapFiles()]);
   return true;
 }
