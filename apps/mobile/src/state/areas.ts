@@ -2,7 +2,8 @@
 import { areaNamed, sampleArea } from "@outcrop/geology";
 import { logging } from "@outcrop/mobile/errors";
 import type { AreaSummary } from "@outcrop/mobile/storage";
-import { forgetBackupFolder } from "./backups";
+import { backupFolderUri } from "./backups";
+import { lastImport } from "./last-import";
 import { lastView } from "./last-view";
 import { newId, repository } from "./services";
 
@@ -38,7 +39,6 @@ export function renameArea(area: AreaSummary, name: string): Promise<void> {
 
 export async function deleteArea(areaId: string): Promise<void> {
   await repository.areas.delete(areaId);
-  await Promise.all([lastView(areaId).remove(), forgetBackupFolder(areaId)]).catch(
-    logging("Forgetting a deleted area's settings"),
-  );
+  for (const preferenceOf of [lastView, lastImport, backupFolderUri])
+    await preferenceOf(areaId).remove().catch(logging("Forgetting a deleted area's settings"));
 }

@@ -26,16 +26,13 @@ const services: BackupServices = {
   ...backupCsv,
 };
 
-const folderUri = (areaId: string) => preference(`backup-folder/${areaId}`, z.string());
+export const backupFolderUri = (areaId: string) =>
+  preference(`backup-folder/${areaId}`, z.string());
 
 /** Where the area was last backed up, if that can still be reached without asking. */
 export async function lastBackupFolder(areaId: string): Promise<Folder | undefined> {
-  const uri = await folderUri(areaId).read();
+  const uri = await backupFolderUri(areaId).read();
   return uri === undefined ? undefined : reopenFolder(uri);
-}
-
-export function forgetBackupFolder(areaId: string): Promise<void> {
-  return folderUri(areaId).remove();
 }
 
 export async function backUpArea(
@@ -44,7 +41,7 @@ export async function backUpArea(
   stage: (label: string) => OnProgress,
 ): Promise<BackupOutcome> {
   if (picked.uri !== undefined)
-    await folderUri(areaId).write(picked.uri).catch(logging("Remembering the backup folder"));
+    await backupFolderUri(areaId).write(picked.uri).catch(logging("Remembering the backup folder"));
   return backUp(services, { areaId, picked, now: new Date(), stage });
 }
 

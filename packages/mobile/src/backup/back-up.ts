@@ -36,6 +36,7 @@ export interface BackupOutcome {
   /** Of those in the backup, whether this run or an earlier one wrote them. */
   readonly photoCount: number;
   readonly newPhotoCount: number;
+  readonly fileCount: number;
   /** On neither the device nor the drive. */
   readonly missingPhotos: readonly RecordPhoto[];
 }
@@ -169,6 +170,7 @@ export async function backUp(
     recordCount: contents.records.length,
     photoCount: photos.sizes.size,
     newPhotoCount: photos.toWrite.length,
+    fileCount: 1 + tables.size + photos.sizes.size,
     missingPhotos: photos.missing,
   };
 }

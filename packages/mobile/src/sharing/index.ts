@@ -1,11 +1,5 @@
-export { deliver } from "./deliver";
-export {
-  exportFiles,
-  type ExportOutcome,
-  type FilesToExport,
-  type PhotoFile,
-} from "./export-files";
-export type { Folder, ReadableFile, ReadableFolder } from "./folder";
-export type { CopiedFile, Delivery, TextFile } from "./outgoing-files";
+export { exportFiles } from "./export-files";
+export type { ExportOutcome, FilesToExport, PhotoFile, TextFile } from "./export-files";
+export type { Folder } from "./folder";
 export { pickFile, pickFiles, type PickedFile } from "./pick-file";
 export { pickFolderToRead, pickFolderToWrite, reopenFolder } from "./pick-folder";

@@ -7,16 +7,25 @@ const DOWNLOAD_GAP_MS = 120;
 /** Long enough for a download to start, and short enough that few photos are in memory at once. */
 const KEEP_BLOB_MS = 2000;
 
+let lastGap: Promise<unknown> = Promise.resolve();
+
+/** An export started during a backup shares its pace. */
+function nextTurn(): Promise<unknown> {
+  const turn = lastGap;
+  lastGap = turn.then(() => new Promise((resume) => setTimeout(resume, DOWNLOAD_GAP_MS)));
+  return turn;
+}
+
 const downloads: Folder = {
   name: "",
   list: async () => ({ files: [], folders: [] }),
   createFolder: async () => downloads,
   async createFile(name, bytes) {
+    await nextTurn();
     const blob = new Blob([bytes as BlobPart], { type: "application/octet-stream" });
     const href = URL.createObjectURL(blob);
     setTimeout(() => URL.revokeObjectURL(href), KEEP_BLOB_MS);
     Object.assign(document.createElement("a"), { href, download: name }).click();
-    await new Promise((resume) => setTimeout(resume, DOWNLOAD_GAP_MS));
     return undefined;
   },
 };

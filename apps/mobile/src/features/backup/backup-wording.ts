@@ -23,7 +23,7 @@ export function outcomeText(outcome: BackupOutcome, isDownload: boolean): string
   const news = newPhotoCount < photoCount ? ` (${formatCount(newPhotoCount)} new)` : "";
   const done = `Backed up ${countOf(recordCount, "record")} and ${countOf(photoCount, "photo")}${news}`;
   return isDownload
-    ? `${done} as downloads. Keep the files together, away from this device.`
+    ? `${done} as downloads. Check that all ${formatCount(outcome.fileCount)} files arrived, and keep them together, away from this device.`
     : `${done}, and checked what was written.`;
 }
 
@@ -42,7 +42,9 @@ export function restoreNotes({ backup: { notebook }, area, sharedTypes }: Restor
   if (notebook.records.length === 0)
     notes.push("This is a template: formations and types to start from, with no records.");
   if (area.name !== notebook.area.name)
-    notes.push(`This device already has ${notebook.area.name}, so this one becomes ${area.name}.`);
+    notes.push(
+      `This device already has ${notebook.area.name}, so this one becomes ${area.name}. To join the two, merge it below.`,
+    );
   if (!sharedTypes)
     notes.push(
       `The area keeps its own types in place of this device's: ${namesOf(notebook.types)}.`,

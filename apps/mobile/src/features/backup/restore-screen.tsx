@@ -50,7 +50,12 @@ function RestorePreview({ found }: { readonly found: readonly FoundBackup[] }) {
           onChange={choose}
         />
       )}
-      <Notice tone="danger" text={refusals.join("\n")} />
+      {refusals.length > 0 && (
+        <Notice
+          tone="danger"
+          text={refusals.join("\n") + (plan ? " An older backup is shown in its place." : "")}
+        />
+      )}
       {!plan && !task.isBusy && chosen && (
         <Text tone="muted">Nothing was changed. Go back to pick again, or use another backup.</Text>
       )}

@@ -2,12 +2,20 @@ import { describePhotos } from "@outcrop/mobile/backup";
 import { logging } from "@outcrop/mobile/errors";
 import { pickFolderToWrite, type Folder } from "@outcrop/mobile/sharing";
 import type { AreaSummary } from "@outcrop/mobile/storage";
+import { showToast } from "@outcrop/ui/toast";
 import { useCallback, useEffect, useState } from "react";
+import { Cancelled } from "../../lib/cancellable-progress";
 import { useTask } from "../../lib/use-task";
 import { getArea } from "../../state/areas";
 import { backUpArea, lastBackupFolder } from "../../state/backups";
 import { useOpenArea } from "../../state/open-area-context";
 import { outcomeText } from "./backup-wording";
+
+/** Leaving the screen cancels the work too, so this is said in a toast. */
+function sayIfCancelled(error: unknown): never {
+  if (error instanceof Cancelled) showToast({ text: "The backup was stopped before it finished" });
+  throw error;
+}
 
 export function useBackupController() {
   const areaId = useOpenArea().area.id;
@@ -30,7 +38,7 @@ export function useBackupController() {
       const folder = await findFolder();
       if (!folder) return;
       setOutcome(undefined);
-      const result = await backUpArea(areaId, folder, stage).finally(refresh);
+      const result = await backUpArea(areaId, folder, stage).catch(sayIfCancelled).finally(refresh);
       setOutcome({
         done: outcomeText(result, folder.uri === undefined),
         missing: describePhotos(result.missingPhotos, "missing from this device"),

@@ -2,7 +2,7 @@ import { describePhotos, type Backup } from "@outcrop/mobile/backup";
 import { Notice } from "@outcrop/ui/notice";
 
 const ADVICE =
-  "If you have the files, go back and pick them with the rest. The records come either way.";
+  "The records come either way. If you have the photos, put them beside the notebook file and pick again.";
 
 export function MissingPhotosNotice({ backup }: { readonly backup: Backup }) {
   const missing = describePhotos(backup.missingPhotos, "missing");
