@@ -11,7 +11,7 @@ export function PanelHeader({
 }) {
   return (
     <View className="min-h-12 flex-row items-center gap-2 pl-4 pr-2">
-      <Text role="heading" variant="title" className="flex-1">
+      <Text role="heading" variant="title" className="flex-1 py-1.5">
         {title}
       </Text>
       {children}

@@ -7,16 +7,16 @@ import {
   roundToTenth,
   turnedBy,
   type OutcropRecord,
-  type RecordType,
 } from "@outcrop/geology";
 import { ROLE_LABELS } from "@outcrop/geology/retype";
 import { Notice } from "@outcrop/ui/notice";
 import { RadioGroup, RadioRow } from "@outcrop/ui/radio";
-import { Select } from "@outcrop/ui/select";
+import { Segments } from "@outcrop/ui/segments";
 import { Swatch } from "@outcrop/ui/swatch";
 import { ErrorText, Text } from "@outcrop/ui/text";
 import { SIGNED_NUMBER_KEYBOARD, TextBox } from "@outcrop/ui/text-box";
 import { useState, type ComponentProps } from "react";
+import { Paged } from "../../components/paged";
 import { TaskDialog } from "../../components/task-dialog";
 import { TypeSymbol } from "../../components/type-symbol";
 import { useAreaData } from "../../state/open-area-context";
@@ -56,12 +56,9 @@ export function SetFormationDialog(props: CorrectionDialogProps) {
   const { records } = props;
   const roleCounts = roleCountsOf(records);
   const [role, setRole] = useState(roleCounts[0]?.[0]);
-  const [formation, setFormation] = useState<typeof NO_FORMATION>();
-  const options = [...useAreaData("formations"), NO_FORMATION].map((value) => ({
-    value,
-    label: value.name,
-    picture: <Swatch color={value.colorHex} />,
-  }));
+  const [formationId, setFormationId] = useState<string>();
+  const formations = [NO_FORMATION, ...useAreaData("formations")];
+  const formation = formations.find(({ id }) => id === formationId);
 
   return (
     <Question
@@ -71,20 +68,39 @@ export function SetFormationDialog(props: CorrectionDialogProps) {
     >
       {({ showsProblems }) => (
         <>
-          <Select label="Formation" options={options} value={formation} onChange={setFormation} />
-          <ErrorText>{showsProblems && !formation ? "Choose a formation" : undefined}</ErrorText>
           {roleCounts.length > 1 && (
-            <RadioGroup label="Set it as" value={role} onChange={setRole}>
-              {roleCounts.map(([each, count]) => (
-                <RadioRow
-                  key={each}
-                  value={each}
-                  label={`As the ${ROLE_LABELS[each].toLowerCase()}`}
-                  detail={`Applies to ${countOf(count, "record")}`}
-                />
-              ))}
-            </RadioGroup>
+            <>
+              <Segments
+                label="Which formation"
+                options={roleCounts.map(([value]) => ({ value, label: ROLE_LABELS[value] }))}
+                value={role}
+                onChange={setRole}
+              />
+              <Text variant="small" tone="muted">
+                {`It applies to ${countOf(roleCounts.find(([each]) => each === role)?.[1] ?? 0, "record")}.`}
+              </Text>
+            </>
           )}
+          <ErrorText>{showsProblems && !formation ? "Choose a formation" : undefined}</ErrorText>
+          <Paged items={formations} noun="choices">
+            {(page) => (
+              <RadioGroup
+                label="Formation"
+                value={formationId}
+                onChange={setFormationId}
+                className="-mx-4"
+              >
+                {page.map(({ id, name, colorHex }) => (
+                  <RadioRow
+                    key={id}
+                    value={id}
+                    label={name}
+                    picture={<Swatch color={colorHex} />}
+                  />
+                ))}
+              </RadioGroup>
+            )}
+          </Paged>
         </>
       )}
     </Question>
@@ -94,26 +110,27 @@ export function SetFormationDialog(props: CorrectionDialogProps) {
 export function SetTypeDialog(props: CorrectionDialogProps) {
   const { types, typeOf } = useRecordTypes();
   const formations = useAreaData("formationsById");
-  const [type, setType] = useState<RecordType>();
-  const options = types.map((value) => ({
-    value,
-    label: value.name,
-    picture: <TypeSymbol typeId={value.id} />,
-  }));
+  const [typeId, setTypeId] = useState<string>();
 
   return (
     <Question
       {...props}
       verb="Set the type of"
-      correction={type && (() => typeChange(props.records, type, typeOf, formations))}
+      correction={
+        typeId ? () => typeChange(props.records, typeOf(typeId), typeOf, formations) : undefined
+      }
     >
       {({ showsProblems }) => (
         <>
-          <Select label="Type" options={options} value={type} onChange={setType} />
-          <ErrorText>{showsProblems && !type ? "Choose a type" : undefined}</ErrorText>
           <Text variant="small" tone="muted">
             A value that has no place in the new type goes into the notes, under its old label.
           </Text>
+          <ErrorText>{showsProblems && !typeId ? "Choose a type" : undefined}</ErrorText>
+          <RadioGroup label="Type" value={typeId} onChange={setTypeId} className="-mx-4">
+            {types.map(({ id, name }) => (
+              <RadioRow key={id} value={id} label={name} picture={<TypeSymbol typeId={id} />} />
+            ))}
+          </RadioGroup>
         </>
       )}
     </Question>

@@ -58,5 +58,10 @@ export function moveToPlace(
   const scale = metresPerDp(worldPointOf(pressed).y, current.zoom);
   if (scale <= COARSEST_PLACING_M_PER_DP) return undefined;
   // Five levels enlarge a fingertip to a screen; any more could leave the meant place out of sight.
-  return zoomedAt(pressed, current, Math.min(5, Math.log2(scale / PLACING_M_PER_DP)), screen);
+  return zoomedAt(
+    pressed,
+    current,
+    Math.min(5, Math.round(Math.log2(scale / PLACING_M_PER_DP))),
+    screen,
+  );
 }

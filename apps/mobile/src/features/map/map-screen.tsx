@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { useOpenArea } from "../../state/open-area-context";
 import { currentRecordTypes, useRecordTypes } from "../../state/record-types";
-import { newId, positions, repository } from "../../state/services";
+import { newId, positions } from "../../state/services";
 import { DiscardDialog } from "../record-form/components/discard-dialog";
 import { FormSessionContext, useIsPlacing } from "../record-form/use-form";
 import { createMapCovers, MapCoversContext } from "./components/map-cover";
@@ -43,9 +43,7 @@ export function MapScreen() {
   const opened = useOpenArea();
   const { types } = useRecordTypes();
   const [covers] = useState(createMapCovers);
-  const [session] = useState(() =>
-    createMapSession(opened, { repository, positions, newId, typeOf }),
-  );
+  const [session] = useState(() => createMapSession(opened, { positions, newId, typeOf }));
   useEffect(() => session.connect(), [session]);
   useEffect(() => session.limitFilterTo(types), [session, types]);
 

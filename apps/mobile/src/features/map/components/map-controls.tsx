@@ -79,7 +79,7 @@ interface MapControlsProps extends MapMessagesProps {
 }
 
 /** All that floats over the map. While the form is open, only what helps to place a record. */
-export function MapControls({ layout, controller, credit, banner }: MapControlsProps) {
+export function MapControls({ layout, controller, credit, ...messages }: MapControlsProps) {
   const { form, openSheet } = useMapSession();
   const unlessForm = useIsFormOpen() ? "hidden" : "";
   const unlessCramped = layout.isCramped ? "hidden" : "";
@@ -103,7 +103,7 @@ export function MapControls({ layout, controller, credit, banner }: MapControlsP
       </View>
       <View pointerEvents="box-none" className="z-10 flex-1 items-center pt-2">
         <MapCover className="max-w-full items-center gap-2">
-          <MapMessages banner={banner} />
+          <MapMessages {...messages} />
         </MapCover>
       </View>
       <View pointerEvents="box-none" className="flex-row items-end gap-2">

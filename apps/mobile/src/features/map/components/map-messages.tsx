@@ -22,9 +22,11 @@ function FilterBanner() {
 
 export interface MapMessagesProps {
   readonly banner?: BaseMapBanner;
+  /** A page lies over the whole map, so toasts wait instead of passing unseen. */
+  readonly isCovered: boolean;
 }
 
-export function MapMessages({ banner }: MapMessagesProps) {
+export function MapMessages({ banner, isCovered }: MapMessagesProps) {
   const { form } = useMapSession();
   const [faults] = useState(useOpenArea().faults);
   return (
@@ -37,7 +39,7 @@ export function MapMessages({ banner }: MapMessagesProps) {
       <FaultNotice faults={faults} />
       <FilterBanner />
       {banner && <Banner icon={banner.icon} text={banner.text} detail={banner.cause} />}
-      <ToastOutlet />
+      {!isCovered && <ToastOutlet />}
     </>
   );
 }

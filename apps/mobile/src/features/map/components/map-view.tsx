@@ -90,7 +90,13 @@ export function MapView({ layout, controller, isCovered }: MapViewProps) {
         className={isCovered ? "hidden" : "absolute"}
         style={layout.controls}
       >
-        <MapControls layout={layout} controller={controller} credit={credit} banner={banner} />
+        <MapControls
+          layout={layout}
+          controller={controller}
+          credit={credit}
+          banner={banner}
+          isCovered={isCovered}
+        />
       </View>
     </View>
   );
