@@ -50,15 +50,24 @@ export function removeMapFile({ style }: MapFile): Promise<void> {
   return mapLibrary.remove(style).finally(listMapFiles);
 }
 
-/** With no area, the choice is for new and empty ones. Those with records keep what they have. */
-export async function chooseBaseMap(areaId: string | undefined, style: string): Promise<void> {
-  const inUse = areaId
-    ? []
-    : (await repository.areas.list()).filter((area) => area.recordCount > 0);
+/** Existing areas keep what they have, unless they have neither records nor a map file yet. */
+async function chooseForNewAreas(style: string): Promise<void> {
+  const areas = await repository.areas.list();
   const { mapStyle, areaMapStyles } = settingsStore.getState();
-  if (areaId) return changeSettings({ areaMapStyles: { ...areaMapStyles, [areaId]: style } });
-  const kept = Object.fromEntries(inUse.map(({ id }) => [id, mapStyle]));
-  return changeSettings({ mapStyle: style, areaMapStyles: { ...kept, ...areaMapStyles } });
+  const isFile = mapFiles.getState().some((file) => file.style === mapStyle);
+  const kept = areas.flatMap(({ id, recordCount }) =>
+    isFile || recordCount > 0 ? [[id, mapStyle]] : [],
+  );
+  await changeSettings({
+    mapStyle: style,
+    areaMapStyles: { ...Object.fromEntries(kept), ...areaMapStyles },
+  });
+}
+
+export function chooseBaseMap(areaId: string | undefined, style: string): Promise<void> {
+  if (!areaId) return chooseForNewAreas(style);
+  const { areaMapStyles } = settingsStore.getState();
+  return changeSettings({ areaMapStyles: { ...areaMapStyles, [areaId]: style } });
 }
 
 /** An area's base map, or a new area's. One whose file was removed goes back to downloaded tiles. */

@@ -1,5 +1,6 @@
 import { COORDINATE_FORMATS, NOTATIONS } from "@outcrop/geology";
 import { DEFAULT_PROVIDERS, MAP_STYLES, type MapStyle } from "@outcrop/mobile/tiles";
+import { showToast } from "@outcrop/ui/toast";
 import { z } from "zod";
 import { createStore, useStore } from "zustand";
 import { preference } from "./preferences";
@@ -33,6 +34,13 @@ export function useSettings(): Settings {
 
 export async function loadSettings(): Promise<void> {
   settingsStore.setState((await saved.read()) ?? settingsStore.getInitialState());
+  // A magnetic compass taken for a true one would turn every reading, so this must be said.
+  if (saved.isUnread())
+    showToast({
+      icon: "alert-circle",
+      text: "Your settings could not be read, so the defaults are in use, true north among them.",
+      action: { label: "Try again", run: loadSettings },
+    });
 }
 
 export function changeSettings(change: Partial<Settings>): Promise<void> {

@@ -10,8 +10,8 @@ import { countSvg, leaderSvg, nameSvg, speckSvg, symbolSvg } from "./symbol-svg"
 
 /** Where two pictures only meet, a renderer lets the paper show between them. */
 const TILE_OVERLAP_MM = 0.12;
-/** Each pixel of a larger tile is 2 cm across, and shows nothing. */
-const LARGEST_TILE_MM = 5000;
+/** Each pixel of a larger tile is a centimetre across, and shows nothing. */
+const LARGEST_TILE_MM = 2500;
 
 export function tilesSvg(
   { camera, viewport, toPaper }: SheetFrame,

@@ -24,12 +24,12 @@ export type Paper = (typeof PAPERS)[number];
 
 /** 10,000 stands for 1:10,000. */
 export const SCALES = [
-  100, 200, 500, 1000, 2000, 2500, 5000, 10_000, 15_000, 20_000, 25_000, 50_000, 100_000, 250_000,
-  500_000, 1_000_000, 2_500_000, 5_000_000,
+  100, 200, 500, 1000, 2000, 2500, 5000, 10_000, 15_000, 20_000, 25_000, 50_000, 100_000, 200_000,
+  250_000, 500_000, 750_000, 1_000_000, 2_500_000, 5_000_000,
 ] as const;
 
-/** A little under a tablet's own, so that a medium dip number is 7.5 points. */
-export const MM_PER_DP = 0.18;
+/** A medium dip number is then about 7 points, as on printed maps. */
+export const MM_PER_DP = 0.16;
 
 const PAPER_MM = { A4: { width: 297, height: 210 }, A3: { width: 420, height: 297 } };
 const COLUMN_MM = { A4: 58, A3: 72 };

@@ -23,9 +23,13 @@ export function bannerOf(
 ): BaseMapBanner | undefined {
   // A warm cache makes no request that could fail, so the device's own word counts too.
   if (source.cache && isConnected === false) return OFFLINE;
-  if (fit === "outside") return { icon: "map", text: `This ground is outside ${name}` };
-  if (fit === "too-far-out") return { icon: "zoom-in", text: `Zoom in to see ${name}` };
+  if (fit === "outside") return { icon: "map", text: `This ground is outside the map “${name}”` };
+  if (fit === "too-far-out") return { icon: "zoom-in", text: `Zoom in to see the map “${name}”` };
   if (!trouble) return undefined;
   if (source.cache) return { ...OFFLINE, cause: trouble };
-  return { icon: "alert-circle", text: `Part of ${name} cannot be shown`, cause: trouble };
+  return {
+    icon: "alert-circle",
+    text: `Part of the map “${name}” cannot be shown`,
+    cause: trouble,
+  };
 }

@@ -27,13 +27,13 @@ function SheetControls(controller: NonNullable<ReturnType<typeof useMapSheetCont
           <Select label="Scale" options={scaleOptions} value={scale} onChange={setScale} />
         </View>
       </View>
+      <Notice tone="accent" text={outcome} />
+      <Notice tone="danger" text={task.error} />
       {task.progress ? (
         <Progress {...task.progress} onCancel={task.cancel} />
       ) : (
         <Button label="Export map sheet" icon="map" variant="tonal" onPress={start} />
       )}
-      <Notice tone="accent" text={outcome} />
-      <Notice tone="danger" text={task.error} />
     </>
   );
 }

@@ -13,7 +13,7 @@ import { useBaseMapController } from "./use-base-map-controller";
 
 const NOTES = {
   area: "For this area. Each area remembers its own.",
-  home: "For new and empty areas. To change another area’s, open Settings from its map.",
+  home: "For new areas. To change an existing area’s, open Settings from its map.",
 };
 
 function detailOf({ sizeBytes, shallowestZoom, deepestZoom }: MapFile): string {
@@ -21,7 +21,7 @@ function detailOf({ sizeBytes, shallowestZoom, deepestZoom }: MapFile): string {
     shallowestZoom === deepestZoom
       ? `zoom ${deepestZoom}`
       : `zooms ${shallowestZoom}–${deepestZoom}`;
-  return `${formatSize(sizeBytes)} · ${zooms} · works offline`;
+  return `${formatSize(sizeBytes)} · ${zooms}`;
 }
 
 export function BaseMapSection({ areaId }: { readonly areaId: string | undefined }) {
@@ -64,7 +64,8 @@ export function BaseMapSection({ areaId }: { readonly areaId: string | undefined
       )}
       <Notice tone="danger" text={task.error} />
       <Text variant="small" tone="muted">
-        Your own topographic sheet or air photo, as raster MBTiles from QGIS or GDAL.
+        Your own topographic sheet or air photo, as raster MBTiles from QGIS or GDAL. It needs no
+        network.
       </Text>
       {toRemove && (
         <TaskDialog

@@ -55,7 +55,7 @@ export function CompassSection() {
             symbol={symbolOf(BUILT_IN.bedding, EXAMPLE)}
             color={FORMATION_PALETTE[0].hex}
           />
-          <Text variant="small" className="min-w-40 flex-1">
+          <Text variant="small" className="min-w-52 flex-1">
             {`Right-hand rule: looking along strike, the plane dips to your right. You enter dip and dip direction, and strike is the dip direction less 90°. A dip of 30 toward 120 reads ${formatReading(EXAMPLE, notation)}.`}
           </Text>
         </View>

@@ -23,10 +23,11 @@ const ROWS = [
 ];
 
 let library;
-beforeEach(() => {
+function restart() {
   library = createMapLibrary(mapStorage);
   connections.clear();
-});
+}
+beforeEach(restart);
 afterEach(() => {
   jest.restoreAllMocks();
   jest.useRealTimers();
@@ -48,7 +49,7 @@ test("a file is listed after a restart, read tile by tile and never whole, and r
   const bytes = await mbtilesOf(ROWS, { attribution: '&copy; <a href="x">Survey</a> 1972' });
   await add(bytes);
   const reads = jest.spyOn(File.prototype, "bytesSync");
-  library = createMapLibrary(mapStorage);
+  restart();
   await library.removeUnfinished();
   const [map] = await library.list();
   expect(map).toMatchObject({
@@ -191,6 +192,6 @@ test("with no network a file shows no banner, unless the view is off it or far a
     return bannerOf(map, { fit, isConnected: false })?.text;
   }
   expect(bannerOn([10, 98, 102, 498, 502])).toBeUndefined();
-  expect(bannerOn([10, 94, 99, 498, 502])).toBe("This ground is outside Ridge");
-  expect(bannerOn([10, 0, 500, 0, 1000])).toBe("Zoom in to see Ridge");
+  expect(bannerOn([10, 94, 99, 498, 502])).toBe("This ground is outside the map “Ridge”");
+  expect(bannerOn([10, 0, 500, 0, 1000])).toBe("Zoom in to see the map “Ridge”");
 });

@@ -2,9 +2,10 @@ import { LIMITS, unusedAreaName, type OnProgress } from "@outcrop/geology";
 import { z } from "zod";
 import { isStorageFull, logError, logging, readWithRetries } from "../../errors";
 import { publish } from "../../files/file-store";
+import { createQueue } from "../../files/queue";
 import { BlankTileError, type BaseMap, type TileSource } from "../base-map";
 import type { MapDatabase, MapStorage, PickedMap } from "./map-storage-types";
-import { ensureIndexed, inspectMbtiles, readTile } from "./mbtiles";
+import { inspectMbtiles, readTile } from "./mbtiles";
 import {
   checkSqliteHeader,
   DAMAGED,
@@ -58,31 +59,25 @@ function blamingTheFile(database: MapDatabase): MapDatabase {
  */
 export function createMapLibrary(storage: MapStorage) {
   const { files } = storage;
-  /** Only one file is open at a time, since a browser has all of it in memory. */
-  let opened: { readonly id: string; readonly database: MapDatabase } | undefined;
-  let lastTurn: Promise<unknown> = Promise.resolve();
-
+  /** A file is opened once and stays open: in a browser, closing it gives no memory back. */
+  const opened = new Map<string, MapDatabase>();
   /** No file is closed in the middle of a read. */
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const turn = lastTurn.then(work, work);
-    lastTurn = turn;
-    return turn;
-  }
-
-  async function close(): Promise<void> {
-    const database = opened?.database;
-    opened = undefined;
-    await database?.close();
-  }
+  const inTurn = createQueue();
 
   async function databaseOf(id: string): Promise<MapDatabase> {
-    if (opened?.id === id) return opened.database;
-    await close();
-    const database = await storage.open(tilesPathOf(id));
-    opened = { id, database };
-    await ensureIndexed(database);
+    const database = opened.get(id) ?? (await storage.open(tilesPathOf(id)));
+    opened.set(id, database);
     return database;
   }
+
+  const remove = (id: string) =>
+    inTurn(async () => {
+      const database = opened.get(id);
+      opened.delete(id);
+      await database?.close().catch(logging("Closing a map file"));
+      await files.remove(summaryPathOf(id));
+      await files.remove(id);
+    });
 
   const source: TileSource = {
     async getTile(id, z, x, y) {
@@ -108,6 +103,7 @@ export function createMapLibrary(storage: MapStorage) {
         logError("Listing a map file", error);
       }
     }
+    if (maps.length > 0) storage.prepare?.().catch(logging("Preparing to read map files"));
     return maps.sort((a, b) => a.name.localeCompare(b.name));
   }
 
@@ -116,10 +112,8 @@ export function createMapLibrary(storage: MapStorage) {
     checkSqliteHeader(await storage.readStart(picked, SQLITE_HEADER_BYTES), picked.size);
     await storage.copyIn(picked, tilesPathOf(id), stage(`Copying ${picked.name}`));
     const onProgress = stage(`Checking ${picked.name}`);
-    const database = await inTurn(() => close().then(() => storage.open(tilesPathOf(id))));
-    const found = await inspectMbtiles(blamingTheFile(database), onProgress).finally(
-      database.close,
-    );
+    const database = await inTurn(() => databaseOf(id));
+    const found = await inspectMbtiles(blamingTheFile(database), onProgress);
     const name = freeNameOf(picked.name, await list());
     const summary: MapSummary = {
       ...found,
@@ -132,13 +126,14 @@ export function createMapLibrary(storage: MapStorage) {
 
   return {
     list,
+    remove,
 
     /** Adds all of the file, or throws why not and leaves nothing of it. */
     async add(picked: PickedMap, id: string, stage: (label: string) => OnProgress): Promise<void> {
       try {
         await copyAndCheck(picked, id, stage);
       } catch (error) {
-        await files.remove(id).catch(logging("Removing an unfinished map file"));
+        await remove(id).catch(logging("Removing an unfinished map file"));
         throw error instanceof UnusableMapError
           ? new Error(`${picked.name} ${error.message}`)
           : error;
@@ -146,13 +141,6 @@ export function createMapLibrary(storage: MapStorage) {
         await storage.release(picked).catch(logging("Removing the picker's copy of a map file"));
       }
     },
-
-    remove: (id: string) =>
-      inTurn(async () => {
-        if (opened?.id === id) await close();
-        await files.remove(summaryPathOf(id));
-        await files.remove(id);
-      }),
 
     /** Removes what an `add` or a `remove` left when the app was stopped. For launch only. */
     async removeUnfinished(): Promise<void> {

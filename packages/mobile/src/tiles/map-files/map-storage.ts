@@ -75,6 +75,7 @@ export const mapStorage: MapStorage = {
       file.parentDirectory.uri,
     );
     return {
+      isOnDisk: true,
       rows: (query, parameters = []) => database.getAllAsync(query, [...parameters]),
       async blob(query, parameters) {
         const row = await database.getFirstAsync<{ bytes: Uint8Array | null }>(

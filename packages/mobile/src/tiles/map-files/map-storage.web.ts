@@ -1,19 +1,29 @@
 /* In a browser expo-sqlite takes a file in whole, so a map file must fit in memory. */
 import { fromHex } from "@exodus/bytes/hex.js";
-import { deserializeDatabaseAsync } from "expo-sqlite";
+import { deserializeDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import { openDeviceFiles } from "../../files";
 import { formatSize } from "../format-size";
 import type { MapStorage } from "./map-storage-types";
 
-const LARGEST_BYTES = 250_000_000;
+const LARGEST_BYTES = 100_000_000;
 /** Where SQLite's header says that it uses a write-ahead log, which a database in memory cannot. */
 const JOURNAL_MODE_OFFSET = 18;
 const PLAIN_JOURNAL = [1, 1];
 
 const files = openDeviceFiles("maps");
 
+let sqliteLoaded: Promise<void> | undefined;
+
+/** expo-sqlite fetches its worker on first use, and waits for ever if that fails. */
+async function loadSqlite(): Promise<void> {
+  if (!sqliteLoaded && !navigator.onLine)
+    throw new Error("A browser must be online to open its first map file. Connect and try again.");
+  await (sqliteLoaded ??= openDatabaseAsync(":memory:").then((empty) => empty.closeAsync()));
+}
+
 export const mapStorage: MapStorage = {
   files,
+  prepare: loadSqlite,
 
   async readStart({ uri }, length) {
     const response = await fetch(uri, { headers: { Range: `bytes=0-${length - 1}` } });
@@ -38,10 +48,12 @@ export const mapStorage: MapStorage = {
   release: async ({ uri }) => URL.revokeObjectURL(uri),
 
   async open(path) {
+    await loadSqlite();
     const bytes = await files.readBytes(path);
     bytes.set(PLAIN_JOURNAL, JOURNAL_MODE_OFFSET);
     const database = await deserializeDatabaseAsync(bytes);
     return {
+      isOnDisk: false,
       rows: (query, parameters = []) => database.getAllAsync(query, [...parameters]),
       // A blob leaves SQLite's worker as a view of its memory, and all of that is copied with it.
       async blob(query, parameters) {

@@ -26,7 +26,7 @@ export function readTile(database: MapDatabase, { z, x, y }: Tile) {
 }
 
 /** The format leaves the index optional, and without one each tile costs a read of the whole file. */
-export async function ensureIndexed(database: MapDatabase): Promise<void> {
+async function ensureIndexed(database: MapDatabase): Promise<void> {
   const unindexed = await database.rows(
     `SELECT 1 FROM sqlite_master WHERE name = 'tiles' AND type = 'table'
      AND NOT EXISTS (SELECT 1 FROM pragma_index_list('tiles'))`,
@@ -86,7 +86,7 @@ export async function inspectMbtiles(
 ): Promise<Required<Coverage> & { readonly credit: string }> {
   const metadata = await metadataOf(database);
   if (/pbf|mvt|vector/i.test(metadata.get("format") ?? "")) throw new UnusableMapError(VECTOR);
-  await ensureIndexed(database);
+  if (database.isOnDisk) await ensureIndexed(database);
   const columns = await database.rows<TileColumn>(
     `SELECT zoom_level AS z, tile_column AS x, min(tile_row) AS south, max(tile_row) AS north
      FROM tiles GROUP BY zoom_level, tile_column ORDER BY zoom_level, tile_column`,
