@@ -12,7 +12,11 @@ import {
 } from "@outcrop/geology/stereonet";
 import { LABEL_FONT_FAMILY, useThemeColor } from "@outcrop/ui/theme";
 import { View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import {
+  Gesture,
+  GestureDetector,
+  type TapGestureHandlerEventPayload,
+} from "react-native-gesture-handler";
 import { Circle, G, Path, Svg, Text } from "react-native-svg";
 import { useAreaData } from "../../../state/open-area-context";
 import { useRecordTypes } from "../../../state/record-types";
@@ -128,13 +132,13 @@ interface NetFigureProps {
 export function NetFigure({ sizeDp, groups, chosen, fit, selected, onTap }: NetFigureProps) {
   const halfDp = sizeDp / 2;
   const radiusDp = halfDp - MARGIN_DP;
+  function reportTap({ x, y }: TapGestureHandlerEventPayload): void {
+    onTap({ x: (x - halfDp) / radiusDp, y: (y - halfDp) / radiusDp }, FINGER_DP / radiusDp);
+  }
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(FINGER_DP / 2)
-    .onEnd(({ x, y }, isTap) => {
-      if (isTap)
-        onTap({ x: (x - halfDp) / radiusDp, y: (y - halfDp) / radiusDp }, FINGER_DP / radiusDp);
-    });
+    .onStart(reportTap);
 
   return (
     <GestureDetector gesture={tap} touchAction="pan-y">
