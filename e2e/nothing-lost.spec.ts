@@ -23,7 +23,7 @@ test("a second tab waits until the first has closed, and asks the browser to kee
   await tab.goto("/");
   await geologistAt(tab).sees("The notebook is open in another tab");
   await page.close();
-  await geologistAt(tab).sees(/^2 records/);
+  await geologistAt(tab).sees(/^2 records · Edited/);
   expect(await tab.evaluate(() => window.wasAskedToPersist)).toBe(true);
 });
 
@@ -72,7 +72,10 @@ test("a read that fails once is retried, and shows only in the log that Settings
   expect(await readFile(await download.path(), "utf8")).toContain(`${FIRST_RECORD}\nUnknownError`);
 });
 
-test("a deleted record comes back with its photo after a restart", async ({ user }) => {
+test("a deleted record comes back with its photo, which the browser keeps only while it shows", async ({
+  user,
+  page,
+}) => {
   await user.press("New record");
   await user.fill({ Name: "Ledge" });
   await user.pressAndPick("Choose from Library", photoOf("#C83C3C"));
@@ -86,6 +89,12 @@ test("a deleted record comes back with its photo after a restart", async ({ user
   await user.press("Back");
   await user.row("Ledge").click();
   await user.seesPhoto("Photo 1", "#C83C3C");
+
+  const uri = await page.locator('img[src^="blob:"]').first().getAttribute("src");
+  const isKept = () => page.evaluate((blob) => fetch(blob).then(Boolean, () => false), uri);
+  expect(await isKept()).toBe(true);
+  await user.press("Close");
+  await expect.poll(isKept).toBe(false);
 });
 
 test("a file of a newer format is reported, and a save says why it is refused", async ({

@@ -1,7 +1,6 @@
 import {
   formationIdsOf,
   NO_FILTER,
-  type Instant,
   type OutcropRecord,
   type Photo,
   type RecordFilter,
@@ -110,7 +109,7 @@ export async function openArea(
       return applyChange({ deletedFormationIds: [id] });
     },
 
-    /** For when records have changed by another way than these actions, or could not all be read. */
+    /** For when records have changed by another way than these actions: a renamed choice. */
     async reload(): Promise<void> {
       const fresh = await loadData();
       await refreshTypes();
@@ -118,8 +117,6 @@ export async function openArea(
     },
     faults: () => repository.faults(areaId),
     snapshot: () => repository.areas.snapshot(areaId),
-    markBackedUp: (revision: number, at: Instant) =>
-      repository.areas.markBackedUp(areaId, revision, at),
 
     recentlyDeleted: {
       list: () => repository.recentlyDeleted.list(areaId),

@@ -25,7 +25,7 @@ function catalogueOf(types: readonly RecordType[], ownerAreaId: RecordType["area
 }
 
 /** The open area's types. With no area open, the shared ones. */
-export const recordTypesStore = createStore(() => catalogueOf(BUILT_IN_TYPES, null));
+const recordTypesStore = createStore(() => catalogueOf(BUILT_IN_TYPES, null));
 
 let opened: OpenArea | undefined;
 

@@ -63,8 +63,6 @@ export function createFileRepository(files: FileStore): Repository {
       const past = await inTurn(() => changes.apply(areaId, change, options));
       return { ...past.outcome, undo: () => inTurn(() => undo(areaId, past)) };
     },
-    saveBatch: (areaId, batch, onProgress) =>
-      inTurn(() => changes.apply(areaId, batch, { onProgress })),
     faults: (areaId) =>
       areaId === undefined
         ? stored.faults()

@@ -109,8 +109,12 @@ export async function loadArea(stored: StoredFiles, id: string) {
     compactIfWasteful,
 
     /** Stores a new area, empty or with all that it holds. */
-    async begin(first: AreaHeader, whole?: StoredChange, onProgress?: OnProgress): Promise<void> {
-      if (!whole) return append({ header: first });
+    async begin(
+      first: AreaHeader,
+      whole: StoredChange = {},
+      onProgress?: OnProgress,
+    ): Promise<void> {
+      if (versionsIn(whole) === 0) return append({ header: first });
       replay(contents, whole, entryCount);
       const summary = { ...first.summary, ...countsOf(contents) };
       await writeCheckpoint({ ...first, summary }, onProgress);

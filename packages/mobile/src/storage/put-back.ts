@@ -11,16 +11,14 @@ import {
   nameKey,
   slotLabelOf,
   typeProblems,
-  type CustomKey,
+  type FieldSlot,
   type Formation,
-  type FormationRole,
   type OutcropRecord,
   type RecordType,
 } from "@outcrop/geology";
+import { FORMATION_ROLES, matchingSlot, notesWith } from "@outcrop/geology/retype";
 import type { AreaContents } from "./area-contents";
 import type { Transition } from "./repository";
-
-const ROLES: readonly FormationRole[] = ["formationId", "upperFormationId", "lowerFormationId"];
 
 /** The formations and custom types that records name. */
 export interface Surroundings {
@@ -43,29 +41,28 @@ export function surroundingsOf(
   };
 }
 
+/** A value stays in its slot if the same field is there, under whatever label, or still none. */
+function slotFor(text: string, slot: FieldSlot, then: RecordType, now: RecordType) {
+  const field = fieldInSlot(now, slot);
+  const isSameField = field?.id === fieldInSlot(then, slot)?.id;
+  const isAccepted = field?.kind !== "number" || fieldHolds(field, text);
+  return isSameField && isAccepted ? slot : matchingSlot(text, slot, then, now);
+}
+
 /** A value never appears under another's label. One with no field goes into the notes. */
 function withType(record: OutcropRecord, then: RecordType, now: RecordType): OutcropRecord {
-  const cleared: { [key in CustomKey]?: undefined } = {};
-  const values: { [key in CustomKey]?: string } = {};
-  const lines = now.builtIn ? [`Type: ${then.name}`] : [];
+  const fitted = { ...record, typeId: now.id };
+  const displaced = now.builtIn ? [{ label: "Type", text: then.name }] : [];
+  for (const slot of FIELD_SLOTS) delete fitted[customKeyOf(slot)];
   for (const slot of FIELD_SLOTS) {
-    const value = record[customKeyOf(slot)];
-    if (value === undefined) continue;
-    cleared[customKeyOf(slot)] = undefined;
-    const former = fieldInSlot(then, slot);
-    const label = slotLabelOf(then, slot);
-    const field =
-      now.fields.find(({ id }) => id === former?.id) ??
-      now.fields.find((other) => nameKey(other.label) === nameKey(label));
-    const fits = field
-      ? field.kind !== "number" || fieldHolds(field, value)
-      : !former && !fieldInSlot(now, slot);
-    const key = customKeyOf(field?.slot ?? slot);
-    if (fits && values[key] === undefined) values[key] = value;
-    else lines.push(`${label}: ${value}`);
+    const text = record[customKeyOf(slot)];
+    if (text === undefined) continue;
+    const newSlot = slotFor(text, slot, then, now);
+    if (newSlot && !(customKeyOf(newSlot) in fitted)) fitted[customKeyOf(newSlot)] = text;
+    else displaced.push({ label: slotLabelOf(then, slot), text });
   }
-  const notes = [record.notes, ...lines].filter(Boolean).join("\n");
-  return { ...record, ...cleared, ...values, typeId: now.id, ...(lines.length > 0 && { notes }) };
+  if (displaced.length > 0) fitted.notes = notesWith(record.notes ?? "", displaced);
+  return fitted;
 }
 
 /**
@@ -113,7 +110,7 @@ export function createPutBack(present: Surroundings) {
     notices,
     fit(past: OutcropRecord, then: Surroundings): OutcropRecord {
       let record = past;
-      for (const role of ROLES) {
+      for (const role of FORMATION_ROLES) {
         const id = past[role];
         if (id !== undefined && !formationIds.has(id))
           record = { ...record, [role]: formationIdFor(id, then) };

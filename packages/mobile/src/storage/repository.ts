@@ -216,7 +216,6 @@ export interface Repository {
   };
   /** Saves and deletes many records and formations as one change. */
   applyChange(areaId: string, change: AreaChange, options?: ChangeOptions): Promise<AppliedChange>;
-  saveBatch(areaId: string, batch: AreaChange, onProgress?: OnProgress): Promise<unknown>;
   /** What was wrong with the files read so far: all, or those that one area depends on. */
   faults(areaId?: string): readonly FileFault[];
 }

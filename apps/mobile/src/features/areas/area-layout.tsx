@@ -1,6 +1,7 @@
 import { Waiting } from "@outcrop/ui/progress";
+import { dismissToasts } from "@outcrop/ui/toast";
 import { useLocalSearchParams } from "expo-router";
-import { useCallback } from "react";
+import { useCallback, useEffect } from "react";
 import { useLoaded } from "../../lib/use-loaded";
 import { enterArea } from "../../state/enter-area";
 import { OpenAreaContext } from "../../state/open-area-context";
@@ -13,6 +14,8 @@ export function AreaLayout() {
   const { value: opened, error } = useLoaded(
     useCallback((leaving: AbortSignal) => enterArea(areaId, leaving), [areaId]),
   );
+  // An Undo shows its result through this opening of the area, so it must not outlast it.
+  useEffect(() => () => dismissToasts(), [areaId]);
 
   if (error !== undefined) return <NotFoundScreen reason={error} />;
   if (!opened) return <Waiting label="Opening the area" />;

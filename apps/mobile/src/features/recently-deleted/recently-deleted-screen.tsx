@@ -54,7 +54,7 @@ export function RecentlyDeletedScreen() {
             {hasAny && (
               <View className="flex-row gap-2">
                 <Button
-                  label="Delete for good"
+                  label="Delete all"
                   tone="danger"
                   className="flex-1"
                   onPress={() => setIsAsking(true)}

@@ -1,5 +1,6 @@
 import { countOf } from "@outcrop/geology";
 import type { DeletedRecord } from "@outcrop/mobile/storage";
+import { dismissToasts } from "@outcrop/ui/toast";
 import { useEffect, useState } from "react";
 import { useTask } from "../../lib/use-task";
 import { useAreaData, useOpenArea } from "../../state/open-area-context";
@@ -30,11 +31,13 @@ export function useRecentlyDeletedController() {
       restoring.run(async () => {
         setReport(undefined);
         const { records: back, notice = "" } = await recentlyDeleted.restore(idsOf(chosen));
+        if (chosen.length === deleted?.length) dismissToasts();
         const what = back.length === 1 ? back[0]?.name : countOf(back.length, "record");
         setReport(`Restored ${what}. ${notice}`.trim());
       }),
     async erase(chosen: readonly DeletedRecord[]): Promise<void> {
       await recentlyDeleted.erase(idsOf(chosen));
+      dismissToasts();
       setReport(undefined);
       setDeleted(await recentlyDeleted.list());
     },
