@@ -43,10 +43,17 @@ const ATTITUDES: readonly { attitude: Attitude; words?: string; steepnessDeg?: n
   { attitude: "unmeasured", words: "not measured" },
 ];
 
+/** Nearly every record is plain, and joining its id afresh would be most of the cost of counting. */
+const plainVariants = new Map<string, { [Each in Attitude]?: string }>();
+
 function variantOf(record: Keyed): string {
-  let variant = record.typeId + attitudeOf(record);
+  const attitude = attitudeOf(record);
+  let plain = plainVariants.get(record.typeId);
+  if (!plain) plainVariants.set(record.typeId, (plain = {}));
+  let variant = (plain[attitude] ??= record.typeId + attitude);
   if (record.trend !== undefined) variant += lineAttitudeOf(record);
-  for (const key of DETAIL_KEYS) {
+  for (let index = 0; index < DETAIL_KEYS.length; index++) {
+    const key = DETAIL_KEYS[index]!;
     const value = record[key];
     if (value !== undefined) variant += typeof value === "string" ? key + value : key;
   }

@@ -10,6 +10,7 @@ import { createMapCovers, MapCoversContext } from "./components/map-cover";
 import { MapPanel } from "./components/map-panel";
 import { BottomSheets } from "./components/bottom-sheets";
 import { MapView } from "./components/map-view";
+import { keepIndexesReady } from "./keep-indexes-ready";
 import { createMapSession } from "./map-session";
 import { useBackGuard } from "./use-back-guard";
 import { useCameraController } from "./use-camera-controller";
@@ -45,6 +46,7 @@ export function MapScreen() {
   const [covers] = useState(createMapCovers);
   const [session] = useState(() => createMapSession(opened, { positions, newId, typeOf }));
   useEffect(() => session.connect(), [session]);
+  useEffect(() => keepIndexesReady(opened.data), [opened]);
   useEffect(() => session.limitFilterTo(types), [session, types]);
 
   return (
