@@ -19,7 +19,8 @@ import type { Correction } from "../corrections/corrections";
 import { createFormSession, type FormServices } from "../record-form/session/form-session";
 import { shownRecord, topPanelOf, withOnlyShown, type MapState } from "./map-state";
 
-const UNDO_TOPIC = "records";
+/** The toasts whose actions mean nothing outside the open area. */
+const AREA_TOPIC = "area";
 
 const NOTHING_SELECTED = {
   selectedId: undefined,
@@ -51,7 +52,7 @@ export function createMapSession(opened: OpenArea, services: Omit<FormServices, 
       if (record && outcome.records.length === 1 && !form.isOpen()) select(record);
       return outcome;
     }
-    offerUndo(text, undoAndShow, UNDO_TOPIC);
+    offerUndo(text, undoAndShow, AREA_TOPIC);
   }
 
   function onSaved(record: OutcropRecord, undo?: Undoable["undo"]): void {
@@ -163,12 +164,17 @@ export function createMapSession(opened: OpenArea, services: Omit<FormServices, 
     connect(): () => void {
       form.recover().catch((error) => {
         logError("Bringing back a form", error);
-        showToast({ text: `An unfinished form could not be brought back. ${messageOf(error)}` });
+        showToast({
+          icon: "alert-circle",
+          text: `An unfinished form could not be brought back, but is still stored. ${messageOf(error)}`,
+          action: { label: "Try again", run: form.recover },
+          topic: AREA_TOPIC,
+        });
       });
       const stops = [
         form.connect(),
         opened.data.subscribe(followData),
-        () => dismissToasts(UNDO_TOPIC),
+        () => dismissToasts(AREA_TOPIC),
       ];
       return () => stops.forEach((stop) => stop());
     },
