@@ -18,6 +18,6 @@ export function distanceM(from: LatLon, to: LatLon): number {
 /** `4 m`, `13 ft`. */
 export function formatDistance(lengthM: number, unit: DistanceUnit): string {
   const length = unit === "feet" ? lengthM / METRES_PER_FOOT : lengthM;
-  const rounded = length < 1 ? Number(length.toPrecision(1)) : Math.round(length);
+  const rounded = Math.abs(length) < 1 ? Number(length.toPrecision(1)) : Math.round(length);
   return `${rounded} ${unit === "feet" ? "ft" : "m"}`;
 }
