@@ -45,6 +45,29 @@ async function mapFileAround(place) {
   };
 }
 
+/** Looks three pixels to each side of the two edges that meet there. Scaling up blurs the rest. */
+function expectCornerAt(picture, x, y) {
+  const inside = [colorAt(picture, x + 3, y - 60), colorAt(picture, x + 60, y - 4)];
+  const outside = [colorAt(picture, x - 4, y - 60), colorAt(picture, x + 60, y + 3)];
+  expect(inside).toEqual([NORTH_EAST_COLOR, NORTH_EAST_COLOR]);
+  expect(outside).toEqual([SHEET_COLOR, SHEET_COLOR]);
+}
+
+test("tiles follow the view, and past the server's last zoom are scaled up with no banner", async ({
+  user,
+  tiles,
+}) => {
+  tiles.answer = (response, { z }) => (z > 13 ? answers.status(404) : answers.picture)(response);
+  const deepestAsked = () => Math.max(...tiles.requests.map(({ z }) => z));
+  await user.press("Open sample area");
+  await tiledShare(user).toBeGreaterThan(0.5);
+  const before = deepestAsked();
+  await user.press("Zoom in", "Zoom in");
+  await expect.poll(deepestAsked).toBeGreaterThan(before);
+  await tiledShare(user).toBeGreaterThan(0.5);
+  await expect(user.text(BANNER)).toBeHidden();
+});
+
 for (const [cause, answer] of [
   [/refused access \(403\)/, answers.status(403)],
   [/no map here \(404\)/, answers.status(404)],
@@ -124,19 +147,7 @@ for (const [hemisphere, place] of Object.entries({ north: UTAH, south: HOBART })
     await user.record({ Type: "Other", Latitude: place.lat, Longitude: place.lon });
     await expect(async () => {
       const picture = await user.lookAtMap();
-      const at = ([x, y]) => colorAt(picture, picture.width / 2 + x, picture.height / 2 + y);
-      expect(
-        [
-          [3, -60],
-          [60, -4],
-        ].map(at),
-      ).toEqual([NORTH_EAST_COLOR, NORTH_EAST_COLOR]);
-      expect(
-        [
-          [-4, -60],
-          [60, 3],
-        ].map(at),
-      ).toEqual([SHEET_COLOR, SHEET_COLOR]);
+      expectCornerAt(picture, picture.width / 2, picture.height / 2);
     }).toPass({ timeout: 15_000 });
 
     await user.openTool("Export");
@@ -146,18 +157,8 @@ for (const [hemisphere, place] of Object.entries({ north: UTAH, south: HOBART })
     ]);
     await page.setContent(await readFile(await download.path(), "utf8"));
     const dot = await page.locator("#records > g").boundingBox();
-    const northEast = pixelsOf(PNG.sync.read(await page.screenshot()), NORTH_EAST_COLOR, 90);
-    const far = (axis) =>
-      northEast.filter(
-        (pixel) =>
-          Math.abs(pixel[axis] - dot[axis]) > 100 && Math.abs(pixel[axis] - dot[axis]) < 104,
-      );
-    expect(Math.abs(Math.min(...far("y").map(({ x }) => x)) - dot.x - dot.width / 2)).toBeLessThan(
-      3,
-    );
-    expect(Math.abs(Math.max(...far("x").map(({ y }) => y)) - dot.y - dot.height / 2)).toBeLessThan(
-      3,
-    );
+    const printed = PNG.sync.read(await page.screenshot());
+    expectCornerAt(printed, dot.x + dot.width / 2, dot.y + dot.height / 2);
     expect(tiles.requests).toEqual([]);
   });
 }

@@ -3,7 +3,7 @@ import { useNetworkState } from "expo-network";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
-import type { Viewport } from "../map/camera/camera-math";
+import type { Camera, Viewport } from "../map/camera/camera-math";
 import type { MapCamera } from "../map/camera/use-live-camera";
 import type { BaseMap } from "./base-map";
 import { bannerOf, type ViewFit } from "./base-map-banner";
@@ -34,9 +34,8 @@ export function useTiles(
   const loader = useRef<TileLoader>(undefined);
   const { shallowestZoom, deepestZoom } = baseMap;
 
-  function rangeInView(): TileRange {
+  function rangeAt(camera: Camera): TileRange {
     "worklet";
-    const camera = live.get();
     return tileRangeOf(camera, viewport, tileZoomOf(camera.zoom, { shallowestZoom, deepestZoom }));
   }
 
@@ -54,14 +53,15 @@ export function useTiles(
     return opened.close;
   }, [baseMap, tiles]);
 
-  const showView = useEffectEvent(() => show(rangeInView()));
+  const showView = useEffectEvent(() => show(rangeAt(live.get())));
   // While another screen was in front, the cache may have been cleared.
   useEffect(() => {
     if (isInFront) showView();
   }, [baseMap, isInFront]);
 
   useAnimatedReaction(
-    () => rangeInView(),
+    // A reaction follows only the shared values that it reads itself.
+    () => rangeAt(live.get()),
     (range, before) => {
       if (String(range) !== String(before)) scheduleOnRN(show, range);
     },
