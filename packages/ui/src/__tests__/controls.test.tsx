@@ -104,3 +104,13 @@ test("a plain toast passes, while Undos wait in turn, and one that fails can be 
   }
   expect(undo.mock.calls.flat()).toEqual(["Deleted B", "Deleted B", "Deleted A"]);
 });
+
+test("a change of screen gives a plain toast no more time", () => {
+  render(<ToastOutlet key="map" />);
+  act(() => showToast({ text: "Saved" }));
+  act(() => jest.advanceTimersByTime(3000));
+  screen.rerender(<ToastOutlet key="export" />);
+  expect(screen.getByText("Saved")).toBeOnTheScreen();
+  act(() => jest.advanceTimersByTime(1000));
+  expect(screen.queryByText("Saved")).toBeNull();
+});

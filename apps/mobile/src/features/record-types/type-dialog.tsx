@@ -33,6 +33,20 @@ export function TypeDialog({ type, onClose }: TypeDialogProps) {
   const controller = useTypeDialogController(type);
   const { typed, problems, proposedMark, change, addField, effectsToConfirm } = controller;
 
+  // In place of the inputs, so that no two native dialogs are stacked.
+  if (effectsToConfirm.length > 0)
+    return (
+      <TaskDialog
+        title="Change existing records?"
+        actionLabel="Change"
+        cancelLabel="Keep editing"
+        action={() => controller.save().then(onClose)}
+        onClose={controller.keepEditing}
+      >
+        {() => effectsToConfirm.map((effect, index) => <Text key={index}>{effect}</Text>)}
+      </TaskDialog>
+    );
+
   return (
     <TaskDialog
       title={type ? "Edit record type" : "New record type"}
@@ -81,17 +95,6 @@ export function TypeDialog({ type, onClose }: TypeDialogProps) {
             disabled={!addField}
             onPress={() => addField?.()}
           />
-          {effectsToConfirm.length > 0 && (
-            <TaskDialog
-              title="Change existing records?"
-              actionLabel="Change"
-              cancelLabel="Keep editing"
-              action={() => controller.save().then(onClose)}
-              onClose={controller.keepEditing}
-            >
-              {() => effectsToConfirm.map((effect, index) => <Text key={index}>{effect}</Text>)}
-            </TaskDialog>
-          )}
         </>
       )}
     </TaskDialog>

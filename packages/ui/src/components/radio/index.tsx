@@ -1,4 +1,7 @@
-/* gluestack's radio keeps the first callbacks that it is given, so it gets ones that never change. */
+/*
+ * gluestack's radio keeps the first name and callbacks that it is given. So a new name makes a new
+ * radio, and the callbacks never change.
+ */
 import { createRadio } from "@gluestack-ui/core/radio/creator";
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
@@ -59,7 +62,7 @@ interface RadioProps extends Pick<ViewProps, "className" | "style" | "children">
 /** One choice of the group round it, with any look. */
 export function Radio({ label, onPress, ...props }: RadioProps) {
   const press = useLatest(onPress);
-  return <BaseRadio aria-label={label} onPress={onPress && press} {...props} />;
+  return <BaseRadio key={label} aria-label={label} onPress={onPress && press} {...props} />;
 }
 
 export function RadioRow({

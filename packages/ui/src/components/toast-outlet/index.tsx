@@ -11,13 +11,9 @@ import {
   type ToastAction,
 } from "../toast";
 
-const SHORTEST_MS = 4000;
-const READING_MS_PER_LETTER = 80;
-
 function PassingToast({ toast }: { readonly toast: ShownToast }) {
   useEffect(() => {
-    const timeMs = Math.max(SHORTEST_MS, toast.text.length * READING_MS_PER_LETTER);
-    const timer = setTimeout(() => removeToast(toast), timeMs);
+    const timer = setTimeout(() => removeToast(toast), toast.endMs - performance.now());
     return () => clearTimeout(timer);
   }, [toast]);
   return <Banner icon={toast.icon ?? "info"} text={toast.text} />;

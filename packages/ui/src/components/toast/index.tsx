@@ -2,6 +2,9 @@
 import { createStore } from "zustand/vanilla";
 import type { IconName } from "../icon";
 
+const SHORTEST_MS = 4000;
+const READING_MS_PER_LETTER = 80;
+
 export interface ToastAction {
   readonly label: string;
   /** If it throws, the toast stays and shows the error's message. */
@@ -19,6 +22,8 @@ export interface ToastContent {
 
 export interface ShownToast extends ToastContent {
   readonly id: number;
+  /** When one with no action goes, by `performance.now()`, whichever screens have shown it. */
+  readonly endMs: number;
 }
 
 /** Oldest first. On screen are the newest with an action, and the one without. */
@@ -31,10 +36,11 @@ function keepToasts(keeps: (toast: ShownToast) => boolean, ...added: ShownToast[
 }
 
 export function showToast(content: ToastContent): void {
-  const { action, topic } = content;
+  const { text, action, topic } = content;
+  const endMs = performance.now() + Math.max(SHORTEST_MS, text.length * READING_MS_PER_LETTER);
   keepToasts(
     (old) => (action ? !old.action || (topic !== undefined && old.topic === topic) : !!old.action),
-    { ...content, id: ++lastId },
+    { ...content, id: ++lastId, endMs },
   );
 }
 

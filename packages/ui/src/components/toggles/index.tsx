@@ -1,6 +1,6 @@
 import { createCheckbox } from "@gluestack-ui/core/checkbox/creator";
 import { createSwitch } from "@gluestack-ui/core/switch/creator";
-import { Platform, View, type ViewProps } from "react-native";
+import { View, type ViewProps } from "react-native";
 import { Pressable } from "../pressable";
 import { ChoiceRoot } from "../pressable/choice-root";
 import { Text } from "../text";
@@ -47,23 +47,13 @@ interface LabelledTrackProps extends Pick<ToggleProps, "label" | "disabled"> {
 
 /** The system's switch is too small for a glove, so the label and the track are one target. */
 function LabelledTrack({ label, value, onValueChange, disabled }: LabelledTrackProps) {
-  const toggle = () => onValueChange?.(!value);
-  // In a browser, only a button takes the space bar by itself.
-  const keys = {
-    onKeyDown(event: KeyboardEvent): void {
-      if (event.key !== " " || disabled) return;
-      event.preventDefault();
-      if (!event.repeat) toggle();
-    },
-  };
   return (
     <Pressable
-      {...(Platform.OS === "web" ? (keys as object) : undefined)}
       role="switch"
       aria-label={label}
       aria-checked={value}
       disabled={disabled}
-      onPress={toggle}
+      onPress={() => onValueChange?.(!value)}
       className="flex-row items-center justify-between gap-3 self-stretch"
     >
       <Text className="shrink">{label}</Text>
