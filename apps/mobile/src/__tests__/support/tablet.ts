@@ -1,5 +1,6 @@
 /* The whole app on a native preset, used through the names that a screen reader would find. */
 import { afterEach, beforeEach, expect, jest } from "@jest/globals";
+import { LegendList } from "@legendapp/list/react-native";
 import { openDeviceFiles } from "@outcrop/mobile/files";
 import { createFileRepository } from "@outcrop/mobile/storage";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
@@ -54,7 +55,7 @@ export async function layOutRecordList() {
     ["RCTScrollView", 700],
     ["View", 68],
   ]) {
-    const views = screen.UNSAFE_getByProps({ recycleItems: true }).findAllByType(hostType);
+    const views = screen.UNSAFE_getByType(LegendList.type).findAllByType(hostType);
     act(() =>
       views.forEach(({ props }) =>
         props.onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, width: 360, height } } }),
