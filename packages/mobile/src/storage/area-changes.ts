@@ -1,16 +1,14 @@
 /* Changes that span an area's journal, its photo files and the list of types, all or nothing. */
-import { areaProblems, BUILT_IN, type RecordType } from "@outcrop/geology";
-import { FailedRead } from "../errors";
+import { BUILT_IN, type RecordType } from "@outcrop/geology";
 import { ageNow } from "./area-age";
-import { emptyContents, liveRecord, orderedFormations } from "./area-contents";
-import { NO_RECORDS } from "./area-counts";
-import { checkedChange, checkedNewTypes, refuseProblems } from "./checks";
-import type { AreaHeader, StoredChange } from "./format/contents";
+import { liveRecord, orderedFormations } from "./area-contents";
+import { checkedChange, checkedNewTypes } from "./checks";
+import type { StoredChange } from "./format/contents";
 import { TYPES_FOLDER } from "./format/paths";
 import type { LoadedArea } from "./loaded-area";
 import { withPhotoFiles } from "./photo-files";
 import { surroundingsOf } from "./put-back";
-import type { AreaChange, ChangeOptions, ChangeOutcome, Repository, WholeArea } from "./repository";
+import type { AreaChange, ChangeOptions, ChangeOutcome } from "./repository";
 import type { SharedTypes } from "./shared-types";
 import type { StoredAreas } from "./stored-areas";
 import type { StoredFiles } from "./stored-files";
@@ -43,10 +41,6 @@ export function createAreaChanges(stored: StoredFiles, areas: StoredAreas, share
       return { records: [] };
     const { contents } = area;
     const { records = [], erasedRecordIds = [] } = change;
-    const {
-      summary: { ownTypes },
-      age,
-    } = area.existingHeader();
     const saved = records.map((after) => ({
       id: after.id,
       before: liveRecord(contents, after.id),
@@ -55,18 +49,11 @@ export function createAreaChanges(stored: StoredFiles, areas: StoredAreas, share
     const removalOf = (id: string) => ({ id, before: liveRecord(contents, id) });
     const deleted = deletedRecordIds.map(removalOf);
     const erased = erasedRecordIds.map(removalOf);
-    const { days: ageDays, at: now } = ageNow(age);
-    const deletions =
-      deleted.length > 0
-        ? [
-            {
-              recordIds: deletedRecordIds,
-              deletedAt: now,
-              ageDays,
-              ...surroundingsOf(deleted, contents, customTypes),
-            },
-          ]
-        : undefined;
+    const { days: ageDays, at: now } = ageNow(area.existingHeader().age);
+    const surroundings = surroundingsOf(deleted, contents, customTypes);
+    const deletion = { recordIds: deletedRecordIds, deletedAt: now, ageDays, ...surroundings };
+    const deletions = deleted.length > 0 ? [deletion] : undefined;
+    const ownTypes = ownTypesOf(area);
     const added = types.map((type) => ({ ...type, areaId: ownTypes ? area.id : null }));
     const summary = { updatedAt: now, ...(ownTypes && { ownTypes: [...ownTypes, ...added] }) };
 
@@ -93,11 +80,8 @@ export function createAreaChanges(stored: StoredFiles, areas: StoredAreas, share
     const area = await areas.openWhole(areaId);
     const { contents } = area;
     const customTypes = await customTypesFor(area, change);
-    const types = checkedNewTypes(
-      change.types ?? [],
-      ownTypesOf(area) ? areaId : null,
-      customTypes,
-    );
+    const owner = ownTypesOf(area) ? areaId : null;
+    const types = checkedNewTypes(change.types ?? [], owner, customTypes);
     const valid = await checkedChange(change, area, [...customTypes, ...types], options.onProgress);
     const formations = [
       ...(valid.formations ?? []).map((after) => ({ id: after.id, after })),
@@ -127,58 +111,5 @@ export function createAreaChanges(stored: StoredFiles, areas: StoredAreas, share
     return commitPutBack(area, change, customTypes, notices);
   }
 
-  async function firstHeaderOf({
-    id,
-    name,
-    createdAt,
-    updatedAt,
-  }: WholeArea["area"]): Promise<AreaHeader> {
-    refuseProblems(areaProblems({ name }));
-    const renamedAsOf = (await shared.renamings()).at(-1)?.typesEntry;
-    if (stored.hasFault(TYPES_FOLDER, "unread")) throw new FailedRead();
-    const summary = { id, name: name.trim(), createdAt, updatedAt, ...NO_RECORDS };
-    return { summary, age: ageNow(undefined), renamedAsOf };
-  }
-
-  const saveArea: Repository["areas"]["save"] = async (saved) => {
-    const area = await areas.openWhole(saved.id);
-    const first = await firstHeaderOf(saved);
-    if (area.header()) await area.commit({}, { summary: first.summary });
-    else await area.begin(first);
-  };
-
-  const createArea: Repository["areas"]["create"] = async (whole, options = {}) => {
-    const {
-      area: { id },
-      types = [],
-    } = whole;
-    const { backedUpAt, onProgress } = options;
-    const first = await firstHeaderOf(whole.area);
-    const isShared = ({ areaId }: RecordType) => areaId === null;
-    const own = checkedNewTypes(
-      types.filter((type) => !isShared(type)),
-      id,
-      [],
-    );
-    const existing = await shared.list();
-    const added = checkedNewTypes(types.filter(isShared), null, existing);
-    const summary = { ...first.summary, backedUpAt, ...(own.length > 0 && { ownTypes: own }) };
-    const { formations, records = [] } = await checkedChange(
-      whole,
-      { id, contents: emptyContents() },
-      summary.ownTypes ?? [...existing, ...added],
-      onProgress,
-    );
-    const contents = { formations, records, notBackedUpIds: backedUpAt ? [] : undefined };
-
-    await shared.addWith(added, (addedTypesIn) =>
-      areas.create(id, (area) =>
-        withPhotoFiles(stored, area, records, options, () =>
-          area.begin({ ...first, summary, addedTypesIn }, contents, onProgress),
-        ),
-      ),
-    );
-  };
-
-  return { customTypesOf, apply, commitPutBack, undo, saveArea, createArea };
+  return { customTypesOf, apply, commitPutBack, undo };
 }

@@ -1,14 +1,17 @@
 import { BUILT_IN, formationIdsOf, withItem, type OutcropRecord } from "@outcrop/geology";
 import type { AreaChanges } from "./area-changes";
 import { liveRecord, liveRecords, orderedFormations } from "./area-contents";
+import { areaCreation } from "./area-creation";
 import { removeUnnamedPhotos } from "./photo-files";
 import type { AreaSnapshot, Repository } from "./repository";
+import type { SharedTypes } from "./shared-types";
 import type { StoredAreas } from "./stored-areas";
 import type { StoredFiles } from "./stored-files";
 
 export function areaCollections(
   stored: StoredFiles,
   areas: StoredAreas,
+  shared: SharedTypes,
   changes: AreaChanges,
 ): Pick<Repository, "areas" | "formations" | "records" | "photos"> {
   const contentsOf = async (areaId: string) => (await areas.open(areaId)).contents;
@@ -46,9 +49,8 @@ export function areaCollections(
           .map(({ summary }) => summary)
           .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt)),
       get: async (id) => (await areas.header(id))?.summary,
-      save: changes.saveArea,
+      ...areaCreation(stored, areas, shared),
       delete: areas.remove,
-      create: changes.createArea,
       snapshot,
       markBackedUp: async (id, backedUpEntry, backedUpAt) =>
         (await areas.openWhole(id)).commit({ backedUpEntry }, { summary: { backedUpAt } }),

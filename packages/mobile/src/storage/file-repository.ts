@@ -24,7 +24,12 @@ export function createFileRepository(files: FileStore): Repository {
   const storedAreas = createStoredAreas(stored, shared.renamings);
   const changes = createAreaChanges(stored, storedAreas, shared);
   const { recordTypes, fieldDefs } = typeCollections(stored, storedAreas, shared);
-  const { areas, formations, records, photos } = areaCollections(stored, storedAreas, changes);
+  const { areas, formations, records, photos } = areaCollections(
+    stored,
+    storedAreas,
+    shared,
+    changes,
+  );
   const inTurn = createQueue();
 
   function queued<Calls extends Record<string, Call>>(calls: Calls): Calls {

@@ -67,8 +67,8 @@ async function readHistory({ journal, parts }: AreaFiles, from: Checkpoint): Pro
   await parts.read(from, follow);
   for (const { content: entry, fault } of await journal.readFrom(from.entry)) {
     if (entry) follow(entry);
-    const named =
-      fault?.kind === "damaged" ? ((await parts.findOf(number)) ?? entry?.parts) : entry?.parts;
+    const mayHaveLostParts = fault?.kind === "damaged" && !batches.has(number);
+    const named = (mayHaveLostParts && (await parts.findOf(number))) || entry?.parts;
     if (named) {
       batches.add(named.batch);
       await parts.read(named, follow);

@@ -1,6 +1,6 @@
 import { expect, test } from "@jest/globals";
 import { createFileRepository } from "..";
-import { everythingIn, idsOf, record, records, veinType } from "./support/entities";
+import { deletedIdsIn, everythingIn, idsOf, record, records, veinType } from "./support/entities";
 import { usedNotebook } from "./support/notebook";
 
 const importOf = (dipAmount) => ({
@@ -84,6 +84,7 @@ test.each([0, 1])(
     expect(entries).toHaveLength(2);
     contents.delete(entries[index]);
     expect(await restart().records.list("ridge")).toEqual(before);
+    expect(await deletedIdsIn(restart())).toEqual(["b"]);
   },
 );
 
