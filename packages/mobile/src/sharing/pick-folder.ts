@@ -27,7 +27,12 @@ function fileOf(name: string, file: File): FolderFile {
     get size() {
       return file.size;
     },
-    bytes: async () => file.bytes(),
+    async bytes() {
+      const bytes = await file.bytes();
+      // A cloud drive that drops out just ends the stream, and that must not pass for a short file.
+      if (bytes.length < file.size) throw new Error(`${name} could not be read whole. Try again.`);
+      return bytes;
+    },
     remove: async () => file.delete(),
   };
 }

@@ -29,11 +29,13 @@ function MergeReview({ backup }: { readonly backup: Backup }) {
   const { questions, matchOf, match, preview, previewError, task, merge, ...choices } =
     useMergeController(backup);
   const myTypes = useRecordTypes().types.map(({ id, name }) => ({ value: id, label: name }));
+  const myName = useOpenArea().area.name;
+  const differing = preview?.comparison.differing ?? [];
   const { area, backedUpAt } = backup.notebook;
 
   return (
     <Screen
-      title={`Merge into ${useOpenArea().area.name}`}
+      title="Merge a backup"
       onBack={router.back}
       footer={
         <>
@@ -74,26 +76,26 @@ function MergeReview({ backup }: { readonly backup: Backup }) {
       {preview && (
         <SummaryCard
           title={mergeCounts(preview.comparison)}
-          subtitle={`From ${area.name}, backed up ${formatMoment(backedUpAt)}. Nothing is deleted.`}
+          subtitle={`From ${area.name}, backed up ${formatMoment(backedUpAt)}, into ${myName}. Nothing is deleted.`}
           lines={mergeNotes(preview)}
         />
       )}
       <MissingPhotosNotice backup={backup} />
-      {preview && preview.comparison.differing.length > 0 && (
-        <Section title="Records that differ">
+      {preview && differing.length > 0 && (
+        <Section
+          title={
+            differing.length > 1 ? "For all that differ, or for each below" : "The one that differs"
+          }
+        >
           <Segments
             label="All that differ"
             options={CHOICES}
             value={choices.choiceForAll}
             onChange={choices.chooseForAll}
           />
-          <MergeDifferences
-            pairs={preview.comparison.differing}
-            types={preview.types}
-            formations={preview.formations}
-          >
+          <MergeDifferences pairs={differing} types={preview.types} formations={preview.formations}>
             {(pair) =>
-              preview.comparison.differing.length > 1 && (
+              differing.length > 1 && (
                 <Segments
                   label={pair.mine.name}
                   options={CHOICES}

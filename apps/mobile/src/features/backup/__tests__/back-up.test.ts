@@ -1,5 +1,6 @@
 import { expect, jest, test } from "@jest/globals";
 import Papa from "papaparse";
+import { File } from "../../../../../../jest/fakes/file-system";
 import { record, RIDGE, shot } from "./support/areas";
 import {
   changeOnDrive,
@@ -7,6 +8,7 @@ import {
   newestBackup,
   onDrive,
   pictureOf,
+  tabletOn,
   tabletWith,
 } from "./support/tablet";
 
@@ -123,4 +125,21 @@ test.each([
   await tablet.backUp();
   expect(onDrive()).toMatchObject(before);
   expect((await newestBackup()).notebook.records).toHaveLength(3);
+});
+
+test("a sound notebook file whose read breaks off is not taken for a short one", async () => {
+  const tablet = await tabletWith(RIDGE);
+  await tablet.backUp();
+  const before = onDrive();
+  jest.spyOn(File.prototype, "bytes").mockResolvedValueOnce(new Uint8Array(0));
+  await tablet.backUp();
+  expect(onDrive()).toMatchObject(before);
+});
+
+test("an area that has lost a type to damage still gives a backup that restores", async () => {
+  const { files } = await tabletWith(RIDGE);
+  await files.remove("types");
+  await tabletOn(files).backUp();
+  const { records } = (await tabletOn().restore()).backup.notebook;
+  expect(records[1]).toEqual({ ...RIDGE.records[1], typeId: "other" });
 });

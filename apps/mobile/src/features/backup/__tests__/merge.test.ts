@@ -95,3 +95,10 @@ test("my own backup gives back a photo that the tablet has lost", async () => {
   await tablet.merge("mine");
   expect(await areaOn(tablet)).toEqual({ ...before, area: expect.anything() });
 });
+
+test("my own backup gives back a record that I deleted, with its photo", async () => {
+  const tablet = await mineAfterBackupOf(RIDGE);
+  await tablet.repository.records.delete("ridge", "NR-001");
+  await tablet.merge("mine");
+  expect((await areaOn(tablet)).pictures).toContain("picture-file-of-of-NR-001.jpg");
+});

@@ -16,6 +16,7 @@ const instant = fc
 /** JSON has no negative zero. */
 const between = (min, max) => fc.double({ min, max, noNaN: true }).map((value) => value + 0);
 const anyText = fc.string({ unit: "binary", maxLength: 8 });
+const colorHex = fc.stringMatching(/^#[0-9A-F]{6}$/);
 const nameNumbered = (number) => anyText.map((text) => `${number}${text}${number}`);
 const sometimes = (shape) => fc.oneof(fc.constant({}), fc.record(shape));
 const merged = (...parts) => fc.tuple(...parts).map((all) => Object.assign({}, ...all));
@@ -55,7 +56,7 @@ function typeOf(index, areaId) {
 const formationOf = (index, areaId) =>
   merged(
     fc.constant({ id: `unit-${9 - index}`, areaId, sortOrder: index * 3 }),
-    fc.record({ name: nameNumbered(index), colorHex: fc.stringMatching(/^#[0-9A-F]{6}$/) }),
+    fc.record({ name: nameNumbered(index), colorHex }),
     sometimes({ description: nameNumbered(0) }),
   );
 
