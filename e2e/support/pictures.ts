@@ -21,14 +21,10 @@ export function colorAt({ data, width }, x, y) {
 /** The middle of every pixel of about this colour. */
 export function pixelsOf({ data, width }, hex, tolerance = 12) {
   const [red, green, blue] = rgbOf(hex);
+  const isNear = (value, wanted) => value >= wanted - tolerance && value <= wanted + tolerance;
   const found = [];
   for (let at = 0; at < data.length; at += 4) {
-    const distance = Math.max(
-      Math.abs(data[at] - red),
-      Math.abs(data[at + 1] - green),
-      Math.abs(data[at + 2] - blue),
-    );
-    if (distance <= tolerance)
+    if (isNear(data[at], red) && isNear(data[at + 1], green) && isNear(data[at + 2], blue))
       found.push({ x: ((at / 4) % width) + 0.5, y: Math.floor(at / 4 / width) + 0.5 });
   }
   return found;

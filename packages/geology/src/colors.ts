@@ -1,6 +1,6 @@
 export const NO_FORMATION_COLOR = "#808080";
-export const DARK_HALO = "#141414";
-export const LIGHT_HALO = "#FFFFFF";
+export const DARK_INK = "#141414";
+export const LIGHT_INK = "#FFFFFF";
 
 /** Strong colours that stand out on imagery, ordered so that neighbours differ most. */
 export const FORMATION_PALETTE = [
@@ -51,10 +51,8 @@ function luminanceOf(colorHex: string): number {
 
 /** White while white gives a contrast of 3:1, and dark for lighter colours. */
 export function contrastColorOf(colorHex: string): string {
-  return luminanceOf(colorHex) > 0.3 ? DARK_HALO : LIGHT_HALO;
+  return luminanceOf(colorHex) > 0.3 ? DARK_INK : LIGHT_INK;
 }
-
-export const haloColorOf = contrastColorOf;
 
 /** Steps hue, brightness and saturation by irrational fractions, so the series spreads evenly. */
 function spreadColor(step: number): string {

@@ -5,7 +5,7 @@ import ts from "typescript";
 
 const ROOT = join(__dirname, "../../../..");
 const RUNS_ON_UI_THREAD =
-  /^(useAnimatedReaction|useAnimatedStyle|useDerivedValue|scheduleOnUI)$|^Gesture\.[^]*\.on\w+$/;
+  /^(useAnimatedReaction|useAnimatedStyle|useDerivedValue|scheduleOnUI)$|^Gesture\.(?![^]*runOnJS\(true\))[^]*\.on\w+$/;
 const LIBRARY_WORKLETS = /^(cancelAnimation|clamp|scheduleOnRN|withTiming|Easing\.\w+)$/;
 /** Built-in objects, Skia's host objects and shared values exist on both threads. */
 const ON_BOTH_THREADS =

@@ -44,6 +44,14 @@ test("planar custom types get an initial, and two letters where initials clash",
   expect([...typeMarks(types).values()]).toEqual(["V", "Fo", "Fl"]);
 });
 
+test.each([
+  ["Foliation 2", "F2"],
+  ["2nd cleavage", "N"],
+  ["3", "X3"],
+])("the mark of %p is %p, which cannot be read as a dip", (name, mark) => {
+  expect(typeMarks([{ id: "a", name, kind: "custom", planar: true }]).get("a")).toBe(mark);
+});
+
 test("types that share a symbol get a mark, and the user's own mark comes first", () => {
   const types = [
     { name: "Foliation S1", symbol: "foliation" },

@@ -1,19 +1,10 @@
 /* Every shape that a record can have, each made when it is first asked for. */
-import { ATTRIBUTES, type Attribute, type Measurement } from "../attributes";
+import type { Measurement } from "../attributes";
 import type { Attitude } from "../orientation";
-import { BUILT_IN_TYPES } from "../record-types";
-import {
-  CUSTOM_SYMBOLS,
-  describeType,
-  type SymbolName,
-  type TypeDescription,
-} from "../type-descriptions";
+import type { SymbolName, TypeDescription } from "../type-descriptions";
 import { dot, fill, glyphFrom, type Glyph, type Ink } from "./ink";
 import { LINE_SHAPES, slipArrow } from "./line-shapes";
 import { PLANE_SHAPES, regular, type Shapes } from "./plane-shapes";
-
-/** How far the halo shows beyond the ink on each side. */
-export const HALO_DP = 1.5;
 
 function point(ink: Ink): Shapes {
   const shape = () => [ink];
@@ -51,27 +42,3 @@ export function glyphOf(
   }
   return glyph;
 }
-
-function everyChoiceOf({ details }: TypeDescription): Measurement[] {
-  return details.reduce<Measurement[]>(
-    (all, key) => {
-      const attribute: Attribute = ATTRIBUTES[key];
-      const choices = attribute.kind === "choice" ? attribute.choices : [];
-      return all.flatMap((each) => [
-        each,
-        ...choices.map((choice) => ({ ...each, [key]: choice })),
-      ]);
-    },
-    [{}],
-  );
-}
-
-export const ALL_GLYPHS: readonly Glyph[] = [
-  ...new Set(
-    [...BUILT_IN_TYPES.map(describeType), ...Object.values(CUSTOM_SYMBOLS)].flatMap((description) =>
-      (["unmeasured", "horizontal", "inclined", "vertical"] as const).flatMap((attitude) =>
-        everyChoiceOf(description).map((choices) => glyphOf(description, attitude, choices)),
-      ),
-    ),
-  ),
-];

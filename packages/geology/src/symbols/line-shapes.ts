@@ -16,7 +16,7 @@ const openHead = (tipDp: number, widthDp = FINE_PEN_DP) =>
 const doubleHead = (tipDp: number) => [
   line(FINE_PEN_DP, [0, 0], [0, -tipDp]),
   openHead(tipDp),
-  openHead(tipDp - 7),
+  openHead(tipDp - 6),
 ];
 
 const saltire = (armDp: number, widthDp: number) => [

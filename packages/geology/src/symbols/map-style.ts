@@ -1,10 +1,8 @@
 /* How things are inked, alike on the map, in its key and on a map sheet. Lengths are in dp. */
+import { DARK_INK, LIGHT_INK } from "../colors";
 
 export const SYMBOL_SCALES = { small: 0.8, medium: 1, large: 1.3 } as const;
 export type SymbolSize = keyof typeof SYMBOL_SCALES;
-
-const BLACK = "#141414";
-const WHITE = "#FFFFFF";
 
 /** One pass over a glyph, reaching this far beyond its ink on each side. */
 export interface Coat {
@@ -21,8 +19,8 @@ export const CASING_DP = 1.3;
  */
 export function coatsOf(color: string): Coat[] {
   return [
-    { color: WHITE, opacity: 0.7, spreadDp: CASING_DP },
-    { color: BLACK, opacity: 1, spreadDp: 0.6 },
+    { color: LIGHT_INK, opacity: 0.7, spreadDp: CASING_DP },
+    { color: DARK_INK, opacity: 1, spreadDp: 0.6 },
     { color, opacity: 1, spreadDp: 0 },
   ];
 }
@@ -40,18 +38,18 @@ export interface MapTextStyle {
 export const LABEL_STYLE = {
   fontDp: 15,
   baselineDp: 5,
-  color: BLACK,
+  color: DARK_INK,
   haloDp: 1.6,
-  haloColor: WHITE,
+  haloColor: LIGHT_INK,
 };
 export const NAME_STYLE = { ...LABEL_STYLE, fontDp: 11.5, baselineDp: 3.5, color: "#3A3A3A" };
 /** On a pill of the colour `fill`. */
-export const COUNT_STYLE = { fontDp: 11, baselineDp: 3.6, color: WHITE, fill: "#505050" };
+export const COUNT_STYLE = { fontDp: 11, baselineDp: 3.6, color: LIGHT_INK, fill: "#505050" };
 
 /** A disc of its formation's colour, in a casing. */
 export const SPECK = { radiusDp: 1.5, casingDp: 0.5 };
-/** This grey shows on both pale and dark ground. */
-export const LEADER = { color: "#8C8C8C", widthDp: 0.9 };
+/** This grey shows on both pale and dark ground. A gap is half as long as a dash. */
+export const LEADER = { color: "#8C8C8C", widthDp: 0.9, dashDp: 3 };
 
 /** Rounded up from the font's own widths. Any other character is taken as a whole em. */
 const EMS_BY_CHARACTER: readonly (readonly [RegExp, number])[] = [

@@ -3,18 +3,13 @@ import { RADIANS_PER_DEGREE } from "../distance";
 import { angleBetween, attitudeOf, lineAttitudeOf, strikeOf } from "../orientation";
 import { slipLineOf } from "../slip";
 import { describeType, type DescribedType, type TypeDescription } from "../type-descriptions";
-import { glyphOf, HALO_DP, SLIP_GLYPHS } from "./glyphs";
+import { glyphOf, SLIP_GLYPHS } from "./glyphs";
 import type { Glyph } from "./ink";
+import { CASING_DP, LABEL_STYLE, textWidthOf } from "./map-style";
 
-/** Labels are set upright in Source Sans 3 Bold, dark with a white halo. */
-export const LABEL_FONT_DP = 15;
-export const LABEL_HALO_DP = 2;
-/** How far the baseline lies below the middle of a label. */
-export const LABEL_BASELINE_DP = 5;
-const DIGIT_WIDTH_DP = 8;
-const LETTER_WIDTH_DP = 10;
-const LABEL_HEIGHT_DP = 2 * LABEL_BASELINE_DP;
-const LABEL_GAP_DP = HALO_DP + LABEL_HALO_DP;
+const DIGIT_WIDTH_DP = textWidthOf("0", LABEL_STYLE);
+const LABEL_HEIGHT_DP = 2 * LABEL_STYLE.baselineDp;
+const LABEL_GAP_DP = CASING_DP + LABEL_STYLE.haloDp;
 
 /** Text whose ink fills a box centred this far from the record's position, with y down. */
 export interface SymbolLabel {
@@ -44,13 +39,12 @@ const SLIP_ALONG_STRIKE_DEG = 50;
 
 function labelToward(
   text: string,
-  characterDp: number,
+  widthDp: number,
   azimuthDeg: number,
   clearDp: number,
 ): SymbolLabel {
   const east = Math.sin(azimuthDeg * RADIANS_PER_DEGREE);
   const north = Math.cos(azimuthDeg * RADIANS_PER_DEGREE);
-  const widthDp = text.length * characterDp;
   const halfDepthDp = (Math.abs(east) * widthDp + Math.abs(north) * LABEL_HEIGHT_DP) / 2;
   const distanceDp = clearDp + LABEL_GAP_DP + halfDepthDp;
   return {
@@ -63,11 +57,12 @@ function labelToward(
 }
 
 function numberToward(angleDeg: number, azimuthDeg: number, clearDp: number): SymbolLabel {
-  return labelToward(String(Math.round(angleDeg)), DIGIT_WIDTH_DP, azimuthDeg, clearDp);
+  const text = String(Math.round(angleDeg));
+  return labelToward(text, text.length * DIGIT_WIDTH_DP, azimuthDeg, clearDp);
 }
 
 function markToward(mark: string | undefined, azimuthDeg: number, clearDp: number) {
-  return mark ? labelToward(mark, LETTER_WIDTH_DP, azimuthDeg, clearDp) : undefined;
+  return mark ? labelToward(mark, textWidthOf(mark, LABEL_STYLE), azimuthDeg, clearDp) : undefined;
 }
 
 /** The arrow, and how far down dip the number must lie to be clear of it. */

@@ -6,11 +6,14 @@ const GENERATION = /(?:^|\s)(\p{L}?\d{1,2})$/u;
 
 /** From the name: its generation, its initial, or two letters where a rival has that initial. */
 function markFromName(name: string, rivals: readonly RecordType[], taken: Set<string>): string {
-  const [letter = "", ...rest] = name.replace(/\s/g, "").toLowerCase();
+  // A mark begins with a letter, since digits alone would read as a dip.
+  const [letter = "x", ...rest] = name.replace(/^\P{L}+|\s/gu, "").toLowerCase();
   const initial = letter.toUpperCase();
   const clashes = rivals.some((rival) => rival.name.trim().toUpperCase().startsWith(initial));
   const marks = [
-    GENERATION.exec(name.trim())?.[1]?.toUpperCase(),
+    GENERATION.exec(name.trim())?.[1]
+      ?.toUpperCase()
+      .replace(/^(?=\d)/, initial),
     clashes ? undefined : initial,
     ...[...rest, ..."12345"].map((second) => initial + second),
   ];

@@ -1,5 +1,6 @@
 /** @jest-environment <rootDir>/jest/skia-environment.js */
 import { describe, expect, test } from "@jest/globals";
+import { NAME_STYLE, textWidthOf } from "@outcrop/geology";
 import { Skia } from "@shopify/react-native-skia";
 import {
   colorAt,
@@ -8,19 +9,22 @@ import {
   pixelsOf,
   pngOf,
   readSymbol,
+  rgbOf,
 } from "../../../../../e2e/support/pictures";
+import { placeRecords } from "../placement";
+import { cameraAt, HERE, numbered, TYPES } from "./support/ground";
 import {
-  cameraAt,
+  ACCENT,
   DENSITY,
   GREEN,
   mapOf,
-  OFF_PALETTE,
+  NAVY,
   PURPLE,
   TEXT,
+  typeface,
   YELLOW,
 } from "./support/render";
 
-const HERE = { lat: 46.692414, lon: -89.166158 };
 const CENTRE = { x: 50 * DENSITY, y: 50 * DENSITY };
 
 const plane = (typeId, dipAmount, dipDirection, more) => ({
@@ -36,9 +40,17 @@ const symbolOf = (record) => readSymbol(pictureOf(record), GREEN, CENTRE, DENSIT
 const colorNear = (picture, rightDp, downDp) =>
   colorAt(picture, CENTRE.x + rightDp * DENSITY, CENTRE.y + downDp * DENSITY);
 
+/** The dark pixels that are not the casing of green ink. */
+function textPixelsOf(picture) {
+  const ink = pixelsOf(picture, GREEN, 60);
+  return pixelsOf(picture, TEXT, 40).filter(({ x, y }) =>
+    ink.every((pixel) => (pixel.x - x) ** 2 + (pixel.y - y) ** 2 > 9),
+  );
+}
+
 /** The shape of the text in a picture, wherever it lies. */
 function textIn(picture) {
-  const pixels = pixelsOf(picture, TEXT, 40);
+  const pixels = textPixelsOf(picture);
   return pixels.map(({ x, y }) => `${x - pixels[0].x},${y - pixels[0].y}`).join(" ");
 }
 
@@ -47,11 +59,10 @@ describe("a planar symbol", () => {
     ["bedding", {}],
     ["bedding", { wayUp: "overturned" }],
     ["bedding", { formationId: YELLOW }],
-    ["bedding", { formationId: OFF_PALETTE }],
     ["contact", {}],
     ["fault", {}],
     ["joint", {}],
-    ["vein", {}],
+    ["lettered", {}],
   ])(
     "of %s %j lies within 1° at every 15°, with its tick down dip, in its formation's colour",
     (typeId, more) => {
@@ -86,13 +97,18 @@ describe("a planar symbol", () => {
     const [north, south] = [0, 180].map((dipDirection) =>
       pictureOf(plane("bedding", 16, dipDirection)),
     );
-    const digits = pixelsOf(south, TEXT, 40);
+    const digits = textPixelsOf(south);
     const [one, six] = [
       digits.filter(({ x }) => x < CENTRE.x),
       digits.filter(({ x }) => x > CENTRE.x),
     ];
     expect(textIn(south)).toBe(textIn(north));
-    expect(six.length).toBeGreaterThan(one.length);
+    // Just below the middle, a 6 is at its widest and a 1 is only its stem.
+    const waistOf = (digit) => {
+      const row = digit.filter(({ y }) => y === Math.round(middleOf(digits).y) + 2.5);
+      return row.at(-1).x - row[0].x;
+    };
+    expect(waistOf(six)).toBeGreaterThan(2 * waistOf(one));
     expect(middleOf(digits).y).toBeGreaterThan(CENTRE.y + 12 * DENSITY);
   });
 
@@ -110,44 +126,115 @@ describe("a planar symbol", () => {
   );
 });
 
-test("no two symbols of the sheet look alike", () => {
-  const planes = ["bedding", "contact", "fault", "joint", "vein"].flatMap((typeId) =>
+test("no two symbols of the key look alike", () => {
+  const planes = ["bedding", "contact", "fault", "joint", "lettered"].flatMap((typeId) =>
     [30, 90, 0, undefined].map((dip) => plane(typeId, dip, dip)),
   );
-  const sheet = [...planes, plane("bedding", 30, 30, { wayUp: "overturned" }), plane("other")];
+  const key = [...planes, plane("bedding", 30, 30, { wayUp: "overturned" }), plane("other")];
   expect(
-    new Set(sheet.map((record) => Buffer.from(pictureOf(record).data).toString("latin1"))).size,
+    new Set(key.map((record) => Buffer.from(pictureOf(record).data).toString("latin1"))).size,
   ).toBe(22);
 });
 
-test.each([
-  ["no formation is grey", plane("other", 1, 1, { formationId: undefined }), "#808080", "#FFFFFF"],
-  [
-    "a light colour has a dark halo",
-    plane("other", 1, 1, { formationId: YELLOW }),
-    YELLOW,
-    expect.stringMatching(/^#([01].){3}$/),
-  ],
-])("%s", (_, record, ink, halo) => {
-  expect([0, 6.1].map((rightDp) => colorNear(pictureOf(record), rightDp, 0))).toEqual([ink, halo]);
-});
-
-test.each([GREEN, OFF_PALETTE])("a bed in the dark colour %s has a white halo", (formationId) => {
-  const picture = pictureOf(plane("bedding", 30, 90, { formationId }));
-  expect([0, -2.3].map((rightDp) => colorNear(picture, rightDp, 9))).toEqual([
-    formationId,
-    "#FFFFFF",
-  ]);
-});
-
-test("one bed among ten newer joints lies on top and keeps its number", () => {
-  const bed = plane("bedding", 30, 120);
-  const joints = Array.from({ length: 10 }, (_, index) =>
-    plane("joint", 80, 100 + index * 5, { formationId: PURPLE }),
+test("a record with no formation is grey", () => {
+  expect(colorNear(pictureOf(plane("other", 1, 1, { formationId: undefined })), 0, 0)).toBe(
+    "#808080",
   );
-  const [alone, crowded] = [pictureOf(bed), pictureOf(bed, ...joints)];
-  expect(pixelsOf(crowded, GREEN, 0).length / pixelsOf(alone, GREEN, 0).length).toBeCloseTo(1, 1);
-  expect(pixelsOf(crowded, TEXT, 0)).toEqual(pixelsOf(alone, TEXT, 0));
+});
+
+/** WCAG's ratio. */
+function contrastOf(...colors) {
+  const [a, b] = colors.map((color) =>
+    rgbOf(color).reduce(
+      (sum, value, at) => sum + [0.2126, 0.7152, 0.0722][at] * (value / 255) ** 2.2,
+      0.05,
+    ),
+  );
+  return Math.max(a / b, b / a);
+}
+
+test.each([
+  ["snow", "#FAFAFA"],
+  ["forest", "#1F3320"],
+  ["red rock", "#A8532F"],
+])("a bed of any colour shows on %s, also of the ground's own", (_, ground) => {
+  for (const formationId of [YELLOW, NAVY, ground]) {
+    const picture = mapOf([plane("bedding", 30, 90, { formationId })], { ground })(
+      cameraAt(HERE, 17),
+    );
+    const across = Array.from({ length: 9 }, (_, step) => colorNear(picture, -step / DENSITY, 9));
+    expect([across[0], across.at(-1)]).toEqual([formationId, ground]);
+    const contrasts = across.flatMap((color) => across.map((other) => contrastOf(color, other)));
+    expect(Math.max(...contrasts)).toBeGreaterThan(3);
+  }
+});
+
+test.each([
+  ["small", 27.7],
+  ["medium", 34.6],
+  ["large", 45],
+])("a %s bed is %p dp long", (symbolSize, lengthDp) => {
+  const picture = mapOf([plane("bedding", 90, 120)], { symbolSize })(cameraAt(HERE, 17));
+  expect(Math.abs(readSymbol(picture, GREEN, CENTRE, DENSITY).lengthDp - lengthDp)).toBeLessThan(
+    1.2,
+  );
+});
+
+test("the room kept for a text is no less than the font needs", () => {
+  const font = Skia.Font(typeface, NAME_STYLE.fontDp);
+  font.setLinearMetrics(true);
+  const printable = Array.from({ length: 95 }, (_, at) => String.fromCharCode(32 + at));
+  const tooWide = (text) => font.getTextWidth(text) > textWidthOf(text, NAME_STYLE);
+  expect([...printable, ..."éÖß…"].filter(tooWide)).toEqual([]);
+});
+
+describe("a station of a bed and five joints", () => {
+  const VIEW = { width: 300, height: 300 };
+  const camera = cameraAt(HERE, 17);
+  const stationOf = (turnDeg) =>
+    numbered(
+      [0, 20, 95, 170, 250, 300].map((fromBed, index) =>
+        plane(index ? "joint" : "bedding", 80, (turnDeg + fromBed) % 360, {
+          formationId: ["#00A000", "#FF0000", "#FF00FF", "#00FFFF", "#FFFF00", "#FF8000"][index],
+        }),
+      ),
+    );
+  const symbolsOf = (records) =>
+    placeRecords({ records, types: TYPES, symbolSize: "medium" }, camera, VIEW).symbols;
+
+  test.each([0, 37, 120, 205, 290])(
+    "with the bed toward %p has each angle within 1°",
+    (turnDeg) => {
+      const records = stationOf(turnDeg);
+      const picture = mapOf(records, VIEW)(camera);
+      const symbols = symbolsOf(records);
+      expect(symbols).toHaveLength(6);
+      expect(symbols[0]).toMatchObject({
+        record: records[0],
+        x: expect.closeTo(150),
+        y: expect.closeTo(150),
+      });
+      for (const { record, x, y } of symbols) {
+        const centre = { x: x * DENSITY, y: y * DENSITY };
+        const { tickDeg } = readSymbol(picture, record.formationId, centre, DENSITY);
+        expect(degreesApart(tickDeg, record.dipDirection)).toBeLessThan(1);
+      }
+    },
+  );
+
+  test("rings a selected joint where it is, and neither moves nor fades the others", () => {
+    const records = stationOf(37);
+    const focus = { ...HERE, recordId: records[3].id };
+    const [plain, selected] = [{}, { focus, hasRing: true }].map((more) =>
+      mapOf(records, { ...VIEW, ...more })(camera),
+    );
+    for (const { formationId } of records)
+      expect(pixelsOf(selected, formationId, 0)).toEqual(pixelsOf(plain, formationId, 0));
+    const [ring, joint] = [ACCENT, records[3].formationId].map((color) =>
+      middleOf(pixelsOf(selected, color)),
+    );
+    expect(Math.hypot(ring.x - joint.x, ring.y - joint.y) / DENSITY).toBeLessThan(15);
+  });
 });
 
 test.each([

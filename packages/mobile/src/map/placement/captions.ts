@@ -3,7 +3,14 @@ import { countCaption, nameCaption, type Caption } from "./caption-sizes";
 import { backOf, type Fan, type Figure } from "./fan";
 import { isWithinDp, type Cell, type Ground } from "./ground";
 import { FAN_REACH_DP } from "./outcrops";
-import { beside, firstTouching, SYMBOL_REACH_DP, touches, type Footprint } from "./outline";
+import {
+  beside,
+  firstTouching,
+  SPECK_REACH_DP,
+  SYMBOL_REACH_DP,
+  touches,
+  type Footprint,
+} from "./outline";
 import { remembered } from "./remembered";
 import type { Specks } from "./specks";
 
@@ -13,7 +20,11 @@ const FEWEST_COUNTED_UNDER_SPECK = 10;
 /** Steps of 15° from straight behind a symbol, in the order tried. */
 const TURNS = [0, 4, -4, 2, -2, 6, -6, 8, -8, 10, -10, 12];
 const MOST_CHOICES = 4;
-const ROUND_ABOUT_DP = 46;
+/** So that it is plain which symbol a caption belongs to. */
+const FROM_OTHERS_DP = 3;
+const ROUND_ABOUT_DP = 60;
+/** So many specks show a crowd wherever they lie round a symbol. */
+const SPECKS_OF_A_CROWD = 14;
 /** The radius of the widest count, and of the widest name. */
 const COUNT_REACH_DP = 28;
 const NAME_REACH_DP = 108;
@@ -54,43 +65,54 @@ export function createCaptions(ground: Ground, fanOf: (hub: Cell) => Fan | null,
 
   function freeSpots(figure: Figure, caption: Caption, alsoTaken: readonly Footprint[] = []) {
     const reach = reachOf(figure, caption);
-    const taken: Footprint[] = [...alsoTaken, ...specksNear(figure, reach + 3)];
-    const note = (part: Footprint) =>
-      isWithinDp(part, figure, reach + part.outline.radius) && taken.push(part);
-    for (const hub of hubsNear(figure, reach + FAN_REACH_DP)) {
+    const small = [...alsoTaken, ...specksNear(figure, reach + SPECK_REACH_DP)];
+    const inks: Footprint[] = [];
+    const note = (ink: Footprint) =>
+      ink !== figure &&
+      isWithinDp(ink, figure, reach + FROM_OTHERS_DP + ink.outline.radius) &&
+      inks.push(ink);
+    hubsNear(figure, reach + FAN_REACH_DP).forEach((hub) => {
       note(hub);
       fanOf(hub)?.footprints.forEach(note);
-    }
+    });
     const back = backOf(figure);
     const spots: SetCaption[] = [];
     for (let at = 0; at < TURNS.length && spots.length < MOST_CHOICES; at++) {
       const spot = beside(figure, caption.outline, back + TURNS[at]!);
-      if (!firstTouching(spot, taken)) spots.push({ ...caption, x: spot.x, y: spot.y });
+      if (!firstTouching(spot, small) && !firstTouching(spot, inks, FROM_OTHERS_DP))
+        spots.push({ ...caption, x: spot.x, y: spot.y });
     }
     return spots;
   }
 
   /** Whether the specks all round a cell already say that so many records crowd there. */
   function isAmongSpecks(cell: Cell, count: number): boolean {
+    let found = 0;
+    const makesCrowd = (speck: Cell) =>
+      isWithinDp(speck, cell, ROUND_ABOUT_DP) && ++found >= SPECKS_OF_A_CROWD;
+    if (cell.block?.isDense && specks.specksIn(cell.block).some(makesCrowd)) return true;
     const around = specksNear(cell, ROUND_ABOUT_DP);
-    if (around.length >= 14) return true;
+    if (around.length >= SPECKS_OF_A_CROWD) return true;
     const quarters = new Set(around.map(({ x, y }) => Number(x > cell.x) + 2 * Number(y > cell.y)));
-    return quarters.size >= 3 && around.length >= Math.min(10, count + 1);
+    return quarters.size >= 3 && around.length >= count;
   }
+
+  const hasCount = (cell: Cell) =>
+    specks.countUnder(cell) >= (cell.isSymbol ? 1 : FEWEST_COUNTED_UNDER_SPECK);
 
   const countChoicesOf = remembered((cell: Cell): readonly SetCaption[] => {
     const count = specks.countUnder(cell);
-    if (count < (cell.isSymbol ? 1 : FEWEST_COUNTED_UNDER_SPECK)) return [];
     const kept = cell.isSymbol && fanOf(cell)?.countSpot;
     if (kept) return [{ ...countCaption(count), x: kept.x, y: kept.y }];
     return isAmongSpecks(cell, count) ? [] : freeSpots(cell, countCaption(count));
   });
 
   /** The symbols and specks whose counts could come within a distance of a figure. */
-  const countedNear = (figure: Figure, distance: number) => [
-    ...hubsNear(figure, distance + SYMBOL_REACH_DP + 2 * COUNT_REACH_DP),
-    ...specksNear(figure, distance + 4 + 2 * COUNT_REACH_DP),
-  ];
+  const countedNear = (figure: Figure, distance: number) =>
+    [
+      ...hubsNear(figure, distance + SYMBOL_REACH_DP + 2 * COUNT_REACH_DP),
+      ...specksNear(figure, distance + 4 + 2 * COUNT_REACH_DP),
+    ].filter(hasCount);
   const countOf = chooser(countChoicesOf, (cell, caption) =>
     countedNear(cell, reachOf(cell, caption)),
   );
@@ -115,5 +137,5 @@ export function createCaptions(ground: Ground, fanOf: (hub: Cell) => Fan | null,
     reachOf(figure, nameCaption(figure.pin.record?.name ?? "")),
   );
 
-  return { countOf, nameOf };
+  return { countOf: (cell: Cell) => (hasCount(cell) ? countOf(cell) : null), nameOf };
 }

@@ -40,20 +40,26 @@ export interface FanRequest {
   readonly members: readonly (Look & { readonly pin: Pin })[];
   readonly countOutline: Outline;
   readonly isFree: (footprint: Footprint) => boolean;
-  /** Reaches further, and leaves out a member that still has no room instead of giving up. */
+  /** Reaches as far as it must. */
   readonly insists?: boolean;
 }
 
-const BETWEEN_FIGURES_DP = 3;
+/** With room for less of a fan than this, a count says more. */
+const LEAST_SHARE = 0.55;
+const BETWEEN_FIGURES_DP = 5;
 const LEADER_WIDTH_DP = 2;
 /** A leader any closer to a strike line or an arrow would look like more of it. */
 const ALONG_LINE = Math.cos(20 * RADIANS_PER_DEGREE);
-const LONGER_BY_DP = [0, 18, 38];
-const INSISTENT_LONGER_BY_DP = [...LONGER_BY_DP, 60, 85];
+/** A leader may be longer than the shortest by these. The last clears a symbol on the shortest. */
+const LONGER_BY_DP = [0, 20, 46];
+/** A fan that insists moves outward by these until all of it fits. */
+const PUSHED_OUT_DP = [0, 25, 60];
+/** More than this stand in two rows. */
+const MOST_IN_ONE_ROW = 5;
 
 /** The shortest leader of a fan of so many. */
 export function leaderLengthOf(memberCount: number): number {
-  return Math.max(42, 26 + 7 * memberCount);
+  return Math.min(90, Math.max(42, 26 + 7 * memberCount));
 }
 
 export function longestLeaderOf(memberCount: number): number {
@@ -107,49 +113,79 @@ function leaderFrom({ x, y }: Footprint, { right, down, leaders }: Bearing, leng
   return { x: x + right * half, y: y + down * half, outline };
 }
 
-/** Each member in turn takes the shortest leader that it can, as nearly behind the hub as it can. */
-export function layOutFan({ hub, members, countOutline, isFree, insists }: FanRequest) {
-  const back = backOf(hub);
-  const bearings = TURNS.map(
-    (turn) => BEARING_VECTORS[(2 * back + turn + BEARINGS) % BEARINGS]!,
-  ).filter(({ right, down }) => canLeave(hub, right, down));
+/** The ends that leaders can have, as nearly behind the hub as possible first. */
+function slotsRound(hub: Figure, memberCount: number, pushedOutDp: number) {
+  const back = 2 * backOf(hub) + BEARINGS;
+  const isOneRow = memberCount <= MOST_IN_ONE_ROW && pushedOutDp === 0;
+  const bearings = TURNS.filter((turn) => !isOneRow || turn % 2 === 0)
+    .map((turn) => BEARING_VECTORS[(back + turn) % BEARINGS]!)
+    .filter(({ right, down }) => canLeave(hub, right, down));
+  const lengths = LONGER_BY_DP.map((more) => leaderLengthOf(memberCount) + pushedOutDp + more);
+  return isOneRow
+    ? lengths.flatMap((length) => bearings.map((bearing) => ({ bearing, length })))
+    : bearings.flatMap((bearing) => lengths.map((length) => ({ bearing, length })));
+}
+
+/** Gives each slot in turn to the first waiting member that fits there. */
+function fill(
+  { hub, members, isFree }: FanRequest,
+  countSpot: Footprint | undefined,
+  pushedOutDp: number,
+): Fan {
+  const waiting = [...members];
+  const figures: Figure[] = [];
+  const solids: Footprint[] = countSpot ? [countSpot] : [];
+  const leaders: Footprint[] = [];
+  const blocked = new Set<Bearing>();
+
+  for (const { bearing, length } of slotsRound(hub, members.length, pushedOutDp)) {
+    if (waiting.length === 0) break;
+    if (blocked.has(bearing)) continue;
+    const { right, down } = bearing;
+    const leader = leaderFrom(hub, bearing, length);
+    if (firstTouching(leader, solids) || !isFree(leader)) {
+      blocked.add(bearing);
+      continue;
+    }
+    const x = hub.x + right * length;
+    const y = hub.y + down * length;
+    const fitting = waiting.findIndex((member) => {
+      const spot = { x, y, outline: member.outline };
+      if (firstTouching(spot, solids, BETWEEN_FIGURES_DP) || !canLeave(member, -right, -down))
+        return false;
+      return (
+        isFree(spot) && !touches(spot, hub, BETWEEN_FIGURES_DP) && !firstTouching(spot, leaders)
+      );
+    });
+    if (fitting < 0) continue;
+    const figure = { ...waiting.splice(fitting, 1)[0]!, x, y };
+    figures.push(figure);
+    solids.push(figure);
+    leaders.push(leader);
+  }
+  return { figures, countSpot, footprints: [...solids, ...leaders] };
+}
+
+export function layOutFan(request: FanRequest): Fan | undefined {
+  const { hub, members, countOutline, isFree } = request;
+  // No leader runs along the strike line, so its ends are the place for the count.
   const alongStrike = Math.round(((hub.geometry?.rotationDeg ?? 0) * DIRECTIONS) / 360);
   const countSpot = [alongStrike, alongStrike + DIRECTIONS / 2]
     .map((direction) => beside(hub, countOutline, direction))
     .find(isFree);
-  const figures: Figure[] = [];
-  const solids: Footprint[] = countSpot ? [countSpot] : [];
-  const leaders: Footprint[] = [];
 
-  function fit(member: FanRequest["members"][number]): boolean {
-    const { pin, geometry, outline } = member;
-    for (const longerBy of insists ? INSISTENT_LONGER_BY_DP : LONGER_BY_DP) {
-      const length = leaderLengthOf(members.length) + longerBy;
-      for (const bearing of bearings) {
-        const { right, down } = bearing;
-        const figure = {
-          x: hub.x + right * length,
-          y: hub.y + down * length,
-          outline,
-          pin,
-          geometry,
-        };
-        if (firstTouching(figure, solids, BETWEEN_FIGURES_DP)) continue;
-        if (touches(figure, hub, BETWEEN_FIGURES_DP) || !canLeave(member, -right, -down)) continue;
-        if (firstTouching(figure, leaders) || !isFree(figure)) continue;
-        const leader = leaderFrom(hub, bearing, length);
-        if (firstTouching(leader, solids) || !isFree(leader)) continue;
-        figures.push(figure);
-        solids.push(figure);
-        leaders.push(leader);
-        return true;
-      }
-    }
-    return false;
+  let best = fill(request, countSpot, 0);
+  if (!request.insists && best.figures.length < members.length * LEAST_SHARE) return undefined;
+  for (const pushedOutDp of request.insists ? PUSHED_OUT_DP : [0]) {
+    if (best.figures.length === members.length) break;
+    // Those that were left out choose first, but for the one that leads.
+    const isPlaced = ({ pin }: { pin: Pin }) =>
+      Number(best.figures.some((figure) => figure.pin === pin));
+    const reordered = [members[0]!, ...members.slice(1).sort((a, b) => isPlaced(a) - isPlaced(b))];
+    const fan = fill({ ...request, members: reordered }, countSpot, pushedOutDp);
+    if (fan.figures.length > best.figures.length) best = fan;
   }
-
-  if (!members.every((member) => fit(member) || insists)) return undefined;
-  return { figures, countSpot, footprints: [...solids, ...leaders] } satisfies Fan;
+  return best;
 }
 
 /**
@@ -159,7 +195,8 @@ export function layOutFan({ hub, members, countOutline, isFree, insists }: FanRe
 export function clearingOf(hub: Figure, memberCount: number): Footprint {
   if (memberCount === 0) return hub;
   const behind = Math.max(12, 52 - 8 * memberCount);
-  const disc = discOutline(leaderLengthOf(memberCount) + 30 - behind);
+  const lengthOf = memberCount > MOST_IN_ONE_ROW ? longestLeaderOf : leaderLengthOf;
+  const disc = discOutline(lengthOf(memberCount) + 30 - behind);
   const back = backOf(hub);
   const reach = hub.outline.reach.map((own, step) => {
     const toward = RIGHT[step]! * RIGHT[back]! + DOWN[step]! * DOWN[back]!;

@@ -1,6 +1,6 @@
 import type { LatLon } from "@outcrop/geology";
 import { eastOf, worldPointOf } from "../camera";
-import type { Cell, FocusedOutcrop } from "./ground";
+import { newCell, type Cell, type FocusedOutcrop } from "./ground";
 import { FAN_REACH_DP, focusOutcrop, outcropDpAt } from "./outcrops";
 import { discOutline } from "./outline";
 import { isAtOwnPlace } from "./own-place";
@@ -28,8 +28,7 @@ export function pinOfFocus({ root }: PinIndex, focus: MapFocus): Pin | undefined
 
 function cellOf({ ground }: Plan, pin: Pin, cameraX: number): Cell {
   const x = (pin.x + Math.round(cameraX - pin.x)) * ground.scale;
-  const y = pin.y * ground.scale;
-  return { x, y, ...ground.index.lookOf(pin), pin, isSymbol: true, square: undefined };
+  return newCell(pin, x, pin.y * ground.scale, ground.index.lookOf(pin));
 }
 
 /** The hub on whose leader a plan draws a pin. */
@@ -43,8 +42,15 @@ export function hubHolding(plan: Plan, pin: Pin, cameraX: number): Pin | undefin
 /**
  * Opens a pin's outcrop on a plan that has nothing in focus. The hub is the highest record at the
  * pin's own place. A pin that was selected on a leader keeps that hub, while the hub hides it.
+ * `last` is the outcrop that was in focus until now.
  */
-export function openOutcrop(plan: Plan, pin: Pin, cameraX: number, keptHub?: Pin): FocusedOutcrop {
+export function openOutcrop(
+  plan: Plan,
+  pin: Pin,
+  cameraX: number,
+  keptHub?: Pin,
+  last?: FocusedOutcrop,
+): FocusedOutcrop {
   const { index, scale } = plan.ground;
   const keepsHub =
     keptHub &&
@@ -54,6 +60,9 @@ export function openOutcrop(plan: Plan, pin: Pin, cameraX: number, keptHub?: Pin
 
   function round(hubPin: Pin): FocusedOutcrop {
     const hub = cellOf(plan, hubPin, cameraX);
+    const isStillOpen = last?.hub.pin === hubPin && last.hub.x === hub.x && last.hub.y === hub.y;
+    if (isStillOpen && last.fan?.figures.every((figure) => figure.pin.record))
+      return focusOutcrop(plan.ground, hub, pin, last.fan);
     const drawn = plan.ground.symbolsNear(hub, 1).find((symbol) => symbol.pin === hubPin);
     return focusOutcrop(plan.ground, hub, pin, drawn ? plan.fanOf(drawn) : null);
   }

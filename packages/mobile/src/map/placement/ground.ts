@@ -2,30 +2,72 @@
  * The ground at one scale, in blocks of 16 by 16 cells, each worked out when it is first needed.
  * Points here are in dp from the world's corner, as if symbols were of medium size.
  */
-import { SPECK } from "@outcrop/geology";
 import { eastOf, type Point } from "../camera";
 import type { Fan, Figure } from "./fan";
-import { discOutline, touches, type Footprint } from "./outline";
+import { discOutline, firstTouching, SPECK_REACH_DP, touches, type Footprint } from "./outline";
 import { cellBitsAt, isAtOwnPlace } from "./own-place";
-import type { Pin, PinIndex } from "./pins";
-import { cutInto, squareAt, WORLD_BITS, type Square } from "./quadtree";
+import type { Look, Pin, PinIndex } from "./pins";
+import { cutInto, share, squareAt, WORLD_BITS, type Square } from "./quadtree";
 
 const BLOCK_CELL_BITS = 4;
-/** With a quarter of its cells in use, a block has no room for a fan. */
-const DENSE_FROM_CELLS = 4 ** BLOCK_CELL_BITS / 4;
-const SPECK_OUTLINE = discOutline(SPECK.radiusDp + SPECK.casingDp + 0.5);
+const CELLS_ACROSS = 2 ** BLOCK_CELL_BITS;
+/** With this many of its cells in use, a block has no room for a fan. */
+const DENSE_FROM_CELLS = 32;
+const SPECK_LOOK = { outline: discOutline(SPECK_REACH_DP) };
 
 /** The records of one cell, at the place of the highest. Its outline is a symbol's or a speck's. */
 export interface Cell extends Figure {
   readonly isSymbol: boolean;
-  /** The hub of the outcrop in focus has none: it stands for itself alone. */
+  /** The hub of the outcrop in focus has neither: it stands for itself alone. */
   readonly square: Square<Pin> | undefined;
+  readonly block: Block | undefined;
+  /** The symbol that hides it, by its own ink or its fan's. */
+  cover: Cell | undefined;
+  /** The symbol or speck that its hidden records are counted under. */
+  owner: Cell | undefined;
+  /** How many of its records are drawn in fans. */
+  fannedCount: number;
+  /** How many records it hides. That is not yet all of them until it `isCounted`. */
+  hiddenCount: number;
+  isCounted: boolean;
 }
 
+export function newCell(
+  pin: Pin,
+  x: number,
+  y: number,
+  look: Look,
+  square?: Square<Pin>,
+  block?: Block,
+): Cell {
+  const { geometry, outline } = look;
+  const isSymbol = look !== SPECK_LOOK;
+  return {
+    x,
+    y,
+    outline,
+    pin,
+    geometry,
+    isSymbol,
+    square,
+    block,
+    cover: undefined,
+    owner: undefined,
+    fannedCount: 0,
+    hiddenCount: 0,
+    isCounted: false,
+  };
+}
+
+/** Its point is its middle. */
 export interface Block extends Point {
+  readonly column: number;
+  readonly row: number;
   /** From the highest down. */
-  readonly cells: readonly Cell[];
-  readonly symbols: readonly Cell[];
+  readonly cells: Cell[];
+  /** The same, row by row, with gaps. */
+  readonly grid: (Cell | undefined)[];
+  readonly symbols: Cell[];
   readonly count: number;
   readonly isDense: boolean;
 }
@@ -54,7 +96,21 @@ export function createGround(index: PinIndex, scale: number, focused?: FocusedOu
   const blockDp = scale / blocksAround;
   const blocksByRow = new Map<number, Map<number, Block | null>>();
 
-  function blockAt(column: number, row: number): Block | null {
+  const gridIndexOf = ({ column, row }: Pin) =>
+    ((column >>> cellBits) % CELLS_ACROSS) + CELLS_ACROSS * ((row >>> cellBits) % CELLS_ACROSS);
+
+  /** The block's higher symbols are known by now, and most records lie under or against one. */
+  function cellOf(square: Square<Pin>, block: Block, lap: number): Cell {
+    const pin = square.top;
+    const speck = newCell(pin, (pin.x + lap) * scale, pin.y * scale, SPECK_LOOK, square, block);
+    speck.cover = firstTouching(speck, block.symbols);
+    if (speck.cover || !isAtOwnPlace(index, pin, scale, block.symbols)) return speck;
+    const symbol = newCell(pin, speck.x, speck.y, index.lookOf(pin), square, block);
+    const givesWay = focused && (focused.pins.has(pin) || touches(symbol, focused.clearing));
+    return givesWay ? speck : symbol;
+  }
+
+  function newBlock(column: number, row: number): Block | null {
     // East of the 180° meridian the columns count on, over the same records.
     const lap = Math.floor(column / blocksAround);
     const corner = {
@@ -65,32 +121,33 @@ export function createGround(index: PinIndex, scale: number, focused?: FocusedOu
     const whole = isOnEarth && squareAt(index.root, corner, blockBits);
     if (!whole) return null;
 
-    const symbols: Cell[] = [];
-    function cellOf(square: Square<Pin>): Cell {
-      const pin = square.top;
-      const x = (pin.x + lap) * scale;
-      const y = pin.y * scale;
-      const speck = {
-        x,
-        y,
-        outline: SPECK_OUTLINE,
-        pin,
-        geometry: undefined,
-        isSymbol: false,
-        square,
-      };
-      if (!isAtOwnPlace(index, pin, scale)) return speck;
-      const { geometry, outline } = index.lookOf(pin);
-      const symbol = { x, y, outline, pin, geometry, isSymbol: true, square };
-      if (focused && (focused.pins.has(pin) || touches(symbol, focused.clearing))) return speck;
-      symbols.push(symbol);
-      return symbol;
-    }
-    const cells = cutInto(whole, cellBits)
-      .sort((a, b) => b.top.priority - a.top.priority)
-      .map(cellOf);
-    const [x, y] = [(column + 0.5) * blockDp, (row + 0.5) * blockDp];
-    return { x, y, cells, symbols, count: whole.count, isDense: cells.length >= DENSE_FROM_CELLS };
+    const squares = cutInto(whole, cellBits).sort((a, b) => b.top.priority - a.top.priority);
+    const block: Block = {
+      x: (column + 0.5) * blockDp,
+      y: (row + 0.5) * blockDp,
+      column,
+      row,
+      cells: [],
+      grid: new Array(CELLS_ACROSS ** 2),
+      symbols: [],
+      count: whole.count,
+      isDense: squares.length >= DENSE_FROM_CELLS,
+    };
+    squares.forEach((square) => {
+      const cell = cellOf(square, block, lap);
+      block.cells.push(cell);
+      block.grid[gridIndexOf(cell.pin)] = cell;
+      if (cell.isSymbol) block.symbols.push(cell);
+    });
+    return block;
+  }
+
+  function blockAt(column: number, row: number): Block | null {
+    let known = blocksByRow.get(row);
+    if (!known) blocksByRow.set(row, (known = new Map()));
+    let block = known.get(column);
+    if (block === undefined) known.set(column, (block = newBlock(column, row)));
+    return block;
   }
 
   /** Those that hold anything, of the blocks that reach into a box about a point. */
@@ -98,11 +155,8 @@ export function createGround(index: PinIndex, scale: number, focused?: FocusedOu
     const found: Block[] = [];
     const first = Math.floor((x - across) / blockDp);
     for (let row = Math.floor((y - down) / blockDp); row * blockDp <= y + down; row++) {
-      let known = blocksByRow.get(row);
-      if (!known) blocksByRow.set(row, (known = new Map()));
       for (let column = first; column * blockDp <= x + across; column++) {
-        let block = known.get(column);
-        if (block === undefined) known.set(column, (block = blockAt(column, row)));
+        const block = blockAt(column, row);
         if (block) found.push(block);
       }
     }
@@ -138,11 +192,23 @@ export function createGround(index: PinIndex, scale: number, focused?: FocusedOu
     index,
     scale,
     focused,
-    cellBits,
     blockDp,
+    cellDp: blockDp / CELLS_ACROSS,
     blocksNear,
     near,
     symbolsNear: (point: Point, distance: number) => near(point, distance, symbolsOf),
+    /** Cells are numbered from the world's corner. `likely` is the block to look in first. */
+    cellAt(column: number, row: number, likely: Block): Cell | undefined {
+      const blockColumn = column >> BLOCK_CELL_BITS;
+      const blockRow = row >> BLOCK_CELL_BITS;
+      const isLikely = blockColumn === likely.column && blockRow === likely.row;
+      const block = isLikely ? likely : blockAt(blockColumn, blockRow);
+      return block?.grid[(column & (CELLS_ACROSS - 1)) + CELLS_ACROSS * (row & (CELLS_ACROSS - 1))];
+    },
+    cellHolding(pin: Pin, { grid }: Block): Cell | undefined {
+      const cell = grid[gridIndexOf(pin)];
+      return cell && share(cell.pin, pin, cellBits) ? cell : undefined;
+    },
     /** Where a pin lies that is close to a figure at its own place. */
     pointOf: (pin: Pin, { x, pin: { x: worldX } }: Figure): Point => ({
       x: x + eastOf(pin.x, worldX) * scale,

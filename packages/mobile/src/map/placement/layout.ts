@@ -133,7 +133,8 @@ export function createSymbolLayout() {
       selected = { pin, hub: pin?.record && shown && hubHolding(shown.plan, pin, camera.x) };
     const key = JSON.stringify([options, contents.focus, pin && Math.round(camera.x - pin.x)]);
     if (shown?.key !== key) {
-      const outcrop = pin && openOutcrop(bare.plan, pin, camera.x, selected.hub);
+      const outcrop =
+        pin && openOutcrop(bare.plan, pin, camera.x, selected.hub, shown?.plan.ground.focused);
       shown = { key, plan: outcrop ? createPlan(index, options, outcrop) : bare.plan };
     }
     return shown.plan;

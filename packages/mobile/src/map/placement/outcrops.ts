@@ -77,7 +77,7 @@ function staysOnOwnSide(hub: Cell, rival: Cell, share: number): (part: Footprint
   return (part) => along(part) + part.outline.reach[step]! <= limit;
 }
 
-/** Gives each symbol's fan. One opens only where all of it has room; a part of one would mislead. */
+/** Gives each symbol's fan. */
 export function createFans(ground: Ground): (hub: Cell) => Fan | null {
   const { index, scale, focused, symbolsNear, pointOf } = ground;
   const blockOutline = boxOutline(ground.blockDp, ground.blockDp);
@@ -135,7 +135,7 @@ export function createFans(ground: Ground): (hub: Cell) => Fan | null {
 
 /**
  * Opens the outcrop of `focus` round `hub`, whatever lies there. `ground` has nothing in focus, and
- * `open` is the fan that it gives the hub. That is kept if it will do, so that a tap moves nothing.
+ * `open` is the fan that the hub has now. That is kept if it will do, so that a tap moves nothing.
  */
 export function focusOutcrop(
   ground: Ground,
@@ -155,7 +155,8 @@ export function focusOutcrop(
 
   function fanOut(): Fan | undefined {
     if (members.length === 0) return undefined;
-    if (open && isAmong(pinsOf(open))) return open;
+    const isWhole = open && focus === hub.pin && open.figures.length >= members.length;
+    if (open && (isWhole || pinsOf(open).includes(focus))) return open;
     const neighbours = ground
       .symbolsNear(hub, 2 * FAN_REACH_DP)
       .filter((other) => !members.includes(other.pin) && !touches(other, clearing));

@@ -9,6 +9,7 @@ import {
   CASING_DP,
   LABEL_STYLE,
   RADIANS_PER_DEGREE,
+  SPECK,
   type Glyph,
   type SymbolGeometry,
   type SymbolLabel,
@@ -39,11 +40,14 @@ export const DOWN = ANGLES.map((angle) => -Math.cos(angle));
 /** A corner lies between two directions, so a little beyond the reach of either. */
 const CORNER_RATIO = 1 / Math.cos((STEP_DEG / 2) * RADIANS_PER_DEGREE);
 /** Covers the turning of a glyph by whole degrees, and of text to whole pixels. */
-const ROUNDING_DP = 0.4;
-const NO_REACH = ANGLES.map(() => ROUNDING_DP);
+const ROUNDING_DP = 0.3;
+
+/** Every symbol's outline holds a speck's, so where a speck has no room neither has a symbol. */
+export const SPECK_REACH_DP = SPECK.radiusDp + SPECK.casingDp + ROUNDING_DP;
+const LEAST_REACH = ANGLES.map(() => SPECK_REACH_DP);
 
 /** No symbol's outline, its labels included, has a greater radius. */
-export const SYMBOL_REACH_DP = 56;
+export const SYMBOL_REACH_DP = 61;
 
 /** The nearest of the directions to a vector. */
 export function directionOf(right: number, down: number): number {
@@ -110,9 +114,9 @@ function takeInLabel(reach: number[], { xDp, yDp, widthDp, heightDp }: SymbolLab
   }
 }
 
-/** Round a symbol's ink, casing, number and mark. It always holds the anchor. */
+/** Round a symbol's ink, casing, number and mark. */
 export function symbolOutline(symbol: SymbolGeometry): Outline {
-  const reach = NO_REACH.slice();
+  const reach = LEAST_REACH.slice();
   takeInGlyph(reach, symbol);
   if (symbol.slipLine) takeInGlyph(reach, symbol.slipLine);
   if (symbol.dipLabel) takeInLabel(reach, symbol.dipLabel);
@@ -186,8 +190,7 @@ export function distanceOutside({ x, y, outline }: Footprint, point: Point): num
 /** An outline set just clear of a footprint, in one of the directions. */
 export function beside(footprint: Footprint, outline: Outline, direction: number): Footprint {
   const step = (direction + DIRECTIONS) % DIRECTIONS;
-  const back = (step + HALF_TURN) % DIRECTIONS;
-  const distance = footprint.outline.reach[step]! + outline.reach[back]! + 1;
+  const distance = partingScale(footprint.outline, outline, RIGHT[step]!, DOWN[step]!) + 1;
   return {
     x: footprint.x + distance * RIGHT[step]!,
     y: footprint.y + distance * DOWN[step]!,

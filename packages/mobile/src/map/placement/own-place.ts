@@ -12,9 +12,9 @@
  * Only what a view asks about is worked out, and an answer is kept until a record near it changes.
  */
 import { eastOf } from "../camera";
-import { partingScale, SYMBOL_REACH_DP } from "./outline";
+import { partingScale, SYMBOL_REACH_DP, type Outline } from "./outline";
 import type { Pin, PinIndex, Standing } from "./pins";
-import { gapTo, partsOf, WORLD_BITS, WORLD_UNITS } from "./quadtree";
+import { gapTo, partsOf, squareAt, WORLD_BITS, WORLD_UNITS, type Square } from "./quadtree";
 
 /**
  * The map is cut into cells from this wide to twice as wide, and only the highest record of a cell
@@ -57,54 +57,93 @@ function slackOf({ column, row }: Pin): number {
   return 1 + (Math.imul(mixed ^ (mixed >>> 15), 0xc2b2ae35) >>> 0) * (0.02 / 2 ** 32);
 }
 
-/**
- * Looks for the higher symbols that keep a pin hidden above `scale`, the highest roughly first,
- * and notes what it finds. The first of them is enough, unless `findsAll`.
- */
-function contest(index: PinIndex, pin: Pin, own: Standing, scale: number, findsAll: boolean): void {
-  const { outline } = index.lookOf(pin);
-  const { x, y, priority } = pin;
-  const slack = slackOf(pin);
-  const reachDp = (outline.radius + SYMBOL_REACH_DP) * slack;
-  own.dependsWithin = Math.max(own.dependsWithin, reachDp / scale);
-  let hiddenBelow = scale;
-
-  function meet(rival: Pin): void {
-    const east = eastOf(rival.x, x);
-    const south = rival.y - y;
-    if ((east * east + south * south) * hiddenBelow * hiddenBelow >= reachDp * reachDp) return;
-    const parting = partingScale(outline, index.lookOf(rival).outline, east, south) * slack;
-    if (parting <= hiddenBelow) return;
-    if (parting === Infinity || isAtOwnPlace(index, rival, parting)) hiddenBelow = parting;
-    const through = Math.hypot(east, south) + (rival.standing?.dependsWithin ?? 0);
-    if (through > own.dependsWithin) own.dependsWithin = through;
-  }
-
-  const squares = index.root!.top === pin ? [] : [index.root!];
-  if (squares[0]) meet(squares[0].top);
-  for (let next = 0; next < squares.length && (findsAll || hiddenBelow === scale); next++) {
-    const square = squares[next]!;
-    const cutFrom = CUT_FROM[square.bits]!;
-    const isInside = ((square.column ^ pin.column) | (square.row ^ pin.row)) >>> square.bits === 0;
-    if (isInside) hiddenBelow = cutFrom > hiddenBelow ? cutFrom : hiddenBelow;
-    // Nothing but its top is drawn until it is cut, and by then it is out of reach.
-    else if (gapTo(square, pin) * cutFrom >= reachDp) continue;
-    const parts = partsOf(square);
-    for (let at = 0; at < parts.length; at++) {
-      const part = parts[at]!;
-      if (part.top.priority <= priority || gapTo(part, pin) * hiddenBelow >= reachDp) continue;
-      squares.push(part);
-      if (part.top !== square.top && (findsAll || hiddenBelow === scale)) meet(part.top);
-    }
-  }
-
-  if (hiddenBelow > scale) own.hiddenBelow = hiddenBelow;
-  if (findsAll || hiddenBelow === scale) own.shownFrom = hiddenBelow;
+/** A search for the higher symbols that keep one pin hidden. */
+interface Contest {
+  readonly index: PinIndex;
+  readonly pin: Pin;
+  readonly own: Standing;
+  readonly outline: Outline;
+  readonly slack: number;
+  /** No symbol further off than this can touch it. */
+  readonly reachDp: number;
+  /** The search ends once the pin is found to be hidden above this scale. */
+  readonly enough: number;
+  hiddenBelow: number;
 }
 
-export function isAtOwnPlace(index: PinIndex, pin: Pin, scale: number): boolean {
+function meet(contest: Contest, rival: Pin): void {
+  const { index, pin, own, outline, slack, hiddenBelow } = contest;
+  const east = eastOf(rival.x, pin.x);
+  const south = rival.y - pin.y;
+  const distance = Math.sqrt(east * east + south * south);
+  if (distance * hiddenBelow >= contest.reachDp) return;
+  const rivals = index.lookOf(rival).outline;
+  if (distance * hiddenBelow >= (outline.radius + rivals.radius) * slack) return;
+  const parting = partingScale(outline, rivals, east, south) * slack;
+  if (parting <= hiddenBelow) return;
+  if (parting === Infinity || isAtOwnPlace(index, rival, parting)) contest.hiddenBelow = parting;
+  own.dependsWithin = Math.max(own.dependsWithin, distance + (rival.standing?.dependsWithin ?? 0));
+}
+
+/** Meets the higher records of a square but its top, and but those of a part already searched. */
+function searchIn(contest: Contest, square: Square<Pin>, searched?: Square<Pin>): void {
+  const { pin, reachDp, enough } = contest;
+  const parts = partsOf(square);
+  for (let at = 0; at < parts.length && contest.hiddenBelow <= enough; at++) {
+    const part = parts[at]!;
+    if (part.top.priority <= pin.priority || part === searched) continue;
+    const gap = gapTo(part, pin);
+    if (gap * contest.hiddenBelow >= reachDp) continue;
+    if (part.top !== square.top) meet(contest, part.top);
+    // Nothing but its top is drawn until it is cut, and by then it may be out of reach.
+    if (gap * CUT_FROM[part.bits]! < reachDp && contest.hiddenBelow <= enough)
+      searchIn(contest, part);
+  }
+}
+
+/** Searches outward from the pin, square by larger square, until one holds all that is in reach. */
+function searchRound(contest: Contest): void {
+  const { index, pin, reachDp, enough } = contest;
+  let searched: Square<Pin> | undefined;
+  let square = pin.square?.top === pin ? pin.square : squareAt(index.root, pin, 0);
+  for (; square && contest.hiddenBelow <= enough; searched = square, square = square.outer) {
+    if (square.top !== pin) {
+      contest.hiddenBelow = Math.max(contest.hiddenBelow, CUT_FROM[square.bits]!);
+      if (contest.hiddenBelow <= enough && square.top !== searched?.top) meet(contest, square.top);
+      if (contest.hiddenBelow <= enough) searchIn(contest, square, searched);
+    }
+    if (-gapTo(square, pin) * contest.hiddenBelow >= reachDp) return;
+  }
+}
+
+type Rivals = readonly { readonly pin: Pin }[];
+
+/** Finds whether a pin is hidden above `scale`, and how far, but stops once that is over `enough`. */
+function settle(index: PinIndex, pin: Pin, scale: number, enough: number, likely?: Rivals): void {
+  const own = pin.standing!;
+  const { outline } = index.lookOf(pin);
+  const slack = slackOf(pin);
+  const reachDp = (outline.radius + SYMBOL_REACH_DP) * slack;
+  const contest = { index, pin, own, outline, slack, reachDp, enough, hiddenBelow: scale };
+  own.dependsWithin = Math.max(own.dependsWithin, reachDp / scale);
+
+  const near = (1.5 * outline.radius) / scale;
+  for (let at = 0; likely && at < likely.length && contest.hiddenBelow <= enough; at++) {
+    const rival = likely[at]!.pin;
+    const east = rival.x - pin.x;
+    const south = rival.y - pin.y;
+    if (east * east + south * south < near * near) meet(contest, rival);
+  }
+  if (contest.hiddenBelow <= enough) searchRound(contest);
+
+  if (contest.hiddenBelow > scale) own.hiddenBelow = contest.hiddenBelow;
+  if (contest.hiddenBelow <= enough) own.shownFrom = contest.hiddenBelow;
+}
+
+/** `likely` are higher symbols that are worth trying first. They never change the answer. */
+export function isAtOwnPlace(index: PinIndex, pin: Pin, scale: number, likely?: Rivals): boolean {
   const own = standingOf(index, pin);
-  if (scale >= own.hiddenBelow && scale < own.shownFrom) contest(index, pin, own, scale, false);
+  if (scale >= own.hiddenBelow && scale < own.shownFrom) settle(index, pin, scale, scale, likely);
   return scale >= own.shownFrom;
 }
 
@@ -112,6 +151,6 @@ export function isAtOwnPlace(index: PinIndex, pin: Pin, scale: number): boolean 
 export function ownPlaceFrom(index: PinIndex, pin: Pin, least: number): number {
   const own = standingOf(index, pin);
   const from = Math.max(least, own.hiddenBelow);
-  if (from < own.shownFrom) contest(index, pin, own, from, true);
+  if (from < own.shownFrom) settle(index, pin, from, Infinity);
   return Math.max(least, own.shownFrom);
 }

@@ -39,7 +39,17 @@ export interface Pin extends Ranked {
 
 export function pinAt({ x, y }: Point, priority: number, record?: OutcropRecord): Pin {
   const column = columnOf(x);
-  return { record, x, y, column, row: rowOf(y), priority, look: undefined, standing: undefined };
+  return {
+    record,
+    x,
+    y,
+    column,
+    row: rowOf(y),
+    priority,
+    square: undefined,
+    look: undefined,
+    standing: undefined,
+  };
 }
 
 /** A priority is the type's rank times this, plus the record's order in the timeline. */

@@ -14,6 +14,8 @@ export interface Ranked extends Point {
   readonly row: number;
   /** The higher gets the room. No two are equal. */
   readonly priority: number;
+  /** Some square that holds it, from which a search round it can start. */
+  square: Square<this> | undefined;
 }
 
 export function columnOf(worldX: number): number {
@@ -40,6 +42,7 @@ export interface Square<Item extends Ranked> {
   /** Until it is split. A single unit never is. */
   items: Item[] | undefined;
   parts: Square<Item>[];
+  outer: Square<Item> | undefined;
 }
 
 function squareAround<Item extends Ranked>(
@@ -52,7 +55,19 @@ function squareAround<Item extends Ranked>(
   const side = ((1 << bits) >>> 0) / WORLD_UNITS;
   const x = ((column >>> bits) + 0.5) * side;
   const y = ((row >>> bits) + 0.5) * side - 1;
-  return { bits, column, row, x, y, half: side / 2, top, count, items: undefined, parts: [] };
+  return {
+    bits,
+    column,
+    row,
+    x,
+    y,
+    half: side / 2,
+    top,
+    count,
+    items: undefined,
+    parts: [],
+    outer: undefined,
+  };
 }
 
 /** Keeps `items`, of which there must be some. */
@@ -68,57 +83,84 @@ export function squareOf<Item extends Ranked>(items: Item[]): Square<Item> {
   }
   const square = squareAround(top, differingBits, items.length);
   square.items = items;
+  top.square = square;
   return square;
-}
-
-/** One for each quarter that holds anything. A single unit has none. */
-export function partsOf<Item extends Ranked>(square: Square<Item>): Square<Item>[] {
-  const { items, parts } = square;
-  if (!items || square.bits === 0) return parts;
-  const bit = square.bits - 1;
-  const quarters: Item[][] = [[], [], [], []];
-  for (let index = 0, { length } = items; index < length; index++) {
-    const item = items[index]!;
-    quarters[((item.column >>> bit) & 1) + 2 * ((item.row >>> bit) & 1)]!.push(item);
-  }
-  for (let quarter = 0; quarter < 4; quarter++) {
-    if (quarters[quarter]!.length > 0) parts.push(squareOf(quarters[quarter]!));
-  }
-  square.items = undefined;
-  return parts;
 }
 
 type Unit = Pick<Ranked, "column" | "row">;
 
 /** Whether two units lie in one square of 2^bits. */
-function share(a: Unit, b: Unit, bits: number): boolean {
+export function share(a: Unit, b: Unit, bits: number): boolean {
   return ((a.column ^ b.column) | (a.row ^ b.row)) >>> bits === 0;
 }
 
 const higher = <Item extends Ranked>(a: Item, b: Item) => (b.priority > a.priority ? b : a);
+
+/** Puts a square in another, or beside it, and gives the one that now holds both. */
+function join<Item extends Ranked>(
+  square: Square<Item> | undefined,
+  added: Square<Item>,
+): Square<Item> {
+  if (!square) return added;
+  const top = higher(square.top, added.top);
+  const count = square.count + added.count;
+  if (!share(square, added, square.bits)) {
+    const outer = squareAround(
+      top,
+      (square.column ^ added.column) | (square.row ^ added.row),
+      count,
+    );
+    outer.parts.push(square, added);
+    return (square.outer = added.outer = outer);
+  }
+  square.top = top;
+  square.count = count;
+  if (!square.items) joinToQuarter(square, added);
+  else {
+    square.items.push(...added.items!);
+    added.top.square = square;
+  }
+  return square;
+}
+
+function joinToQuarter<Item extends Ranked>(square: Square<Item>, added: Square<Item>): void {
+  const { parts, bits } = square;
+  let index = 0;
+  while (index < parts.length && !share(parts[index]!, added, bits - 1)) index++;
+  (parts[index] = join(parts[index], added)).outer = square;
+}
+
+/** A square of more items than this is split several levels deep, in one pass over them. */
+const MOST_SPLIT_SINGLY = 128;
+
+/** One for each quarter that holds anything. A single unit has none. */
+export function partsOf<Item extends Ranked>(square: Square<Item>): Square<Item>[] {
+  const { items, bits } = square;
+  if (!items || bits === 0) return square.parts;
+  const levels = Math.min(
+    bits,
+    items.length > MOST_SPLIT_SINGLY ? (Math.log2(items.length) >> 1) - 1 : 1,
+    5,
+  );
+  const finer = bits - levels;
+  const last = (1 << levels) - 1;
+  const groups = new Array<Item[] | undefined>(1 << (2 * levels));
+  for (let index = 0, { length } = items; index < length; index++) {
+    const item = items[index]!;
+    const group = ((item.column >>> finer) & last) + (((item.row >>> finer) & last) << levels);
+    (groups[group] ??= []).push(item);
+  }
+  square.items = undefined;
+  groups.forEach((group) => joinToQuarter(square, squareOf(group!)));
+  return square.parts;
+}
 
 /** Changes the squares on the way to the item, and gives the one that now holds them all. */
 export function insert<Item extends Ranked>(
   square: Square<Item> | undefined,
   item: Item,
 ): Square<Item> {
-  if (!square) return squareOf([item]);
-  if (!share(square, item, square.bits)) {
-    const differingBits = (square.column ^ item.column) | (square.row ^ item.row);
-    const outer = squareAround(higher(square.top, item), differingBits, square.count + 1);
-    outer.parts.push(square, squareOf([item]));
-    return outer;
-  }
-  square.count++;
-  square.top = higher(square.top, item);
-  const { items, parts, bits } = square;
-  if (items) items.push(item);
-  else {
-    const found = parts.findIndex((part) => share(part, item, bits - 1));
-    const index = found < 0 ? parts.length : found;
-    parts[index] = insert(parts[index], item);
-  }
-  return square;
+  return join(square, squareOf([item]));
 }
 
 /** The reverse of `insert`, for an item that the square holds. */
@@ -156,11 +198,11 @@ export function squareAt<Item extends Ranked>(
 /** A square cut into those of 2^bits that hold anything. */
 export function cutInto<Item extends Ranked>(square: Square<Item>, bits: number): Square<Item>[] {
   const cut: Square<Item>[] = [];
-  const waiting = [square];
-  for (let next = waiting.pop(); next; next = waiting.pop()) {
-    if (next.bits <= bits) cut.push(next);
-    else waiting.push(...partsOf(next));
+  function take(part: Square<Item>): void {
+    if (part.bits <= bits) cut.push(part);
+    else partsOf(part).forEach(take);
   }
+  take(square);
   return cut;
 }
 
@@ -169,7 +211,7 @@ export function itemsIn<Item extends Ranked>(square: Square<Item>): readonly Ite
 }
 
 /** No point of the square is nearer than this, going either way round the world. */
-export function gapTo({ x, y, half }: Square<Ranked>, point: Point): number {
+export function gapTo({ x, y, half }: Point & { readonly half: number }, point: Point): number {
   let across = x > point.x ? x - point.x : point.x - x;
   if (across > 0.5) across = 1 - across;
   const down = y > point.y ? y - point.y : point.y - y;

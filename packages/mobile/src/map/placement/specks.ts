@@ -12,7 +12,7 @@ interface Ink extends Footprint {
   readonly owner: Cell;
 }
 
-/** Two specks need this between their middles. It is less than a cell. */
+/** Two specks need this between their middles. */
 const SPECK_PITCH_DP = 5;
 /** A speck that gives way to one that has itself given way is still found within this. */
 const HANDED_ON_DP = 4 * SPECK_PITCH_DP;
@@ -20,125 +20,108 @@ const HANDED_ON_DP = 4 * SPECK_PITCH_DP;
 export type Specks = ReturnType<typeof createSpecks>;
 
 export function createSpecks(ground: Ground, fanOf: (hub: Cell) => Fan | null) {
-  const { focused, blockDp, cellBits } = ground;
+  const { focused, blockDp, cellDp, cellAt } = ground;
+  const half = blockDp / 2 + SPECK_PITCH_DP;
 
-  /** What is drawn over a block, and the hubs that have taken records away to draw them. */
-  const overlayOf = remembered((block: Block) => {
-    const half = blockDp / 2 + SPECK_PITCH_DP;
-    const hubs = ground
-      .blocksNear(block, half + (block.isDense ? SYMBOL_REACH_DP : FAN_REACH_DP))
-      .flatMap(({ symbols }) => symbols);
+  /** What is drawn over a block. It also notes which of the block's records a fan has taken. */
+  function inksOver(block: Block): Ink[] {
     const inks: Ink[] = [];
-    const takenBy = new Map<Pin, Cell>();
-    if (focused) hubs.push(focused.hub);
-    if (focused) takenBy.set(focused.hub.pin, focused.hub);
-
     function note({ x, y, outline }: Footprint, owner: Cell): void {
       const reach = half + outline.radius;
-      if (Math.abs(x - block.x) < reach && Math.abs(y - block.y) < reach)
+      const right = x - block.x;
+      const down = y - block.y;
+      if (right < reach && right > -reach && down < reach && down > -reach)
         inks.push({ x, y, outline, owner });
     }
-    for (let at = 0; at < hubs.length; at++) {
-      const hub = hubs[at]!;
+    function take(pin: Pin, hub: Cell): void {
+      const cell = pin.record && ground.cellHolding(pin, block);
+      if (!cell) return;
+      cell.fannedCount++;
+      if (cell.pin === pin) cell.cover = hub;
+    }
+    function noteHub(hub: Cell): void {
       note(hub, hub);
       const fan = fanOf(hub);
-      if (!fan) continue;
-      for (const part of fan.footprints) note(part, hub);
-      for (const { pin } of fan.figures) takenBy.set(pin, hub);
+      if (!fan) return;
+      fan.footprints.forEach((part) => note(part, hub));
+      fan.figures.forEach(({ pin }) => take(pin, hub));
     }
-    return { inks, takenBy };
-  });
-
-  /** A cell's place among its neighbours. Cells two blocks apart share a key, but never meet. */
-  const keyOf = ({ column, row }: Pin) =>
-    ((column >>> cellBits) & 31) + 32 * ((row >>> cellBits) & 31);
-
-  /** Each cell's symbol, where one stands for it or covers it. The other cells are in the open. */
-  const coverOf = remembered((block: Block) => {
-    if (block.count === block.symbols.length) return { owners: block.cells, open: [] };
-    const { inks, takenBy } = overlayOf(block);
-    const owners = block.cells.map((cell) =>
-      cell.isSymbol ? cell : (takenBy.get(cell.pin) ?? firstTouching(cell, inks)?.owner),
-    );
-    return { owners, open: block.cells.filter((_, at) => !owners[at]) };
-  });
-
-  /** For each open cell that is too close to a higher one, the highest of those. */
-  const givingWayIn = remembered((block: Block) => {
-    const givesWayTo = new Map<Cell, Cell>();
-    if (coverOf(block).open.length === 0) return givesWayTo;
-    const half = blockDp / 2 + SPECK_PITCH_DP;
-    const open = ground
-      .near(block, half, (each) => coverOf(each).open, true)
-      .sort((a, b) => a.x - b.x);
-    for (let first = 0; first < open.length; first++) {
-      const a = open[first]!;
-      for (let second = first + 1; second < open.length; second++) {
-        const b = open[second]!;
-        const right = b.x - a.x;
-        if (right >= SPECK_PITCH_DP) break;
-        const down = b.y - a.y;
-        if (right * right + down * down >= SPECK_PITCH_DP * SPECK_PITCH_DP) continue;
-        const [low, high] = a.pin.priority < b.pin.priority ? [a, b] : [b, a];
-        if (high.pin.priority > (givesWayTo.get(low) ?? low).pin.priority)
-          givesWayTo.set(low, high);
-      }
+    ground
+      .near(
+        block,
+        half + (block.isDense ? SYMBOL_REACH_DP : FAN_REACH_DP),
+        (each) => each.symbols,
+        true,
+      )
+      .forEach(noteHub);
+    if (focused) {
+      noteHub(focused.hub);
+      take(focused.hub.pin, focused.hub);
     }
-    return givesWayTo;
-  });
-
-  function speckOver(cell: Cell, block: Block): Cell {
-    const higher = givingWayIn(block).get(cell);
-    if (!higher) return cell;
-    return speckOver(
-      higher,
-      ground.blocksNear(higher, 1).find(({ cells }) => cells.includes(higher))!,
-    );
+    return inks;
   }
 
-  /** A block's specks, and for each symbol or speck the cells and the number of records under it. */
-  const tallyOf = remembered((block: Block) => {
-    const specks: Cell[] = [];
-    const under = new Map<Cell, { cells: Cell[]; count: number }>();
-    if (block.count === block.symbols.length) return { specks, under };
-    const { owners } = coverOf(block);
-    const takenCounts = new Map<number, number>();
-    for (const [pin, hub] of overlayOf(block).takenBy) {
-      const isNear = Math.abs(hub.x - block.x) < blockDp && Math.abs(hub.y - block.y) < blockDp;
-      if (isNear && pin.record) takenCounts.set(keyOf(pin), (takenCounts.get(keyOf(pin)) ?? 0) + 1);
-    }
-    block.cells.forEach((cell, at) => {
-      const owner = owners[at] ?? speckOver(cell, block);
-      if (owner === cell && !cell.isSymbol) specks.push(cell);
-      const taken = takenCounts.size > 0 ? (takenCounts.get(keyOf(cell.pin)) ?? 0) : 0;
-      const count = cell.square!.count - taken - (owner === cell ? 1 : 0);
-      if (count === 0) return;
-      const tally = under.get(owner);
-      if (!tally) under.set(owner, { cells: [cell], count });
-      else {
-        tally.cells.push(cell);
-        tally.count += count;
-      }
-    });
-    return { specks, under };
+  /** The cells that no symbol stands for or covers. */
+  const openCellsIn = remembered((block: Block) => {
+    if (block.count === block.symbols.length) return [];
+    const inks = inksOver(block);
+    return block.cells.filter(
+      (cell) => !cell.isSymbol && !(cell.cover ??= firstTouching(cell, inks)?.owner),
+    );
   });
 
-  function talliesUnder(owner: Cell) {
-    const parts = (owner.isSymbol && fanOf(owner)?.footprints) || [];
-    const reach = parts.reduce(
-      (most, { x, y, outline }) =>
-        Math.max(most, Math.hypot(x - owner.x, y - owner.y) + outline.radius),
-      owner.outline.radius,
-    );
-    return ground
-      .blocksNear(owner, reach + (owner.isSymbol ? SPECK_PITCH_DP : HANDED_ON_DP))
-      .map((block) => tallyOf(block).under.get(owner));
+  /** An open cell gives way to the highest open one that is too close. */
+  function speckOver(cell: Cell): Cell {
+    const { x, y } = cell;
+    const firstColumn = Math.floor((x - SPECK_PITCH_DP) / cellDp);
+    let highest = cell;
+    for (
+      let row = Math.floor((y - SPECK_PITCH_DP) / cellDp);
+      row * cellDp < y + SPECK_PITCH_DP;
+      row++
+    ) {
+      for (let column = firstColumn; column * cellDp < x + SPECK_PITCH_DP; column++) {
+        const other = cellAt(column, row, cell.block!);
+        if (!other || other.isSymbol || other.pin.priority <= highest.pin.priority) continue;
+        const right = other.x - x;
+        const down = other.y - y;
+        if (right * right + down * down >= SPECK_PITCH_DP * SPECK_PITCH_DP) continue;
+        openCellsIn(other.block!);
+        if (!other.cover) highest = other;
+      }
+    }
+    return highest === cell ? cell : speckOver(highest);
+  }
+
+  /** It also adds each of the block's hidden records to the symbol or speck that hides it. */
+  const specksIn = remembered((block: Block) => {
+    openCellsIn(block);
+    return block.cells.filter((cell) => {
+      const owner = (cell.owner = cell.isSymbol ? cell : (cell.cover ?? speckOver(cell)));
+      owner.hiddenCount += cell.square!.count - cell.fannedCount - (owner === cell ? 1 : 0);
+      return owner === cell && !cell.isSymbol;
+    });
+  });
+
+  /** The blocks in which a symbol or speck may hide something. */
+  function blocksUnder(owner: Cell): Block[] {
+    let reach = owner.outline.radius;
+    if (owner.isSymbol)
+      fanOf(owner)?.footprints.forEach(({ x, y, outline }) => {
+        reach = Math.max(reach, Math.hypot(x - owner.x, y - owner.y) + outline.radius);
+      });
+    const blocks = ground.blocksNear(owner, owner.isSymbol ? reach + SPECK_PITCH_DP : HANDED_ON_DP);
+    blocks.forEach(specksIn);
+    return blocks;
   }
 
   return {
-    specksIn: (block: Block) => tallyOf(block).specks,
-    countUnder: (owner: Cell) =>
-      talliesUnder(owner).reduce((sum, tally) => sum + (tally?.count ?? 0), 0),
+    specksIn,
+    countUnder(owner: Cell): number {
+      if (!owner.isCounted) blocksUnder(owner);
+      owner.isCounted = true;
+      return owner.hiddenCount;
+    },
     /** From the highest down. */
     pinsUnder(owner: Cell): Pin[] {
       const hubs = ground.symbolsNear(owner, 2 * FAN_REACH_DP);
@@ -147,8 +130,8 @@ export function createSpecks(ground: Ground, fanOf: (hub: Cell) => Fan | null) {
         ...(focused?.pins ?? []),
         ...hubs.flatMap((hub) => fanOf(hub)?.figures.map(({ pin }) => pin) ?? []),
       ]);
-      return talliesUnder(owner)
-        .flatMap((tally) => tally?.cells ?? [])
+      return blocksUnder(owner)
+        .flatMap(({ cells }) => cells.filter((cell) => cell.owner === owner))
         .flatMap(({ square }) => itemsIn(square!))
         .filter((pin) => !drawn.has(pin))
         .sort((a, b) => b.priority - a.priority);

@@ -1,41 +1,29 @@
 import type { SkCanvas, SkRSXform } from "@shopify/react-native-skia";
-import { toScreen, type Camera } from "../camera/camera-math";
 import { drawCircle } from "./draw-circle";
 import { drawSprites } from "./draw-sprites";
 import type { MapPaints } from "./paints";
-import type { SymbolScene } from "./symbol-layer";
-import type { SymbolTable } from "./symbol-table";
+import type { Projection, SpriteBatch } from "./sprite-batches";
+import type { Ring } from "./symbol-scene";
 
-/** Wide enough to clear every tick and number. */
-const RING_RADIUS_DP = 41;
-
-/** The selected record, or the one in the form. */
-export interface Highlight {
-  /** Has one row. */
-  readonly table: SymbolTable;
-  readonly isDraft: boolean;
-}
-
-/** Drawn apart from the other symbols, so that typing an angle redraws only this one. */
+/**
+ * The ring lies beneath the symbols, so it fades none of them. A draft is drawn here, apart from
+ * the scene, so that typing an angle redraws only that.
+ */
 export function drawHighlight(
   canvas: SkCanvas,
-  { table, isDraft }: Highlight,
-  { kit, viewport }: SymbolScene,
-  camera: Camera,
+  { x, y, anchor, radiusDp }: Ring,
+  draft: readonly SpriteBatch[] | undefined,
+  projection: Projection,
   paints: MapPaints,
   pool: SkRSXform[],
 ): void {
   "worklet";
-  const centre = toScreen({ x: table.worldX[0]!, y: table.worldY[0]! }, camera, viewport);
-  // Fades what lies beneath, so that the tenth joint at an outcrop can still be told from the nine.
-  drawCircle(canvas, centre, RING_RADIUS_DP, paints.veil);
-  drawCircle(canvas, centre, RING_RADIUS_DP, paints.ringHalo);
-  drawCircle(canvas, centre, RING_RADIUS_DP, isDraft ? paints.draftRing : paints.ring);
-  const placement = {
-    rows: [0],
-    x: Float32Array.of(centre.x),
-    y: Float32Array.of(centre.y),
-    isNumbered: Uint8Array.of(1),
+  const centre = {
+    x: x + anchor.x * (projection.ratio - 1) + projection.x,
+    y: y + anchor.y * (projection.ratio - 1) + projection.y,
   };
-  drawSprites(canvas, table, placement, kit, pool);
+  drawCircle(canvas, centre, radiusDp, paints.veil);
+  drawCircle(canvas, centre, radiusDp, paints.ringHalo);
+  drawCircle(canvas, centre, radiusDp, draft ? paints.draftRing : paints.ring);
+  if (draft) drawSprites(canvas, draft, { ...projection, ...centre }, paints.image, pool);
 }

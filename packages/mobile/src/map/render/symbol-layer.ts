@@ -1,120 +1,91 @@
-import type { SkCanvas, SkPicture, SkRSXform } from "@shopify/react-native-skia";
-import {
-  eastOf,
-  onWholePixel,
-  worldSizeDp,
-  type Camera,
-  type Point,
-  type Viewport,
-} from "../camera/camera-math";
-import { drawSprites, type SymbolKit } from "./draw-sprites";
+import type { SkCanvas, SkPaint, SkPicture, SkRSXform } from "@shopify/react-native-skia";
+import { onWholePixel } from "../camera/camera-math";
+import { drawSprites } from "./draw-sprites";
 import { recordPicture } from "./record-picture";
-import { placeSymbols, SYMBOL_REACH_DP } from "./symbol-placement";
-import type { SymbolTable } from "./symbol-table";
-import { rowsToDraw } from "./symbols-in-view";
-import { ALWAYS_DRAWN_UP_TO } from "./thinning";
-
-export interface SymbolScene {
-  readonly table: SymbolTable;
-  readonly kit: SymbolKit;
-  readonly viewport: Viewport;
-  /** The row that the highlight stands in for, or −1. */
-  readonly highlightedRow: number;
-  readonly clearing?: Point;
-}
+import type { Projection, SpriteBatch } from "./sprite-batches";
+import type { SymbolScene } from "./symbol-scene";
 
 interface Recording {
   readonly picture: SkPicture;
-  readonly scene: SymbolScene;
-  readonly camera: Camera;
-  /** How far the view may pan before it would show ground that the picture lacks. */
-  readonly slackDp: number;
-  readonly isRough: boolean;
+  readonly batches: readonly SpriteBatch[];
+  readonly projection: Projection;
 }
 
 /** Kept from frame to frame, on the thread that draws. */
 export interface SymbolMemory {
   readonly pool: SkRSXform[];
-  recording?: Recording;
+  specks?: Recording;
+  symbols?: Recording;
 }
 
-const SLACK_DP = 116;
-const MARGIN_DP = SLACK_DP + SYMBOL_REACH_DP;
+/** In a pinch, specks swell or shrink with the ground by this much before they are drawn afresh. */
+const MOST_SPECK_STRETCH = 1.25;
+/** A fan that reaches into a scene may stick out of it by this much. */
+const OVERHANG_DP = 600;
 
-function record(
+function recordingOf(
+  layer: "specks" | "symbols",
   scene: SymbolScene,
-  camera: Camera,
-  isZooming: boolean,
-  pool: SkRSXform[],
+  projection: Projection,
+  mostStretch: number,
+  paint: SkPaint,
+  memory: SymbolMemory,
 ): Recording {
   "worklet";
-  const { table, kit, viewport, highlightedRow, clearing } = scene;
-  const marginDp = isZooming ? SYMBOL_REACH_DP : MARGIN_DP;
-  const boxWith = (margin: number) => ({
-    width: viewport.width + 2 * margin,
-    height: viewport.height + 2 * margin,
-  });
-  const box = boxWith(MARGIN_DP);
-  const { rows, isAll } = rowsToDraw(
-    table,
-    camera,
-    boxWith(marginDp),
-    isZooming ? ALWAYS_DRAWN_UP_TO : Infinity,
-  );
-  const drawn = highlightedRow < 0 ? rows : rows.filter((row) => row !== highlightedRow);
-  const placement = placeSymbols(table, drawn, camera, box, clearing);
-  return {
-    picture: recordPicture(box, (canvas) => drawSprites(canvas, table, placement, kit, pool)),
-    scene,
-    camera,
-    // With every symbol in the picture, only going round the world can bring another into view.
-    slackDp: Math.max(
-      marginDp - SYMBOL_REACH_DP,
-      isAll ? worldSizeDp(camera.zoom) / 2 - box.width : 0,
-    ),
-    isRough: isZooming,
+  const kept = memory[layer];
+  const batches = scene[layer];
+  const stretch = kept ? projection.ratio / kept.projection.ratio : 0;
+  if (kept?.batches === batches && Math.max(stretch, 1 / stretch) <= mostStretch) return kept;
+
+  kept?.picture.dispose();
+  const within = {
+    x: projection.x - OVERHANG_DP,
+    y: projection.y - OVERHANG_DP,
+    width: scene.size.width * projection.ratio + 2 * OVERHANG_DP,
+    height: scene.size.height * projection.ratio + 2 * OVERHANG_DP,
   };
+  const picture = recordPicture(within, (canvas) =>
+    drawSprites(canvas, batches, { ...projection, within }, paint, memory.pool),
+  );
+  return (memory[layer] = { picture, batches, projection });
 }
 
-/**
- * A pan moves the last recording. A zoom would scale it, so then the symbols are placed afresh on
- * every frame, and thinned further until the zoom ends.
- */
-export function drawSymbols(
+/** There may be thousands, so even a pinch moves one recording of them. */
+export function drawSpecks(
   canvas: SkCanvas,
   scene: SymbolScene,
-  camera: Camera,
-  isZooming: boolean,
+  projection: Projection,
+  paint: SkPaint,
   memory: SymbolMemory,
 ): void {
   "worklet";
-  const size = worldSizeDp(camera.zoom);
-  const shiftOf = (from: Camera) => ({
-    x: eastOf(from.x, camera.x) * size,
-    y: (from.y - camera.y) * size,
-  });
-  const serves = (kept: Recording) => {
-    const { x, y } = shiftOf(kept.camera);
-    const isCovered = Math.max(Math.abs(x), Math.abs(y)) <= kept.slackDp;
-    return (
-      kept.scene === scene &&
-      kept.camera.zoom === camera.zoom &&
-      isCovered &&
-      (isZooming || !kept.isRough)
-    );
-  };
-  if (!memory.recording || !serves(memory.recording)) {
-    memory.recording?.picture.dispose();
-    memory.recording = record(scene, camera, isZooming, memory.pool);
-  }
+  const recording = recordingOf("specks", scene, projection, MOST_SPECK_STRETCH, paint, memory);
+  const stretch = projection.ratio / recording.projection.ratio;
+  canvas.save();
+  canvas.translate(projection.x, projection.y);
+  canvas.scale(stretch, stretch);
+  canvas.translate(-recording.projection.x, -recording.projection.y);
+  canvas.drawPicture(recording.picture);
+  canvas.restore();
+}
 
-  const density = scene.kit.sheet.screenPixelsPerDp;
-  const shift = shiftOf(memory.recording.camera);
+/** A pan moves one recording. Symbols keep their size, so a pinch draws them on every frame. */
+export function drawSymbols(
+  canvas: SkCanvas,
+  scene: SymbolScene,
+  projection: Projection,
+  paint: SkPaint,
+  memory: SymbolMemory,
+): void {
+  "worklet";
+  if (projection.ratio !== 1)
+    return drawSprites(canvas, scene.symbols, projection, paint, memory.pool);
+  const recording = recordingOf("symbols", scene, projection, 1, paint, memory);
   canvas.save();
   canvas.translate(
-    onWholePixel(shift.x - MARGIN_DP, density),
-    onWholePixel(shift.y - MARGIN_DP, density),
+    onWholePixel(projection.x - recording.projection.x, scene.pixelsPerDp),
+    onWholePixel(projection.y - recording.projection.y, scene.pixelsPerDp),
   );
-  canvas.drawPicture(memory.recording.picture);
+  canvas.drawPicture(recording.picture);
   canvas.restore();
 }

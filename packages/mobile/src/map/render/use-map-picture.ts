@@ -7,8 +7,13 @@ import { recordPicture } from "./record-picture";
 import type { SymbolMemory } from "./symbol-layer";
 import { useSharedPicture } from "./use-shared-picture";
 
-export type MapContent = Pick<MapFrame, "paints" | "ownPosition" | "highlight"> &
-  Partial<Pick<MapFrame, "scene">>;
+type Readable<Key extends keyof MapFrame> = Pick<SharedValue<MapFrame[Key]>, "get">;
+
+export interface MapLayers extends Pick<MapFrame, "viewport" | "paints" | "ownPosition"> {
+  readonly tiles: Readable<"tiles">;
+  readonly scene: Readable<"scene">;
+  readonly draft: Readable<"draft">;
+}
 
 /** Hands a value to the UI thread whenever it changes, and only then. */
 function useOnUiThread<Value>(value: Value): SharedValue<Value | undefined> {
@@ -19,14 +24,12 @@ function useOnUiThread<Value>(value: Value): SharedValue<Value | undefined> {
 
 /** The map as a picture that the UI thread redraws whenever the camera or the content changes. */
 export function useMapPicture(
-  { live, restingZoom }: MapCamera,
-  tiles: Pick<SharedValue<MapFrame["tiles"]>, "get">,
-  content: MapContent,
+  { live }: MapCamera,
+  { tiles, scene, draft, ...content }: MapLayers,
 ): SharedValue<SkPicture> {
-  const scene = useOnUiThread(content.scene);
+  const viewport = useOnUiThread(content.viewport);
   const paints = useOnUiThread(content.paints);
   const ownPosition = useOnUiThread(content.ownPosition);
-  const highlight = useOnUiThread(content.highlight);
   const picture = useSharedPicture();
   const memory = useSharedValue<SymbolMemory & { readonly shown: SkPicture[] }>({
     pool: [],
@@ -36,18 +39,18 @@ export function useMapPicture(
   useAnimatedReaction(
     () => ({
       camera: live.get(),
-      isZooming: live.get().zoom !== restingZoom.get(),
+      viewport: viewport.get(),
       tiles: tiles.get(),
       scene: scene.get(),
       paints: paints.get(),
       ownPosition: ownPosition.get(),
-      highlight: highlight.get(),
+      draft: draft.get(),
     }),
     (state) => {
-      if (!state.scene || !state.paints) return;
-      const frame = { ...state, scene: state.scene, paints: state.paints };
+      if (!state.viewport || !state.paints) return;
+      const frame = { ...state, viewport: state.viewport, paints: state.paints };
       const kept = memory.get();
-      const next = recordPicture(frame.scene.viewport, (canvas) => drawMap(canvas, frame, kept));
+      const next = recordPicture(frame.viewport, (canvas) => drawMap(canvas, frame, kept));
       picture.set(next);
       // The canvas may still be reading the last picture, so it is the one before that is freed.
       if (kept.shown.push(next) > 2) kept.shown.shift()?.dispose();

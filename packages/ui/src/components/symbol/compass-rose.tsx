@@ -1,9 +1,11 @@
-import { DARK_HALO, RADIANS_PER_DEGREE } from "@outcrop/geology";
-import { Circle, Path, Svg, Text } from "react-native-svg";
+import { DARK_INK, RADIANS_PER_DEGREE, symbolExtent } from "@outcrop/geology";
+import { Circle, G, Path, Svg, Text } from "react-native-svg";
 import { LABEL_FONT_FAMILY, useThemeColor } from "../../theme";
 import { SymbolShape, type SymbolShapeProps } from "./symbol-shape";
 
 const DIAL_DP = 40;
+/** Inside the graduations. */
+const FACE_DP = 37;
 const LETTERS_DP = 46;
 
 function pointAt(azimuthDeg: number, radius: number) {
@@ -24,7 +26,7 @@ function Dial() {
   return (
     <>
       <Circle r={DIAL_DP} fill={face} />
-      <Path d={GRADUATIONS} stroke={DARK_HALO} strokeWidth={0.4} />
+      <Path d={GRADUATIONS} stroke={DARK_INK} strokeWidth={0.4} />
       {[..."NESW"].map((letter, quarter) => {
         const [x, y = 0] = pointAt(quarter * 90, LETTERS_DP);
         return (
@@ -47,10 +49,13 @@ function Dial() {
 
 /** A large symbol on a north-up dial. */
 export function CompassRose({ size, ...shape }: SymbolShapeProps & { readonly size: number }) {
+  const scale = Math.min(1, FACE_DP / symbolExtent(shape.symbol).reachDp);
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-50 -50 100 100">
       <Dial />
-      <SymbolShape hasNumber {...shape} />
+      <G transform={`scale(${scale})`}>
+        <SymbolShape hasNumber {...shape} />
+      </G>
     </Svg>
   );
 }

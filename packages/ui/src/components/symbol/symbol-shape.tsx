@@ -1,11 +1,7 @@
 import {
-  DARK_HALO,
-  HALO_DP,
-  haloColorOf,
-  LABEL_BASELINE_DP,
-  LABEL_FONT_DP,
-  LABEL_HALO_DP,
-  LIGHT_HALO,
+  coatsOf,
+  LABEL_STYLE,
+  type Coat,
   type Glyph,
   type SymbolGeometry,
   type SymbolLabel,
@@ -14,20 +10,24 @@ import {
 import { G, Path, Text } from "react-native-svg";
 import { LABEL_FONT_FAMILY } from "../../theme";
 
-function Label({ text, xDp, yDp }: SymbolLabel) {
+/** With a `plainColor` it is set in that, and has no halo. */
+function Label({ text, xDp, yDp, plainColor }: SymbolLabel & { readonly plainColor?: string }) {
+  const { fontDp, baselineDp, color, haloDp, haloColor } = LABEL_STYLE;
   const setting = {
     x: xDp,
-    y: yDp + LABEL_BASELINE_DP,
+    y: yDp + baselineDp,
     fontFamily: LABEL_FONT_FAMILY,
-    fontSize: LABEL_FONT_DP,
+    fontSize: fontDp,
     textAnchor: "middle",
   } as const;
   return (
     <>
-      <Text {...setting} stroke={LIGHT_HALO} strokeWidth={2 * LABEL_HALO_DP} strokeLinejoin="round">
-        {text}
-      </Text>
-      <Text {...setting} fill={DARK_HALO}>
+      {!plainColor && (
+        <Text {...setting} stroke={haloColor} strokeWidth={2 * haloDp} strokeLinejoin="round">
+          {text}
+        </Text>
+      )}
+      <Text {...setting} fill={plainColor ?? color}>
         {text}
       </Text>
     </>
@@ -37,24 +37,20 @@ function Label({ text, xDp, yDp }: SymbolLabel) {
 export interface SymbolShapeProps {
   readonly symbol: SymbolGeometry;
   readonly color: string;
+  /** Without its casing and halos, a symbol and its labels are all in `color`, like text. */
   readonly hasHalo?: boolean;
   readonly hasNumber?: boolean;
 }
 
-function Coat({ glyph, paint, spreadDp }: { glyph: Glyph; paint: string; spreadDp: number }) {
+function CoatOfGlyph({ glyph, color, opacity, spreadDp }: Coat & { readonly glyph: Glyph }) {
+  const pen = { stroke: color, strokeOpacity: opacity };
   return (
     <>
       {glyph.strokes.map(({ path, widthDp }) => (
-        <Path
-          key={widthDp}
-          d={path}
-          fill="none"
-          stroke={paint}
-          strokeWidth={widthDp + 2 * spreadDp}
-        />
+        <Path key={widthDp} d={path} fill="none" strokeWidth={widthDp + 2 * spreadDp} {...pen} />
       ))}
       {glyph.fillPath ? (
-        <Path d={glyph.fillPath} fill={paint} stroke={paint} strokeWidth={2 * spreadDp} />
+        <Path d={glyph.fillPath} fill={color} strokeWidth={2 * spreadDp} {...pen} />
       ) : null}
     </>
   );
@@ -67,18 +63,21 @@ export function SymbolShape({
   hasHalo = true,
   hasNumber = false,
 }: SymbolShapeProps) {
+  const coats = coatsOf(color).slice(hasHalo ? 0 : -1);
+  const plainColor = hasHalo ? undefined : color;
   const draw = ({ glyph, rotationDeg }: TurnedGlyph) => (
     <G transform={`rotate(${rotationDeg})`} strokeLinecap="round" strokeLinejoin="round">
-      {hasHalo && <Coat glyph={glyph} paint={haloColorOf(color)} spreadDp={HALO_DP} />}
-      <Coat glyph={glyph} paint={color} spreadDp={0} />
+      {coats.map((coat) => (
+        <CoatOfGlyph key={coat.spreadDp} glyph={glyph} {...coat} />
+      ))}
     </G>
   );
   return (
     <>
       {symbol.slipLine && draw(symbol.slipLine)}
       {draw(symbol)}
-      {hasNumber && symbol.dipLabel && <Label {...symbol.dipLabel} />}
-      {symbol.typeLabel && <Label {...symbol.typeLabel} />}
+      {hasNumber && symbol.dipLabel && <Label {...symbol.dipLabel} plainColor={plainColor} />}
+      {symbol.typeLabel && <Label {...symbol.typeLabel} plainColor={plainColor} />}
     </>
   );
 }

@@ -1,60 +1,63 @@
-import { BUILT_IN_TYPES } from "@outcrop/geology";
+import { SYMBOL_SCALES } from "@outcrop/geology";
 import { AlphaType, ColorType, Skia } from "@shopify/react-native-skia";
 import { readFileSync } from "node:fs";
+import { createSymbolLayout } from "../../placement";
 import { drawMap } from "../../render/draw-map";
-import { createSymbolKit } from "../../render/draw-sprites";
 import { createMapPaints } from "../../render/paints";
-import { createSpriteSheet } from "../../render/sprite-sheet";
-import { colorsOf, createTabulator, labelsOf } from "../../render/symbol-table";
+import { createSpriteAtlas } from "../../render/sprite-atlas";
+import { isOutOfDate, sceneOf, zoomsOutFrom } from "../../render/symbol-scene";
+import { TYPES } from "./ground";
 
 export const GREEN = "#2E9E5B";
 export const PURPLE = "#8E4EC6";
 export const YELLOW = "#F2C12E";
-export const OFF_PALETTE = "#2E6E7B";
+export const NAVY = "#1F3FA8";
 export const TEXT = "#141414";
-export const FORMATIONS = [GREEN, PURPLE, YELLOW, OFF_PALETTE].map((colorHex) => ({
-  id: colorHex,
-  colorHex,
-}));
-const TYPES = [...BUILT_IN_TYPES, { id: "vein", name: "Vein", kind: "custom", planar: true }];
+export const ACCENT = "#0000FF";
+export const DENSITY = 2;
 
 const font = readFileSync(
   require.resolve("@expo-google-fonts/source-sans-3/700Bold/SourceSans3_700Bold.ttf"),
 );
-const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(new Uint8Array(font)));
-export const DENSITY = 2;
-const kit = createSymbolKit(
-  createSpriteSheet(labelsOf(TYPES), typeface, DENSITY),
-  colorsOf(FORMATIONS),
+export const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(
+  Skia.Data.fromBytes(new Uint8Array(font)),
 );
-const paints = createMapPaints({ ground: "#FFC8C8", gridLine: "#FFC8C8", accent: "#0000FF" });
+const atlases = {};
 
-/** The slippy-map formula as OpenStreetMap publishes it, apart from the app's own projection. */
-export function cameraAt({ lat, lon }, zoom) {
-  const latitude = (lat * Math.PI) / 180;
-  return {
-    x: (lon + 180) / 360,
-    y: (1 - Math.log(Math.tan(latitude) + 1 / Math.cos(latitude)) / Math.PI) / 2,
-    zoom,
-  };
-}
-
-/** Gives a function that draws frame after frame of these records, as the app does. */
-export function mapOf(records, sideDp = 100) {
-  const viewport = { width: sideDp, height: sideDp };
-  const scene = {
-    table: createTabulator(TYPES, FORMATIONS).tableOf(records),
-    kit,
+/**
+ * Gives a function that draws frame after frame of these records, as the app does. A record's
+ * `formationId` is its colour.
+ */
+export function mapOf(
+  records,
+  { width = 100, height = width, ground = "#FFC8C8", symbolSize = "medium", ...more } = {},
+) {
+  const viewport = { width, height };
+  const contents = {
+    records,
+    types: TYPES,
+    formations: { get: (colorHex) => colorHex && { colorHex } },
+    atlas: (atlases[symbolSize] ??= createSpriteAtlas(
+      typeface,
+      DENSITY,
+      SYMBOL_SCALES[symbolSize],
+    )),
+    symbolSize,
     viewport,
-    highlightedRow: -1,
+    ...more,
   };
+  const paints = createMapPaints({ ground, gridLine: ground, accent: ACCENT });
+  const layout = createSymbolLayout();
   const memory = { pool: [] };
-  return (camera, more) => {
-    const size = { width: sideDp * DENSITY, height: sideDp * DENSITY };
+  let scene;
+  return (camera, { isZooming = false, tiles = [] } = {}) => {
+    if (!scene || isOutOfDate(scene, camera, viewport, isZooming))
+      scene = sceneOf(layout, contents, camera, !!scene && zoomsOutFrom(scene, camera, isZooming));
+    const size = { width: width * DENSITY, height: height * DENSITY };
     const surface = Skia.Surface.Make(size.width, size.height);
     const canvas = surface.getCanvas();
     canvas.scale(DENSITY, DENSITY);
-    drawMap(canvas, { camera, isZooming: false, paints, tiles: [], scene, ...more }, memory);
+    drawMap(canvas, { camera, viewport, paints, tiles, scene }, memory);
     const data = canvas.readPixels(0, 0, {
       ...size,
       colorType: ColorType.RGBA_8888,
