@@ -46,7 +46,6 @@ function AreaCanvas({ layout, controller, tiles, colors }: AreaCanvasProps) {
   return (
     <MapCanvas
       camera={controller.camera}
-      restingCamera={controller.resting}
       viewport={layout.viewport}
       canvasSize={layout.canvasSize}
       tiles={tiles}
