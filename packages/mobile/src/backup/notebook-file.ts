@@ -9,7 +9,7 @@ import type { ReadableFile } from "../sharing/folder";
 const KIND = "outcrop-notebook-backup";
 const FORMAT_VERSION = 1;
 const MAX_FILE_MEGABYTES = 100;
-/** For a notebook file and for each photo. 50,000 records take about a quarter of it. */
+/** For a notebook file and for each photo. 50,000 records take about a fifth of it. */
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1e6;
 
 export interface Notebook {

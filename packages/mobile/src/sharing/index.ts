@@ -1,5 +1,4 @@
-export { exportFiles } from "./export-files";
-export type { ExportOutcome, FilesToExport, PhotoFile, TextFile } from "./export-files";
+export { exportFiles, type ExportOutcome } from "./export-files";
 export type { Folder } from "./folder";
 export { pickFile, pickFiles, type PickedFile } from "./pick-file";
 export { pickFolderToRead, pickFolderToWrite, reopenFolder } from "./pick-folder";
