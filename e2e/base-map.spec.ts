@@ -107,6 +107,9 @@ test("tiles seen once show after a restart with no server, for that style, until
   await user.openTool("Settings");
   await user.press("Clear", "Clear cache");
   await user.sees(/^0 kB kept/);
+  const askedBefore = tiles.requests.length;
+  await user.press("Back");
+  await expect.poll(() => tiles.requests.length).toBeGreaterThan(askedBefore);
 });
 
 test("a typed tile address is not dropped on Back, nor reset by a double tap", async ({

@@ -6,8 +6,8 @@
  *   |                          | scale  |
  *   |                          | legend |
  *   +--------------------------+        |
- *   |  projection and credit            |
- *   +-----------------------------------+
+ *   |  projection and credit   |        |
+ *   +--------------------------+--------+
  */
 import { formatCount, RADIANS_PER_DEGREE, type LatLon } from "@outcrop/geology";
 import {
@@ -33,7 +33,8 @@ export const MM_PER_DP = 0.16;
 
 const PAPER_MM = { A4: { width: 297, height: 210 }, A3: { width: 420, height: 297 } };
 const COLUMN_MM = { A4: 58, A3: 72 };
-const MARGIN_MM = { left: 14, top: 14, right: 10, bottom: 24, between: 10 };
+const NOTES_MM = 13;
+const MARGIN_MM = { left: 14, top: 14, right: 10, bottom: 11, between: 10 };
 const WGS84_ECCENTRICITY_SQUARED = 0.00669438;
 
 export interface Box extends Point, Viewport {}
@@ -64,7 +65,7 @@ function mapBoxOf(paper: Paper): Box {
     x: left,
     y: top,
     width: width - left - between - COLUMN_MM[paper] - right,
-    height: height - top - bottom,
+    height: height - top - NOTES_MM - bottom,
   };
 }
 
@@ -102,7 +103,12 @@ export function sheetFrameOf(paper: Paper, middle: Point, scale: number): SheetF
     scale,
     page: PAPER_MM[paper],
     map,
-    column: { ...map, x: map.x + map.width + MARGIN_MM.between, width: COLUMN_MM[paper] },
+    column: {
+      x: map.x + map.width + MARGIN_MM.between,
+      y: map.y,
+      width: COLUMN_MM[paper],
+      height: map.height + NOTES_MM,
+    },
     camera,
     viewport,
     toPaper: ({ x, y }) => ({ x: map.x + x * mmPerDpAcross, y: map.y + y * MM_PER_DP }),

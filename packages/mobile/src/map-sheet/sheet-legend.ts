@@ -1,4 +1,10 @@
-import { formatCount, NO_FORMATION, type Formation, type KeyRow } from "@outcrop/geology";
+import {
+  formatCount,
+  NO_FORMATION,
+  symbolExtent,
+  type Formation,
+  type KeyRow,
+} from "@outcrop/geology";
 import { INK, paragraph, stack, type Block } from "./lettering";
 import { MM_PER_DP } from "./sheet-frame";
 import { element, placed, type Markup } from "./svg";
@@ -7,7 +13,7 @@ import { countSvg, leaderSvg, speckSvg, symbolSvg } from "./symbol-svg";
 const FONT_MM = 2.9;
 const PICTURE_WIDTH_MM = 10;
 const INDENT_MM = 12.5;
-const SYMBOL_ROW_MM = 5.2;
+const SYMBOL_ROW_MM = 4.4;
 const ROW_GAP_MM = 0.8;
 /** A long legend is set smaller, down to text of five points, and only then cut short. */
 const SIZES = [1, 0.9, 0.8, 0.7, 0.6];
@@ -33,13 +39,18 @@ function swatchSvg(fill: string): Markup[] {
   return [element("rect", { ...box, fill, stroke: INK, "stroke-width": 0.8 })];
 }
 
+function keyRowOf({ label, symbol }: KeyRow): LegendRow {
+  const { yDp, heightDp } = symbolExtent(symbol);
+  return {
+    label,
+    picture: [placed(0, -yDp, 1, symbolSvg(symbol, KEY_COLOR))],
+    leastHeightMm: Math.max(SYMBOL_ROW_MM, heightDp * MM_PER_DP),
+  };
+}
+
 function rowsOf({ formations, key, hasLeaders, hasSpecks, hasCounts }: LegendContent): LegendRow[] {
   const symbols = [
-    ...key.map(({ label, symbol }) => ({
-      label,
-      picture: symbolSvg(symbol, KEY_COLOR),
-      leastHeightMm: Math.max(SYMBOL_ROW_MM, 2 * MM_PER_DP * (symbol.typeLabel?.yDp ?? 0) + 1),
-    })),
+    ...key.map(keyRowOf),
     hasLeaders && {
       label: "Leader from a symbol to its outcrop",
       picture: [leaderSvg({ x: -20, y: 0 }, { x: 20, y: 0 }, 1)],

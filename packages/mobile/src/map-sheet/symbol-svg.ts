@@ -70,6 +70,11 @@ export function countSvg(count: { text: string; widthDp: number; heightDp: numbe
 
 /** Its ends may be in any unit, of which a dp is `dpLength`. */
 export function leaderSvg(from: Point, to: Point, dpLength: number): Markup {
-  const d = `M${numbers(from.x, from.y)}L${numbers(to.x, to.y)}`;
-  return element("path", { d, stroke: LEADER.color, "stroke-width": LEADER.widthDp * dpLength });
+  const dash = LEADER.dashDp * dpLength;
+  return element("path", {
+    d: `M${numbers(from.x, from.y)}L${numbers(to.x, to.y)}`,
+    stroke: LEADER.color,
+    "stroke-width": LEADER.widthDp * dpLength,
+    "stroke-dasharray": numbers(dash, dash / 2),
+  });
 }

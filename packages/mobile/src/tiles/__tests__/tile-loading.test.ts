@@ -153,6 +153,15 @@ test("tiles that were on screen when the cache was cleared are stored again", as
   expect((await restartOn(HERE)).drawn).toEqual(["10/200/400"]);
 });
 
+test("with the clock set back after a clearing, a tile is still fetched only once", async () => {
+  const map = await restartOn(HERE);
+  await map.cache.clear();
+  jest.setSystemTime(Date.now() - DAY_MS);
+  map.loader.show(only(10, 0, 0));
+  await wait();
+  expect(server.asked).toEqual(["10/200/400", "10/0/0"]);
+});
+
 test.each([1, 2])("a failure of listing %p does not stop its block being cached", async (nth) => {
   const { list } = files;
   let count = 0;

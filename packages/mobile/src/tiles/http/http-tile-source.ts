@@ -51,7 +51,11 @@ export function createHttpTileSource(
     },
     cache: {
       get: (style: MapStyle, tile) => readCache(templateOf(style), tile),
-      isFresh: (fetchedAt) => fetchedAt > Math.max(cache.clearedAt(), Date.now() - FRESH_FOR_MS),
+      isFresh(fetchedAt) {
+        // A clearing that a clock set back has put in the future must not make each new tile stale.
+        const isClearedSince = fetchedAt < cache.clearedAt() && cache.clearedAt() <= Date.now();
+        return !isClearedSince && Date.now() - fetchedAt < FRESH_FOR_MS;
+      },
     },
   };
 }
