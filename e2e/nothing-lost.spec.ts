@@ -42,7 +42,7 @@ test("a month of 41 costs one record its time, names it, and stops no export", a
     text.replace(/(?<="observedAt":"\d{4}-)\d\d/, "41"),
   );
   await user.restart();
-  await user.sees(/^1 file could not be read whole. Check NR-001\./);
+  await user.sees(/^1 file could not be read whole, so NR-001 may be wrong/);
   expect(await user.exportRows()).toMatchObject([
     { name: "NR-001", observed_at: "" },
     { name: "NR-002", observed_at: expect.stringMatching(/^\d{4}-/) },

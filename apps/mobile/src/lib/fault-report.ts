@@ -20,7 +20,6 @@ export function faultReportOf(faults: readonly FileFault[]): string | undefined 
     return "The device would not read part of the notebook, so some of it is not shown. Nothing was changed. Close the app and open it again.";
   }
   const names = [...new Set(faults.flatMap((fault) => fault.names ?? []))];
-  const loss =
-    names.length > 0 ? ` whole. Check ${listOf(names)}` : ", so something may be missing";
-  return `${countOf(faults.length, "file")} could not be read${loss}. The rest is open, and nothing was overwritten. See ${first.path}`;
+  const touched = names.length > 0 ? listOf(names) : "something";
+  return `${countOf(faults.length, "file")} could not be read whole, so ${touched} may be wrong or missing. The rest is open, and nothing was overwritten. See ${first.path}`;
 }
