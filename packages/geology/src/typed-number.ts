@@ -29,6 +29,11 @@ export function withPlainDigits(text: string): string {
 
 /** As `parseTypedNumber`, and also as files write them: `3.94E+01`, `３３`, `7,499,029.6`. */
 export function parseWrittenNumber(text: string): number | undefined {
+  if (text === "") return undefined;
+  // Most cells are plain, and a pattern is slow with no JIT. A letter second would be `0x1F`.
+  const quick = Number(text);
+  if (quick !== 0 && Number.isFinite(quick) && text.charAt(1) <= "9" && text[0] !== " ")
+    return quick;
   const typed = parseTypedNumber(text);
   if (!Number.isNaN(typed) || text.length > LONGEST_NUMBER) return typed;
   // A spreadsheet keeps the zero of `030` by an apostrophe.

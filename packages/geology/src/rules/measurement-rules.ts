@@ -18,6 +18,14 @@ export const DETAIL_KEYS = ATTRIBUTE_KEYS.filter(
   (key) => !READING_KEYS.some((other) => other === key),
 );
 
+const READINGS_THEN_DETAILS = [...READING_KEYS, ...DETAIL_KEYS];
+const PARTNERS = new Map<AttributeKey, AngleKey>(
+  ANGLE_PAIRS.flatMap(([steepness, azimuth]) => [
+    [steepness, azimuth],
+    [azimuth, steepness],
+  ]),
+);
+
 function valueProblem(attribute: Attribute, value: unknown): Problem | undefined {
   if (attribute.kind === "angle") {
     if (isWithin(value, 0, attribute.maxDeg)) return undefined;
@@ -30,26 +38,27 @@ function valueProblem(attribute: Attribute, value: unknown): Problem | undefined
   };
 }
 
-function missingHalf(missing: AngleKey, given: AngleKey): Problem {
+function missingHalf(missing: AngleKey, given: AttributeKey): Problem {
   return {
     code: "required",
     message: `${ATTRIBUTES[missing].label} is required with a ${ATTRIBUTES[given].label.toLowerCase()}`,
   };
 }
 
-/** An angle is `undefined` when blank and `NaN` when unreadable. */
-export function measurementProblems(measurement: Measurement): Problems<AttributeKey> {
-  const problems: Problems<AttributeKey> = {};
-  for (const key of ATTRIBUTE_KEYS) {
+/** An angle is `undefined` when blank and `NaN` when unreadable. Adds to any `problems` given. */
+export function measurementProblems(
+  measurement: Measurement,
+  problems: Problems<AttributeKey> = {},
+): Problems<AttributeKey> {
+  // With no JIT an iterator costs more than the checks, which an import runs 200,000 times.
+  for (let index = 0, key; (key = ATTRIBUTE_KEYS[index]); index++) {
     const value = measurement[key];
-    const problem = value === undefined ? undefined : valueProblem(ATTRIBUTES[key], value);
+    if (value === undefined) continue;
+    const problem = valueProblem(ATTRIBUTES[key], value);
     if (problem) problems[key] = problem;
-  }
-  for (const pair of ANGLE_PAIRS) {
-    const hasSteepness = measurement[pair[0]] !== undefined;
-    if (hasSteepness === (measurement[pair[1]] !== undefined)) continue;
-    const [given, missing] = hasSteepness ? pair : [pair[1], pair[0]];
-    problems[missing] = missingHalf(missing, given);
+    const partner = PARTNERS.get(key);
+    if (partner && measurement[partner] === undefined)
+      problems[partner] = missingHalf(partner, key);
   }
   return problems;
 }
@@ -61,18 +70,28 @@ function tidyValue(attribute: Attribute, value: Values[AttributeKey]): Values[At
 
 /**
  * A valid measurement as it is stored: to 0.1°, 360 as 0, and with only the details that apply.
- * A plane or a line is kept under any type.
+ * A plane or a line is kept under any type. What is already tidy is returned as it is.
  */
+export function withTidyMeasurement<Measured extends Measurement>(
+  measured: Measured,
+  type: DescribedType,
+): Measured {
+  let tidy = measured;
+  for (let index = 0, key; (key = READINGS_THEN_DETAILS[index]); index++) {
+    const value = measured[key];
+    if (value === undefined) continue;
+    const applies = PARTNERS.has(key) || takesDetail(type, key, tidy);
+    const stored = applies ? tidyValue(ATTRIBUTES[key], value) : undefined;
+    if (stored !== value) tidy = { ...tidy, [key]: stored };
+  }
+  return tidy;
+}
+
+/** The same, with nothing but the attributes that it has. */
 export function tidyMeasurement(measurement: Measurement, type: DescribedType): Measurement {
-  const tidy: Values = {};
-  for (const key of READING_KEYS) {
-    if (measurement[key] !== undefined) tidy[key] = tidyValue(ATTRIBUTES[key], measurement[key]);
-  }
-  for (const key of DETAIL_KEYS) {
-    if (measurement[key] !== undefined && takesDetail(type, key, tidy as Measurement))
-      tidy[key] = tidyValue(ATTRIBUTES[key], measurement[key]);
-  }
-  return tidy as Measurement;
+  const tidy = withTidyMeasurement(measurement, type);
+  const keys = ATTRIBUTE_KEYS.filter((key) => tidy[key] !== undefined);
+  return Object.fromEntries(keys.map((key) => [key, tidy[key]]));
 }
 
 /** Turns the directions clockwise, as a declination does. A rake and a horizontal plane stay. */

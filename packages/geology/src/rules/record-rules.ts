@@ -1,4 +1,4 @@
-import { ATTRIBUTE_KEYS, type AttributeKey, type Measurement } from "../attributes";
+import type { AttributeKey, Measurement } from "../attributes";
 import {
   customKeyOf,
   type CustomKey,
@@ -10,7 +10,7 @@ import {
 import { LIMITS } from "../limits";
 import { formatCount } from "../text";
 import type { DescribedType } from "../type-descriptions";
-import { measurementProblems, tidyMeasurement } from "./measurement-rules";
+import { measurementProblems, withTidyMeasurement } from "./measurement-rules";
 import { isWithin, nameProblem, type Problem, type Problems } from "./problems";
 import { fieldHolds } from "./type-rules";
 
@@ -52,7 +52,7 @@ export function recordProblems(values: RecordValues, type: RecordType): Problems
 
   const name = nameProblem(values.name, LIMITS.recordNameLength);
   if (name !== undefined) problems.name = name;
-  Object.assign(problems, measurementProblems(values));
+  measurementProblems(values, problems);
 
   for (const field of type.fields) {
     const key = customKeyOf(field.slot);
@@ -72,10 +72,5 @@ export function recordProblems(values: RecordValues, type: RecordType): Problems
 /** A valid record as it is stored. One that is already tidy is returned as it is. */
 export function tidyRecord(record: OutcropRecord, type: DescribedType): OutcropRecord {
   const name = record.name.trim();
-  const measurement = tidyMeasurement(record, type);
-  let tidy = name === record.name ? record : { ...record, name };
-  for (const key of ATTRIBUTE_KEYS) {
-    if (measurement[key] !== record[key]) tidy = { ...tidy, [key]: measurement[key] };
-  }
-  return tidy;
+  return withTidyMeasurement(name === record.name ? record : { ...record, name }, type);
 }
