@@ -49,7 +49,8 @@ test("photos are exported as files named by record id, and come back with their 
     "Choose file",
     Object.entries(files).map(([name, buffer]) => ({ name, mimeType: "", buffer })),
   );
-  await user.press("Import records");
+  // The second tap falls where Done appears.
+  await user.button("Import records").dblclick({ position: { x: 700, y: 20 }, delay: 100 });
   await user.sees("1 photo attached.");
   await user.press("Done");
   await user.row("NR-001").click();

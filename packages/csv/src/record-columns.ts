@@ -29,6 +29,8 @@ export interface CellContext {
   readonly utmOf: (record: OutcropRecord) => UtmPosition | undefined;
 }
 
+type StoredKey = AttributeKey | "declinationDeg";
+
 export interface Column {
   readonly header: string;
   /** As it stands in the file. `undefined` is blank. */
@@ -37,20 +39,18 @@ export interface Column {
     type: RecordType,
     context: CellContext,
   ) => string | number | undefined;
-  /** Whether the record has a detail that a file without this column would lose. */
-  readonly isNeededBy?: (record: OutcropRecord, type: RecordType) => boolean;
+  /** The stored value that a file without this column would lose. */
+  readonly key?: StoredKey;
+  /** Whether, for this record, the main columns say it all the same. */
+  readonly isImplied?: (record: OutcropRecord, type: RecordType) => boolean;
 }
 
 function column(header: string, cell: Column["cell"]): Column {
   return { header, cell };
 }
 
-function attribute(header: string, key: AttributeKey | "declinationDeg"): Column {
-  return {
-    header,
-    cell: (record) => record[key],
-    isNeededBy: (record) => record[key] !== undefined,
-  };
+function attribute(header: string, key: StoredKey): Column {
+  return { header, key, cell: (record) => record[key] };
 }
 
 /** A fault's trend and plunge are those of its slip line. */
@@ -122,7 +122,7 @@ export const DETAIL_COLUMNS = {
   wayUp: {
     ...attribute("way_up", "wayUp"),
     // The type column already says "overturned bedding".
-    isNeededBy: (record, type) => !!record.wayUp && typeNameOf(type, record) === type.name,
+    isImplied: (record, type) => typeNameOf(type, record) !== type.name,
   },
   topDirection: column("top_direction", topDirectionOf),
   declination: attribute("declination", "declinationDeg"),

@@ -10,8 +10,15 @@ import {
 } from "@outcrop/geology";
 import { VALUE_KEYS } from "@outcrop/geology/merge";
 import * as fc from "fast-check";
-import { exportStem, formationsCsv, needsDetailColumns, photoFileNames, recordsCsv } from "..";
-import { contextWith, importFormations, importRecords } from "./support/importing";
+import {
+  exportStem,
+  formationsCsv,
+  needsDetailColumns,
+  photoFileNames,
+  questionsAbout,
+  recordsCsv,
+} from "..";
+import { contextWith, importFormations, importRecords, preview } from "./support/importing";
 
 const VEIN = {
   id: "vein",
@@ -90,7 +97,9 @@ test("the detail columns follow the 21, with the slip line, the top and UTM work
       elevationDatum: "ellipsoid",
     },
   ];
-  const lines = (await recordsCsv(contextWith({ records }))).trim().split("\r\n");
+  const text = await recordsCsv(contextWith({ records }));
+  expect(questionsAbout(await preview(text))).toEqual([]);
+  const lines = text.trim().split("\r\n");
   expect(lines.map((line) => line.split(",").slice(21).join())).toEqual([
     "sense,rake,trend,plunge,contact_kind,certainty,way_up,top_direction,declination,elevation_m,elevation_datum,utm_zone,easting,northing",
     "normal,45,56.6,37.8,,inferred,,,-9.8,,,12 north,456220.69,4228123.95",

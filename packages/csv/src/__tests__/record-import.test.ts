@@ -20,6 +20,10 @@ test.each([
     "localityName,x,y,latitude,longitude,planeType,dip,dipAzimuth,strike,rockUnit\n P1,334376,5173262,-20.5,43.25, Joint,32.5,118,28, Cauê",
   ],
   [
+    "words run together",
+    "STATIONID,PLANETYPE,LATDD,decimallongitude,DIPANGLE,dipdirdeg,FM\nP1,joint,-20.5,43.25,32.5,118,Cauê",
+  ],
+  [
     "degrees under grid names",
     "Locality,Plane Type,easting,northing,bed_dip,dip dir,unitId\nP1,joint,43.25,-20.5,32.5,118,Cauê",
   ],
@@ -64,6 +68,7 @@ test("bad rows are listed by row and line, and make no formation", async () => {
 
 test.each([
   ["X,Y,azimuth,dip,source\n535257.6,7499029.6,360,40,contact_points", "zone type azimuth columns"],
+  ["lat,lon,type,Azimuth,Dip,Dip_Direction\n1,2,fault,129,88,N", "azimuth columns"],
   ["name,dip,strike\nA,1,2", "columns"],
   ["lat,lon,type,dip,dipdir\n0,0,joint,1,2\n0.0,,joint,1,2", "columns"],
   ["lat,lon,type,Trd/Strk,Plg/Dip\n1,2,joint,120,30", "angles"],
@@ -177,6 +182,14 @@ test("an accuracy may carry its unit, and no unreadable value is dropped in sile
   expect(warnings).toHaveLength(2);
 });
 
+test.each([
+  'lat,lon,elev\n39.1,2,"1,498"',
+  "lat;lon;elev\n39,1;2;1.498",
+  "lat;lon;elev\n39,1;2;1498,0 m",
+])("the elevation in %j is 1498 m", async (text) => {
+  expect((await preview(text)).records).toMatchObject([{ elevationM: 1498 }]);
+});
+
 test("the preview says what will result", async () => {
   const read = await preview(
     "type,lat,lon,dip,dipdir\nbedding,46,-90,9,9\nbedding,47,-90,,\noverturned,46,-90,9,9\nfault,46,-90,9,9\nfault,99,0,,",
@@ -257,6 +270,7 @@ test.each([
   ["plunge/trend", "20->357", { typeId: "other", plunge: 20, trend: 357 }],
   ["code,type,dip,dipdir", '"Joint, inclined",steep,80,9', { typeId: "joint" }],
   ["type,dip,dipdir", "Bedding-cleavage intersection,8,9", { typeId: "other" }],
+  ["type,strike,dip,Rake,Rake_Dir", "fault,94,47N,58,E", { dipDirection: 4, rake: 122 }],
   ["type,dip,dipdir", "cross-bedding,8,9", { typeId: "other" }],
   [
     "type,dip,dipdir",
@@ -274,7 +288,10 @@ test.each([
     { typeId: "other", trend: 215, plunge: 9, dipAmount: undefined },
   ],
 ])("under %p, %p is read rightly", async (header, row, record) => {
-  const { records } = await importAtOnePlace(header, [row], { isRightHandRule: true });
+  const { records } = await importAtOnePlace(header, [row], {
+    isRightHandRule: true,
+    isRakeFromStrike: true,
+  });
   expect(records).toMatchObject([record]);
 });
 

@@ -57,11 +57,11 @@ export function needsDetailColumns({
   types,
 }: Pick<ExportSource, "records" | "types">): boolean {
   const typeOf = typeLookup(types);
-  const checks = Object.values<Column>(DETAIL_COLUMNS).flatMap((each) => each.isNeededBy ?? []);
-  return records.some((record) => {
-    const type = typeOf(record);
-    return checks.some((isNeededBy) => isNeededBy(record, type));
-  });
+  return Object.values<Column>(DETAIL_COLUMNS).some(
+    ({ key, isImplied }) =>
+      key &&
+      records.some((record) => record[key] !== undefined && !isImplied?.(record, typeOf(record))),
+  );
 }
 
 function cellContextOf({ area, formations, records, photoNameOf }: ExportSource): CellContext {
@@ -86,9 +86,11 @@ export async function recordsCsv(source: ExportSource, onProgress?: OnProgress):
   const context = cellContextOf(source);
   const typeOf = typeLookup(types);
   const lines: string[] = [];
+  const row: ReturnType<Column["cell"]>[] = [];
   await forEachWithProgress(records, onProgress, (record) => {
     const type = typeOf(record);
-    lines.push(cells.map((cell) => cell(record, type, context)).join(","));
+    for (let at = 0, cell; (cell = cells[at]); at++) row[at] = cell(record, type, context);
+    lines.push(row.join(","));
   });
   return fileOf(
     columns.map(({ header }) => header),

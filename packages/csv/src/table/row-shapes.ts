@@ -11,7 +11,7 @@ export interface CheckedRow {
   readonly warning?: string;
 }
 
-const DITTO = '"';
+export const DITTO = '"';
 
 /** Some programs leave off the blank cells at the end of every row. */
 function dropsBlankEnds({ header, rows }: Table): boolean {

@@ -1,7 +1,7 @@
 import { forEachWithProgress, type OnProgress } from "@outcrop/geology";
 import { isKnownHeader, isOwnHeader } from "../import/columns/header-names";
 import { CSV_LIMITS, refusePastLimit } from "../limits";
-import { isFilled, meansBlank, readTextCell } from "../text/cell-text";
+import { isFilled, meansBlank, readTextCell, startsWithDigit } from "../text/cell-text";
 import type { Row } from "../text/row-reader";
 import { cutToFit, listOf, wordsOf } from "../text/words";
 
@@ -17,7 +17,6 @@ export interface Table {
 }
 
 const SAMPLE_ROWS = 400;
-const LONGEST_HEADER_CELL = 60;
 
 export function cellAt(row: Row, column: number | undefined): string {
   return column === undefined ? "" : readTextCell(row.cells[column]);
@@ -51,7 +50,11 @@ export function otherColumns(table: Table, used: Iterable<number | undefined>): 
   const taken = new Set(used);
   return table.header
     .map((_, column) => column)
-    .filter((column) => !taken.has(column) && table.rows.some((row) => cellAt(row, column)));
+    .filter(
+      (column) =>
+        !taken.has(column) &&
+        table.rows.some(({ cells }) => cells[column] && isFilled(cells[column])),
+    );
 }
 
 export function rowText({ cells }: Row): string {
@@ -84,9 +87,11 @@ export async function tableOf(
   const keys = header.map(keyOf);
   const lowerCased = new Set(header.filter(Boolean).map((name) => name.toLowerCase()));
   const isInHeader = (cell = "") =>
-    cell.length <= LONGEST_HEADER_CELL && lowerCased.has(cell.trim().toLowerCase());
+    cell.length <= CSV_LIMITS.nameLength && lowerCased.has(cell.trim().toLowerCase());
+  const numberColumn = fileRows[headerIndex + 1]?.cells.findIndex(startsWithDigit) ?? 0;
 
   function isHeader({ cells }: Row): boolean {
+    if (startsWithDigit(cells[numberColumn] ?? "")) return false;
     if (!isInHeader(cells[0]) && !isInHeader(cells[1])) return false;
     const filled = cells.filter(isFilled);
     const named = filled.filter((cell) => isInHeader(cell) || isKnownHeader(cell));

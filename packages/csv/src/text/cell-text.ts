@@ -23,7 +23,12 @@ export function isFilled(cell: string): boolean {
   return cell.trim() !== "";
 }
 
+export function startsWithDigit(text: string): boolean {
+  const code = text.charCodeAt(0);
+  return code >= 48 && code <= 57;
+}
+
 /** How statistics programs and hands write "no value". */
 export function meansBlank(text: string): boolean {
-  return text === "" || NO_VALUE.test(text);
+  return text === "" || (text.length < 7 && !startsWithDigit(text) && NO_VALUE.test(text));
 }

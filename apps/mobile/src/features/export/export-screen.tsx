@@ -51,7 +51,7 @@ export function ExportScreen() {
       }
     >
       <BackupSection />
-      <Section title="What to export">
+      <Section title="What to export as CSV">
         <RowGroup>
           <Checkbox
             label="Records"

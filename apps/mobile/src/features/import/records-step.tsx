@@ -15,6 +15,7 @@ const RARE_TARGETS: readonly RecordTarget[] = [
   "point",
   "utmZone",
   "elevation",
+  "rakeSide",
   "lineType",
   "day",
   "month",

@@ -6,7 +6,13 @@ import { mostOf, sampleOf, sampleSize, type Table } from "../../table/table";
 import { readingOrderOf } from "../records/angles";
 import { holdsMetres, isProjected, isWktPoint, isZoneLike, splitPoint } from "../records/positions";
 import { createTypeFinder } from "../records/type-words";
-import { candidatesOf, headerKey, headerWords, type Candidate } from "./header-names";
+import {
+  candidatesOf,
+  headerKey,
+  headerWords,
+  targetsNamedIn,
+  type Candidate,
+} from "./header-names";
 import {
   FORMATION_TARGETS,
   RECORD_TARGETS,
@@ -23,6 +29,7 @@ type Candidates = readonly Candidate<RecordTarget>[];
 
 const AZIMUTH_WORDS = new Set(["azimuth", "azi", "azm", "az", "bearing", "direction", "dir"]);
 const hasDigit = (value: string) => /[\d０-９]/.test(value);
+const isSide = (value: string) => parseSide(value) !== undefined;
 
 /** A name inside a longer header counts only if the values suit it. Empty columns come last. */
 function likelyCandidates<Key extends string>(
@@ -39,7 +46,7 @@ function likelyCandidates<Key extends string>(
     if (keys.filter((key) => key === keys[column]).length > 1) continue;
     const values = sampleOf(table, column);
     const suits = targets[target].isNumeric
-      ? (value: string) => hasDigit(value) || parseSide(value) !== undefined
+      ? (value: string) => hasDigit(value) || isSide(value)
       : (value: string) => !/^[\d.,]{2,}$/.test(value.slice(0, 20)) || target === "name";
     if (values.length === 0) empty.push(candidate);
     else if (isExact || mostOf(values, suits)) filled.push(candidate);
@@ -94,9 +101,10 @@ function freeColumns({ header }: Table, columns: RecordColumns): number[] {
 
 /** A free column that holds some direction, without saying which. */
 export function azimuthColumn(table: Table, columns: RecordColumns): number | undefined {
-  return freeColumns(table, columns).find((column) =>
-    AZIMUTH_WORDS.has(headerWords(table.header[column] ?? "").at(-1) ?? ""),
-  );
+  return freeColumns(table, columns).find((column) => {
+    const header = table.header[column] ?? "";
+    return AZIMUTH_WORDS.has(headerWords(header).at(-1) ?? "") && !targetsNamedIn(header).length;
+  });
 }
 
 /** A column named as the type always counts. Any other must mostly name types that exist. */
@@ -152,13 +160,16 @@ export function guessRecordColumns(table: Table, types: readonly RecordType[]): 
   if (!has("lat", "lon")) columns.point ??= findFree((column) => holds(column, isWktPoint));
   if (!isProjected(table, columns) || !holds(columns.utmZone, isZoneLike)) delete columns.utmZone;
 
+  if (!has("dipSide") && !has("strike") && holds(columns.dipDirection, isSide))
+    [columns.dipSide, columns.dipDirection] = [columns.dipDirection, undefined];
   if (has("dipAmount") || !holds(columns.reading, splitReading)) delete columns.reading;
   if (!has("dipAmount")) {
     columns.reading ??= findFree(
       (column) => !!readingOrderOf(table.header[column]) && holds(column, splitReading),
     );
     if (has("plunge")) columns.trend ??= azimuthColumn(table, columns);
-  }
+  } else if (!has("plunge", "trend")) columns.plunge = columns.trend = undefined;
+  if (!has("rake")) delete columns.rakeSide;
 
   if (has("date") || !has("day", "month", "year"))
     columns.day = columns.month = columns.year = undefined;

@@ -1,5 +1,6 @@
 /* What a header says by its words alone. */
 import { FORMATION_COLUMNS } from "../../export/tables";
+import { CSV_LIMITS } from "../../limits";
 import { MAIN_COLUMNS } from "../../record-columns";
 import { wordsOf } from "../../text/words";
 import { FORMATION_TARGETS, RECORD_TARGETS, type Target } from "./targets";
@@ -19,18 +20,23 @@ const SHORTEST_CUT_HEADER = 8;
 const SHORTEST_CUT_NAME = 5;
 const MOST_WORDS = 12;
 
+/** Words that get run together with no capital to part them: `beddip`, `latdd`. */
+const PREFIX = /^(?:bed(?:ding)?(?=dip|strike)|decimal)/i;
+const SUFFIX = /(?:deg(?:rees)?|dd|wgs84|angle|amount)$/i;
+
 export function headerWords(header: string): string[] {
-  const words = wordsOf(header.slice(0, 200).replace(/^bed(?:ding)?(?=dip|strike)/i, "$& "));
+  const parted = header
+    .slice(0, CSV_LIMITS.nameLength)
+    .replace(PREFIX, "$& ")
+    .replace(SUFFIX, " $&");
+  const words = wordsOf(parted.replace("±", " error "));
   const telling = words.filter((word) => !UNITS.has(word));
   return (telling.length > 0 ? telling : words).slice(0, MOST_WORDS);
 }
 
 /** `Dip Direction (°)` and `dip_direction_deg` are both `dipdirection`. */
 export function headerKey(header: string): string {
-  return (
-    (header.includes("±") && !/^\W*(?:horiz|acc)/i.test(header) ? "±" : "") +
-    headerWords(header).join("")
-  );
+  return headerWords(header).join("");
 }
 
 const KNOWN_NAMES = new Set(
@@ -127,7 +133,7 @@ export function candidatesOf<Key extends string>(
     if (exact) return { ...exact, column, isExact: true, qualifier: "" };
 
     const words = headerWords(text);
-    if (key.startsWith("±") || words.some((word) => DISQUALIFIERS.has(word))) return [];
+    if (words.some((word) => DISQUALIFIERS.has(word))) return [];
     // `Station latitude` is a latitude and `Field notes` are notes, but `Formation age` is neither.
     const hits = hitsIn(text, names);
     const numeric = hits.filter(({ target }) => targets[target].isNumeric);

@@ -78,7 +78,7 @@ const NAMED_TARGETS = {
   timeOfDay: numeric("Time of day", "time timeofday localtime"),
   accuracy: numeric(
     "Accuracy in metres",
-    "accuracy horizprecision horizontalaccuracy gpsaccuracy horiz",
+    "accuracy accuracym accuracyerror horizprecision horizontalaccuracy gpsaccuracy horizerror horiz",
   ),
   id: text("Id", "id recordid dataid uuid guid"),
   overturned: text("Overturned", "overturned* isoverturned inverted"),
@@ -87,6 +87,10 @@ const NAMED_TARGETS = {
   point: numeric("Whole position", "wkt* wktgeom geometry geom thegeom latlon latlong"),
   utmZone: numeric("Zone column", "utmzone* zone gridzone"),
   elevation: numeric("Elevation in metres", "elevation* altitude* elev alt"),
+  rakeSide: text(
+    "Rake side",
+    "rakeside* rakequad* rakedir* rakedirection* pitchdir* pitchdirection*",
+  ),
   lineType: text("Line type", "lineationtype* linetype* linearfeaturetype*"),
   day: numeric("Day", "day"),
   month: text("Month", "month"),

@@ -20,7 +20,8 @@ export class CurrentRow {
 
   text(target: RecordColumn): string {
     const column = this.columns[target];
-    return column === undefined ? "" : readTextCell(this.cells[column]);
+    const cell = column !== undefined && this.cells[column];
+    return cell ? readTextCell(cell) : "";
   }
 
   /** The text, with `N/A` and the like as blank. */

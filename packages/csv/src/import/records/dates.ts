@@ -22,8 +22,9 @@ const YEARS = { first: 1800, last: 2200 };
 const SERIAL_ZERO_MS = Date.UTC(1899, 11, 30);
 const MONTH_KEYS = MONTH_NAMES.map((name) => name.toLowerCase());
 
+/** Our own spelling, which is the one that `Date.parse` must read alike on every engine. */
 const ISO =
-  /^(\d{4})-(\d\d)-(\d\d)T([01]\d|2[0-3]):([0-5]\d):([0-5]\d)([+-])(0\d|1[0-4]):([0-5]\d)$/;
+  /^(?:19|20)\d\d-(?!02-[23][09]|..-31)\d\d-\d\dT(?:[01]\d|2[0-3]):\d\d:\d\d[+-](?:0\d|1[0-3]):\d\d$/;
 /** Five digits from 1954 to 2064, and the part of the day. */
 const SERIAL = /^[2-5]\d{4}(?:[.,]\d+)?$/;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[ ,.]*/;
@@ -80,7 +81,7 @@ function orderOfParts(parts: readonly string[]): DateOrder | "either" | undefine
 
 /** What one date says about its column. `either` needs to know, and one that is no date says nothing. */
 export function dateOrderOf(text: string): DateOrder | "either" | undefined {
-  const parts = /^\d{4}/.test(text) ? undefined : splitDate(text)?.parts;
+  const parts = text[4] === "-" && text[7] === "-" ? undefined : splitDate(text)?.parts;
   return parts && orderOfParts(parts);
 }
 
@@ -135,13 +136,11 @@ export function readDate(
   order: DateOrder | undefined,
   timeText = "",
 ): DateReading | undefined {
-  // Our own spelling comes 100,000 times in a file, and needs none of the search below.
-  const iso = timeText === "" && ISO.exec(text);
-  if (iso) {
-    return timeAt(midnightOf(Number(iso[1]), Number(iso[2]), Number(iso[3])), {
-      ms: ((Number(iso[4]) * 60 + Number(iso[5])) * 60 + Number(iso[6])) * 1000,
-      utcOffsetMinutes: offsetMinutes(iso[7], iso[8], iso[9]),
-    });
+  // It comes 100,000 times in a file. Only the days that some months lack need the search below.
+  const isoMs = timeText === "" && ISO.test(text) ? Date.parse(text) : NaN;
+  if (!Number.isNaN(isoMs)) {
+    const utcOffsetMinutes = offsetMinutes(text[19], text.slice(20, 22), text.slice(23));
+    return { observedAt: new Date(isoMs).toISOString(), utcOffsetMinutes };
   }
   const apart = timeText.length > LONGEST_DATE ? ODD_CLOCK : readClock(plainOf(timeText), false);
   // A time in a column of its own counts where the date's cell has none, or only midnight.

@@ -95,10 +95,15 @@ export function createDetailReader(
     return isWithin(angle, 0, attribute.maxDeg) ? angle : undefined;
   }
 
+  function textOf(row: CurrentRow, key: AttributeKey): string {
+    if (key === "rake") return `${row.value(key)} ${row.value("rakeSide")}`.trim();
+    return key === "wayUp" && hasSigns && row.text(key) === "-" ? "-" : row.value(key);
+  }
+
   function readColumn(row: CurrentRow, key: AttributeKey, type: RecordType, plane: PlaneReading) {
     const attribute = ATTRIBUTES[key];
     const { label } = attribute;
-    const text = key === "wayUp" && hasSigns && row.text(key) === "-" ? "-" : row.value(key);
+    const text = textOf(row, key);
     if (!text) return undefined;
     const value = valueOf(key, text, plane);
     if (value === undefined) {

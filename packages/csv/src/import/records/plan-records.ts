@@ -46,7 +46,7 @@ export function planRecordImport(
   const { context, errors, warnings } = read;
   const differing = choice === "both" ? keptByBoth(comparison) : comparison.differing;
   const merged = planMerge({ ...comparison, differing }, () => choice, context.now);
-  const nextName = unusedRecordNames([...context.records, ...read.records], context.area.name);
+  const nextName = unusedRecordNames(context.records.concat(read.records), context.area.name);
   const records = merged.records.map((each) => (each.name ? each : { ...each, name: nextName() }));
 
   const usedIds = new Set(read.newFormations.length > 0 ? records.flatMap(formationIdsOf) : []);

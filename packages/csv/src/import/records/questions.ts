@@ -164,7 +164,7 @@ export function questionsAbout(read: ReadRecords): Question[] {
 
 /** What the import would give: `150 beds, 2 faults; 0 with no angles; about 115 km across, …`. */
 export function previewOf({ records, errors, extent, context, choices }: ReadRecords): string {
-  if (!extent) return `No row can be imported. ${errors[0]}`;
+  if (!extent || records.length === 0) return `No row can be imported. ${errors[0]}`;
   const types = [...context.types, ...(choices.newTypes ?? [])];
   const parts = [formatContents(records, types), formatExtent(extent)];
   if (errors.length > 0) parts.push(`${countOf(errors.length, "row")} will be skipped`);

@@ -1,7 +1,7 @@
 import { forEachWithProgress, type OnProgress, type OutcropRecord } from "@outcrop/geology";
 import type { ValueKey } from "@outcrop/geology/merge";
 import { CSV_LIMITS } from "../../limits";
-import { createRowChecker } from "../../table/row-shapes";
+import { createRowChecker, DITTO } from "../../table/row-shapes";
 import { cellAt, titleRowsLeftOut, type Table } from "../../table/table";
 import { meansBlank } from "../../text/cell-text";
 import { listOf } from "../../text/words";
@@ -25,6 +25,11 @@ async function repeatedIds(table: Table, column: number | undefined, onProgress?
     if (seen.size === seen.add(id).size) repeated.add(id);
   });
   return repeated;
+}
+
+function canBeId(text: string, { isOwnExport }: Table): boolean {
+  if (text === "" || text.length > CSV_LIMITS.nameLength) return false;
+  return isOwnExport || (text !== DITTO && !meansBlank(text));
 }
 
 export type ReadRecords = Awaited<ReturnType<typeof readRecords>>;
@@ -65,11 +70,7 @@ export async function readRecords(
     const { cells, problem, warning } = check(fileRow);
     const row = new CurrentRow(cells, columns);
     const id = cellAt(fileRow, columns.id);
-    const isId =
-      !stations.has(id) &&
-      (table.isOwnExport
-        ? id !== ""
-        : id.length <= CSV_LIMITS.nameLength && id !== '"' && !meansBlank(id));
+    const isId = !stations.has(id) && canBeId(id, table);
     const record = problem ? undefined : reader.read(row, isId ? id : undefined);
     if (!record)
       return void errors.push(aboutRow(index, fileRow.line, problem ?? row.problems.join(". ")));
@@ -81,7 +82,7 @@ export async function readRecords(
     for (const message of row.warnings) warnings.push(aboutRow(index, fileRow.line, message));
   });
 
-  const { photosLeftOut, ...findings } = reader.findings();
+  const { photosLeftOut, places, ...findings } = reader.findings();
   const unticked = spareColumns.flatMap(({ name, isInNotes }) => (isInNotes ? [] : name));
   return {
     ...findings,
@@ -95,7 +96,8 @@ export async function readRecords(
     warnings,
     ambiguousDate,
     spareColumns,
-    extent: extentOf(records),
+    // Where the rows lie can be shown before their angles are settled.
+    extent: extentOf(records.length > 0 ? records : places),
     leftOut: leftOutSentence([listOf(unticked), ...titleRowsLeftOut(table), ...photosLeftOut]),
   };
 }

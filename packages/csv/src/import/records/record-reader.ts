@@ -3,17 +3,16 @@ import {
   ELEVATION_DATUMS,
   FIELD_SLOTS,
   fieldInSlot,
-  isWithin,
   LIMITS,
   nameKey,
   NO_FORMATION_ID,
   notesProblem,
-  parseWrittenNumber,
   recordProblems,
   slotLabelOf,
   tidyCustomValue,
-  tidyMeasurement,
+  withTidyMeasurement,
   type FormationRole,
+  type LatLon,
   type Origin,
   type OutcropRecord,
   type RecordInput,
@@ -28,6 +27,7 @@ import {
   meansNoFormation,
 } from "../formations/formation-finder";
 import type { ImportContext } from "../import-plan";
+import { readAmount } from "./amounts";
 import type { RecordChoices } from "./choices";
 import type { CurrentRow } from "./current-row";
 import { createMeasurementReader, type MeasuredRow } from "./measurements";
@@ -44,9 +44,6 @@ export interface RecordsFile {
 }
 
 type Draft = { -readonly [Key in keyof OutcropRecord]: OutcropRecord[Key] };
-
-/** From the deepest borehole to the highest summit. Surveys write −9999 or 99999 for "unknown". */
-const ELEVATIONS_M = [-9000, 9000] as const;
 
 /** Turns rows into records. Whatever has no place in a record is kept in its notes. */
 export function createRecordReader(
@@ -69,6 +66,7 @@ export function createRecordReader(
   );
   const forNotes = spare.filter(({ isInNotes }) => isInNotes);
   const ownIds = new Set(context.formations.map(({ id }) => id));
+  const places: LatLon[] = [];
   const unknownFormations = new Map<string, string>();
 
   const formationNamed = memoised((name) => {
@@ -88,20 +86,6 @@ export function createRecordReader(
     return problem ? void row.problems.push(problem) : formationNamed(name);
   }
 
-  function numberIn(
-    row: CurrentRow,
-    target: "accuracy" | "elevation" | "declination",
-    label: string,
-    least: number,
-    most: number,
-  ): number | undefined {
-    const text = row.value(target);
-    if (text === "") return undefined;
-    const plain = parseWrittenNumber(text);
-    const value = Number.isNaN(plain) ? parseWrittenNumber(text.replace(/^±|m$/g, "")) : plain;
-    return isWithin(value, least, most) ? value : void row.keepUnread(label, text);
-  }
-
   /** Our own export may hold text that was stored before there was a limit. */
   function checkLength(row: CurrentRow, text: string, label?: string): void {
     const problem = table.isOwnExport ? undefined : notesProblem(text, "", label);
@@ -109,19 +93,20 @@ export function createRecordReader(
   }
 
   function addCustomValues(row: CurrentRow, record: Draft, type: RecordType): void {
-    for (const { slot, key } of customSlots) {
+    customSlots.forEach(({ slot, key }) => {
       const text = row.text(key);
-      if (text === "") continue;
+      if (text === "") return;
       const field = fieldInSlot(type, slot);
       checkLength(row, text, slotLabelOf(type, slot));
       if (field?.kind !== "number" || !meansBlank(text)) record[key] = tidyCustomValue(text, field);
-    }
+    });
   }
 
   function checkRules(row: CurrentRow, record: Draft, { type, cells }: MeasuredRow): void {
     const problems = recordProblems(record, type);
     // A row with no name gets one when it is saved.
     if (problems.name) delete problems.name;
+    if (!problems.lat && !problems.lon) places.push(record);
     for (const key in problems) {
       const input = key as RecordInput;
       const { code, message = "" } = problems[input] ?? {};
@@ -143,7 +128,7 @@ export function createRecordReader(
     if (fullName !== name) row.keep("Name", fullName);
     if (station !== fullName) row.keep("Id", station);
     const time = readTime(row, dateOrder);
-    const accuracyM = numberIn(row, "accuracy", "Accuracy", -Infinity, Infinity) ?? -1;
+    const accuracyM = readAmount(row, "accuracy") ?? -1;
     // Other programs write 0 or −1 for an accuracy that they do not know.
     const hasAccuracy = accuracyM > 0 || (accuracyM === 0 && table.isOwnExport);
     const record: Draft = {
@@ -160,14 +145,17 @@ export function createRecordReader(
       formationId: formationIn(row, "formationId"),
       upperFormationId: formationIn(row, "upperFormationId"),
       lowerFormationId: formationIn(row, "lowerFormationId"),
-      elevationM: numberIn(row, "elevation", "Elevation", ELEVATIONS_M[0], ELEVATIONS_M[1]),
-      declinationDeg: numberIn(row, "declination", "Declination", -180, 180),
+      elevationM: readAmount(row, "elevation"),
+      declinationDeg: readAmount(row, "declination"),
+      // Named here so that all records share one layout in memory.
+      dipAmount: undefined,
+      dipDirection: undefined,
       notes: undefined,
       origin,
       createdAt: now,
       updatedAt: now,
-      ...measured.measurement,
     };
+    Object.assign(record, measured.measurement);
     if (record.elevationM !== undefined)
       record.elevationDatum = ELEVATION_DATUMS.find((each) => each === row.text("elevationDatum"));
     addCustomValues(row, record, measured.type);
@@ -182,12 +170,13 @@ export function createRecordReader(
     if (ownNotes) row.notes.unshift(ownNotes);
     if (row.notes.length > 0) checkLength(row, (record.notes = row.notes.join("\n")));
     if (row.problems.length > 0) return undefined;
-    return Object.assign(record, tidyMeasurement(record, measured.type)) as OutcropRecord;
+    return withTidyMeasurement(record, measured.type) as OutcropRecord;
   }
 
   const findings = () => ({
     ...measurements.findings(),
     unknownFormations: [...unknownFormations.values()],
+    places,
     newFormations: finder.created,
     photoSources: photos.sources,
     photosLeftOut: photos.leftOut(),

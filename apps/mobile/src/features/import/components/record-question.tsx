@@ -63,7 +63,7 @@ export function RecordQuestion({
       return (
         <Select
           label="Type of every row"
-          options={typeOptions(read.context.types)}
+          options={[{ value: undefined, label: "Not chosen" }, ...typeOptions(read.context.types)]}
           value={choices.typeIdForAll}
           onChange={(typeIdForAll) => onChoose({ typeIdForAll })}
         />
