@@ -2,7 +2,7 @@ import type { LatLon } from "@outcrop/geology";
 import { MapCanvas, type MapCanvasProps } from "@outcrop/mobile/map";
 import { isSecondTap } from "@outcrop/ui/double-tap";
 import { useThemeColor } from "@outcrop/ui/theme";
-import { showToast } from "@outcrop/ui/toast";
+import { dismissToasts, showToast } from "@outcrop/ui/toast";
 import { impactAsync } from "expo-haptics";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -16,6 +16,8 @@ import type { MapLayout } from "../map-layout";
 import type { CameraController } from "../use-camera-controller";
 import { useMapSession, useShownRecord } from "../use-map-session";
 import { MapControls } from "./map-controls";
+
+const PLACING_TOPIC = "placing";
 
 /** The record in the form, as far as it can be drawn, or else the selected one. */
 function useHighlighted(): MapCanvasProps["highlighted"] {
@@ -36,11 +38,14 @@ function AreaCanvas({ layout, controller, tiles, colors }: AreaCanvasProps) {
   const { symbolSize, showsNames } = useSettings();
 
   function onLongPress(place: LatLon): void {
+    const advise = (text: string) => showToast({ text, topic: PLACING_TOPIC });
     if (!form.takesLongPress())
-      return showToast({ text: "To move this record, press Place on map in the form." });
+      return advise("To move this record, first press “On map” in the form.");
     void impactAsync();
-    if (!controller.zoomInToPlace(place)) form.placeAt(place);
-    else showToast({ icon: "zoom-in", text: "Zoomed in. Long-press again on the exact place." });
+    if (controller.zoomInToPlace(place))
+      return advise("Zoomed in. Long-press again on the exact place.");
+    dismissToasts(PLACING_TOPIC);
+    form.placeAt(place);
   }
 
   return (
