@@ -42,6 +42,8 @@ export function fieldProblems(
 
 function markProblem(type: RecordType, others: readonly RecordType[]): Problem | undefined {
   if (!type.mark) return undefined;
+  if (/^[\d\s]+$/.test(type.mark))
+    return { code: "invalid", message: "Add a letter to the mark, or it will be read as a dip" };
   const { symbol } = describeType(type);
   const twin = others.find(
     (other) => other.mark === type.mark && describeType(other).symbol === symbol,

@@ -5,7 +5,7 @@ import { Section } from "@outcrop/ui/rows";
 import { Text } from "@outcrop/ui/text";
 import { View } from "react-native";
 import { isNameTaken } from "../type-edits";
-import { SymbolExample } from "./symbol-example";
+import { NewTypeSymbol } from "../../../components/type-symbol";
 
 /** These say nothing of what was seen, so a type that has one needs a name from the user. */
 const UNNAMED: readonly CustomSymbol[] = ["lettered", "dot"];
@@ -22,14 +22,14 @@ export function ReadyMadeTypes({ types, onAdd }: ReadyMadeTypesProps) {
   return (
     <Section title="Ready-made">
       <View className="flex-row flex-wrap gap-2">
-        {offered.map(({ symbol, name }) => (
+        {offered.map(({ symbol, name, shape }) => (
           <Pressable
             key={symbol}
             aria-label={`Add ${name}`}
             onPress={() => onAdd(symbol)}
             className="flex-row items-center gap-0.5 rounded-large bg-accent-wash pr-2"
           >
-            <SymbolExample symbol={symbol} />
+            <NewTypeSymbol type={{ kind: "custom", planar: shape === "plane", symbol }} />
             <Text variant="strong" tone="accent">
               {name}
             </Text>

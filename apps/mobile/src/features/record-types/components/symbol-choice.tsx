@@ -1,14 +1,14 @@
 import { CUSTOM_SYMBOLS, type CustomSymbol } from "@outcrop/geology";
 import { Segments, type ChoiceProps } from "@outcrop/ui/segments";
 import { useWindowDimensions } from "react-native";
-import { SymbolExample } from "./symbol-example";
+import { NewTypeSymbol } from "../../../components/type-symbol";
 
 const FOUR_ACROSS_FROM_DP = 350;
 
-const OPTIONS = Object.values(CUSTOM_SYMBOLS).map(({ symbol, name }) => ({
+const OPTIONS = Object.values(CUSTOM_SYMBOLS).map(({ symbol, name, shape }) => ({
   value: symbol,
   label: name,
-  picture: <SymbolExample symbol={symbol} />,
+  picture: <NewTypeSymbol type={{ kind: "custom", planar: shape === "plane", symbol }} />,
 }));
 
 export function SymbolChoice(props: Pick<ChoiceProps<CustomSymbol>, "value" | "onChange">) {
