@@ -41,10 +41,8 @@ jest.mock("@shopify/react-native-skia", () => {
     __dirname,
     "../node_modules/@expo-google-fonts/source-sans-3/700Bold/SourceSans3_700Bold.ttf",
   );
-  const typeface = skia.Skia.Typeface.MakeFreeTypeFaceFromData(
-    skia.Skia.Data.fromBytes(new Uint8Array(require("node:fs").readFileSync(path))),
-  );
-  return { ...skia, Canvas: () => null, useTypeface: () => typeface };
+  const font = skia.Skia.Data.fromBytes(new Uint8Array(require("node:fs").readFileSync(path)));
+  return { ...skia, Canvas: () => null, loadData: async (_source, make) => make(font) };
 });
 
 // The preset's views lack this method of the New Architecture's, and Jest lays nothing out.

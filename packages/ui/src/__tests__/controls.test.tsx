@@ -106,7 +106,7 @@ test("a plain toast passes, while Undos wait in turn, and one that fails can be 
 });
 
 test("a change of screen gives a plain toast no more time", () => {
-  render(<ToastOutlet key="map" />);
+  render(<ToastOutlet key="map" />, { wrapper: TapWatcher });
   act(() => showToast({ text: "Saved" }));
   act(() => jest.advanceTimersByTime(3000));
   screen.rerender(<ToastOutlet key="export" />);

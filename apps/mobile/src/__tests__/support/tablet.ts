@@ -1,12 +1,12 @@
 /* The whole app on a native preset, used through the names that a screen reader would find. */
 import { afterEach, beforeEach, expect, jest } from "@jest/globals";
-import { LegendList } from "@legendapp/list/react-native";
 import { openDeviceFiles } from "@outcrop/mobile/files";
 import { createFileRepository } from "@outcrop/mobile/storage";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { Dimensions } from "react-native";
+import { gps } from "../../../../../jest/fakes/location";
 import { repository } from "../../state/services";
 
 const ROUTES = join(__dirname, "../../../app");
@@ -21,6 +21,8 @@ let errors;
 beforeEach(() => {
   // The fake disk has been emptied, so the repository must forget what it read.
   Object.assign(repository, createFileRepository(openDeviceFiles("notebook")));
+  // The app asks only once in its life, which here spans the tests.
+  gps.permission = "precise";
   errors = jest.spyOn(console, "error").mockClear();
 });
 afterEach(() => expect(errors).not.toHaveBeenCalled());
@@ -55,7 +57,7 @@ export async function layOutRecordList() {
     ["RCTScrollView", 700],
     ["View", 68],
   ]) {
-    const views = screen.UNSAFE_getByType(LegendList.type).findAllByType(hostType);
+    const views = screen.UNSAFE_getByProps({ recycleItems: true }).findAllByType(hostType);
     act(() =>
       views.forEach(({ props }) =>
         props.onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, width: 360, height } } }),
