@@ -219,8 +219,11 @@ export function geologistAt(page) {
       await page.mouse.move(from.x, from.y);
       await page.mouse.down();
       await page.mouse.move(to.x, to.y, { steps: 12 });
-      await page.waitForTimeout(400);
-      await page.mouse.move(to.x, to.y + 0.01);
+      // A fling's speed is taken from the last 20 moves at most.
+      for (let move = 1; move <= 24; move++) {
+        await page.evaluate(() => new Promise(requestAnimationFrame));
+        await page.mouse.move(to.x, to.y + move / 1000);
+      }
       await page.mouse.up();
     },
   };
