@@ -23,7 +23,7 @@ export function observedTimeFromClock(
 }
 
 /** The time at which this device's own clock read `clockMs`, in summer time or out of it. */
-export function localTimeFromClock(clockMs: number): Required<ObservedTime> {
+function localTimeFromClock(clockMs: number): Required<ObservedTime> {
   // With no zone, a date and time is read as local.
   return observedTimeOf(new Date(new Date(clockMs).toISOString().slice(0, -1)));
 }

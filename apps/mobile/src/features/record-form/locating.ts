@@ -141,7 +141,10 @@ export function stepLocating(locating: Locating, moment: Moment): LocatingStep {
     case "listening": {
       const describedAtMs = isDescribed ? (locating.describedAtMs ?? nowMs) : undefined;
       const lateMs = latenessOf(nowMs, describedAtMs);
-      if (fix) return lateMs ? goTo({ state: "asking", fix, lateMs }) : refiningFrom(fix, moment);
+      if (fix)
+        return lateMs
+          ? goTo({ state: "asking", fix, lateMs, isOwnFix: true })
+          : refiningFrom(fix, moment);
       if (describedAtMs !== locating.describedAtMs) return goTo({ ...locating, describedAtMs });
       if (locating.state === "seeking" && msBetween(nowMs, locating.sinceMs) >= REFINE_MS)
         return goTo({ ...locating, state: "listening" });

@@ -42,7 +42,7 @@ export function draftAttitude(draft: Draft): Attitude {
   return attitudeOf(validMeasurement(draft));
 }
 
-/** The model takes a millisecond with no JIT, and every key press asks for the same place and day. */
+/** The magnetic model is a long sum, and every key press asks for the same place and day. */
 let latest: { readonly key: string; readonly declination: Declination } | undefined;
 
 /** Nothing for a compass that reads true north, or while the record has no place. */

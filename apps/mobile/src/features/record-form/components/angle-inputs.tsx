@@ -1,8 +1,17 @@
 import { ATTRIBUTES, BUILT_IN, PLANE_ANGLES, symbolOf, type AngleKey } from "@outcrop/geology";
 import { TextBox } from "@outcrop/ui/text-box";
-import { useRef, useState, type Dispatch, type Ref, type SetStateAction } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type Dispatch,
+  type Ref,
+  type SetStateAction,
+} from "react";
 import { Platform, View, type TextInput } from "react-native";
 import { useSettings } from "../../../state/settings";
+import type { Draft } from "../draft";
 import { draftAttitude } from "../reading";
 import { keypadOrderOf } from "../shown-inputs";
 import { useDraft, useFormSession, useProblem, useShownInputs } from "../use-form";
@@ -68,7 +77,7 @@ function AngleBox({ angle, cursor, setCursor, onEnter, ...props }: AngleBoxProps
 
 /** The boxes of every angle that the type takes, and the one keypad that fills them. */
 export function AngleInputs() {
-  const { pressKey, setHorizontal, save } = useFormSession();
+  const { store, pressKey, setHorizontal, save } = useFormSession();
   const shown = useShownInputs();
   const [pair = PLANE_ANGLES] = shown.pairs;
   const order = keypadOrderOf(shown, useSettings().notation);
@@ -91,6 +100,14 @@ export function AngleInputs() {
     setCursor({ angle, isFirstKey: true });
     boxes.current[angle]?.focus();
   }
+
+  // After Swap the steepness may be still to come, and must not replace the direction.
+  const followSwap = useEffectEvent((now?: Draft, before?: Draft) => {
+    const [steepness, azimuth] = pair;
+    if (now?.[steepness] === "" && now[azimuth] !== "" && now[azimuth] === before?.[steepness])
+      moveTo(steepness);
+  });
+  useEffect(() => store.subscribe((now, before) => followSwap(now?.draft, before?.draft)), [store]);
 
   function enter(angle: AngleKey): void {
     const next = angleAfter(angle);

@@ -56,8 +56,10 @@ function WayUpInput() {
   const { setValue, setTopKnown } = useFormSession();
   const wayUp = useDraft((draft) => draft.wayUp);
   const attitude = useDraft(draftAttitude);
-  // With an upper and a lower formation, the top is known already.
-  const asksIfKnown = describeType(useDraftType()).formationRoles.length === 1;
+  // An upper and a lower formation tell the top already, so there the switch shows only while it is on.
+  const asksIfKnown =
+    describeType(useDraftType()).formationRoles.length === 1 ||
+    (wayUp === "upright" && attitude !== "vertical");
   const isDisabled = attitude === "horizontal" && wayUp === "";
   return (
     <View className="flex-1 basis-full flex-row flex-wrap gap-1.5">

@@ -11,9 +11,9 @@ import { useDraft, useFormSession, useOpenForm, useProblem } from "../use-form";
 import { SmallButton } from "./small-button";
 
 const EXAMPLES: Readonly<Record<PlaceInput, string>> = {
-  lat: "−33.9 or 33 54 S",
-  lon: "151.2 or 151 12 E",
-  zone: "12 north",
+  lat: "As −33.9",
+  lon: "As 151 12 E",
+  zone: "As 12 north",
   easting: "metres",
   northing: "metres",
 };

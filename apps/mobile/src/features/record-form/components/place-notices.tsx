@@ -22,7 +22,7 @@ function FixNotice() {
 function PlaceQuestion() {
   const { acceptFix, keepPlace, startPlacing } = useFormSession();
   const { distanceUnit } = useSettings();
-  const place = useDraft((draft) => draft.place);
+  const place = useDraft(currentPlace);
   const locating = useOpenForm((form) => form.locating);
   const hasFix = locating.state === "asking";
   return (

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { clearMapTiles } from "../../../state/base-maps";
 import { pointerToProblems } from "../draft-problems";
 import { isInDoubt } from "../locating";
+import { currentPlace } from "../place";
 import { useDraft, useDraftType, useFormSession, useOpenForm } from "../use-form";
 import { MissingPlaceInputs } from "./location-card";
 import { PlaceNotices } from "./place-notices";
@@ -34,7 +35,7 @@ function WaitNotice() {
   const { isBusy, hasQuestion, hasPlace } = useOpenForm(({ busyInputs, locating, draft }) => ({
     isBusy: busyInputs.length > 0,
     hasQuestion: isInDoubt(locating),
-    hasPlace: draft.place !== undefined,
+    hasPlace: currentPlace(draft) !== undefined,
   }));
   if (isBusy) return <Notice tone="accent" text="Saving in a moment…" />;
   if (hasQuestion) return <Notice tone="danger" text="Not saved yet. Your answer saves it." />;

@@ -21,7 +21,7 @@ export function StationMoveDialog() {
           <Button label="Keep editing" variant="link" onPress={keepEditing} />
           <Button label="Only this one" onPress={() => answerMove(false)} />
           <Button
-            label={`Move all ${formatCount(count + 1)}`}
+            label={count === 1 ? "Move both" : `Move all ${formatCount(count + 1)}`}
             variant="primary"
             onPress={() => answerMove(true)}
           />

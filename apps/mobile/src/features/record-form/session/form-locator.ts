@@ -14,7 +14,7 @@ import {
   stepLocating,
   type Locating,
 } from "../locating";
-import { asManual, placeOfFix, type Place } from "../place";
+import { asManual, currentPlace, placeOfFix, type Place } from "../place";
 import type { StoredForm } from "../stored-form";
 import type { FormStore, OpenForm } from "./form-state";
 import type { RecordSeries } from "./record-series";
@@ -23,6 +23,7 @@ import type { RecordSeries } from "./record-series";
 const STALE_TIME_MS = 120_000;
 
 const WALKED_NEWS = "You have moved on, so this record takes the new place.";
+const RETYPED_NEWS = "You have moved on, so this record starts a new place. Check its type.";
 
 /** Saving a blank form says that there is something here, too. */
 const describes = (form: OpenForm) => isDescribed(form) || form.phase.name === "waiting";
@@ -69,7 +70,8 @@ export function createFormLocator(
     if (taken) take(taken);
     if (hasWalkedOn) {
       form.propose({ time: observedTimeOf(new Date()), ...series.nextPlace() });
-      form.update({ news: WALKED_NEWS, movedFrom: undefined });
+      const hasSameType = form.draft()?.typeId === state.draft.typeId;
+      form.update({ news: hasSameType ? WALKED_NEWS : RETYPED_NEWS, movedFrom: undefined });
     }
     isStepping = false;
     if (locating !== state.locating) form.update({ locating });
@@ -115,10 +117,11 @@ export function createFormLocator(
     /** The answer that the record belongs where it is. It also ends a wait for a better fix. */
     keepPlace(): void {
       const state = form.getState();
-      if (!state?.draft.place) return;
+      if (!state || !currentPlace(state.draft)) return;
       const { locating, draft } = state;
-      const isOwnFix = draft.editing || ("isOwnFix" in locating && locating.isOwnFix);
-      if (isInDoubt(locating) && !isOwnFix) form.fillIn({ place: asManual(state.draft.place) });
+      const isOwnFix = "isOwnFix" in locating && locating.isOwnFix;
+      if (draft.place && isInDoubt(locating) && !isOwnFix)
+        form.fillIn({ place: asManual(draft.place) });
       form.update({ locating: SETTLED });
     },
 

@@ -24,7 +24,6 @@ import { createFormStore, EDITING, type OpenForm } from "./form-state";
 import { createRecordSeries } from "./record-series";
 
 export interface FormServices {
-  readonly repository?: unknown;
   readonly positions: PositionTracker;
   readonly newId: () => string;
   readonly typeOf: TypeOf;
@@ -98,7 +97,8 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
   /** A thumb resting on the map must not move a record that has a place. */
   function takesLongPress(): boolean {
     const state = form.getState();
-    return !state || state.phase.name === "placing" || !currentPlace(state.draft);
+    if (!state || state.phase.name === "placing") return true;
+    return !state.draft.place && !currentPlace(state.draft);
   }
 
   /** Closes the form and then calls `onDiscarded`, after asking if anything would be lost. */
@@ -189,6 +189,7 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
 
     /** Brings back the form that a crash or a force-quit interrupted. Its type may be gone by now. */
     async recover(): Promise<void> {
+      if (isOpen()) throw new Error("Save or cancel the open form first.");
       const stored = await keeper.recover();
       if (!stored) return;
       const { draft, untouched } = stored;
