@@ -13,8 +13,7 @@ export async function forEachWithProgress<Item>(
 ): Promise<void> {
   for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
     await onProgress?.(start / items.length);
-    items
-      .slice(start, start + ITEMS_PER_STEP)
-      .forEach((item, offset) => visit(item, start + offset));
+    const end = Math.min(items.length, start + ITEMS_PER_STEP);
+    for (let index = start; index < end; index++) visit(items[index] as Item, index);
   }
 }

@@ -91,6 +91,8 @@ test.each([
   ["030,25NW,", 300],
   ["030,25,", 120],
   ["300,25,", 30],
+  ["030,90,NW", 300],
+  ["000,90,N", 90],
   [",0,", 0],
   [",N/A,", undefined],
 ])("strike, dip and side %p dip toward %p", async (row, dipDirection) => {

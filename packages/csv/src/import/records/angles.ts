@@ -134,10 +134,14 @@ export function readPlane(row: CurrentRow, cells: AngleCells): PlaneReading {
     row.problems.push(withFound("Strike must be 0–360", cells.strike));
     return {};
   }
-  // A vertical plane dips to neither side.
-  if (dipAmount === 90 || !side) {
-    const assumesRightHandRule = dipAmount !== 90;
-    return { dipAmount, dipDirection: dipDirectionOf(strike), strike, assumesRightHandRule };
-  }
+  const toTheRight = dipDirectionOf(strike);
+  // A vertical plane needs no side. One that is given still says what its sense or way up is about.
+  if (dipAmount === 90)
+    return {
+      dipAmount,
+      dipDirection: endToward(toTheRight, parseSide(side) ?? NaN) ?? toTheRight,
+      strike,
+    };
+  if (!side) return { dipAmount, dipDirection: toTheRight, strike, assumesRightHandRule: true };
   return { dipAmount, dipDirection: directionFromStrike(row, strike, side), strike };
 }

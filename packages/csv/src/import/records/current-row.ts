@@ -27,8 +27,9 @@ export class CurrentRow {
   /** The text, with `N/A` and the like as blank. */
   value(target: RecordColumn): string {
     const column = this.columns[target];
-    if (column === undefined) return "";
-    const text = readTextCell(this.cells[column]);
+    const cell = column !== undefined && this.cells[column];
+    if (!cell) return "";
+    const text = readTextCell(cell);
     return meansBlank(text) ? "" : text;
   }
 

@@ -74,6 +74,7 @@ export function createDetailReader(
 ) {
   const keys = DETAIL_KEYS.filter((key) => columns[key] !== undefined);
   const choiceReaders = new Map(keys.map((key) => [key, memoised((text) => choiceIn(key, text))]));
+  const hasOtherSources = columns.overturned !== undefined || looseColumns.length > 0;
   // A dash is a minus, and not a blank, only in a column that has a plus.
   const hasSigns =
     columns.wayUp !== undefined && table.rows.some((row) => cellAt(row, columns.wayUp) === "+");
@@ -141,13 +142,14 @@ export function createDetailReader(
 
   /** Adds the row's details to `values`, which hold any that its type cell named. */
   return (row: CurrentRow, type: RecordType, plane: PlaneReading, values: Values): void => {
+    if (keys.length === 0 && !hasOtherSources) return;
     for (const key of keys) {
       const value = readColumn(row, key, type, plane);
       if (value === undefined || value === values[key]) continue;
       if (values[key] === undefined) values[key] = value;
       else row.keepUnread(ATTRIBUTES[key].label, row.text(key), `The type says ${values[key]}`);
     }
-    if (columns.overturned === undefined && looseColumns.length === 0) return;
+    if (!hasOtherSources) return;
     const isTaken = takesDetail(type, "wayUp", plane);
     if (values.wayUp === "upright" && YES.test(row.value("overturned")))
       row.keepUnread("Overturned", row.value("overturned"), "Way up says upright");

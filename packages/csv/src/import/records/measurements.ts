@@ -104,10 +104,10 @@ export function createMeasurementReader(
       row.warnings.push(`It has a line and no plane, so it is Other and not ${meaning.type.name}`);
 
     const values: Values = { dipAmount: plane.dipAmount, dipDirection: plane.dipDirection };
-    for (const [key, choice] of meaning.details) {
+    meaning.details.forEach(([key, choice]) => {
       if (takesDetail(type, key, plane)) values[key] = choice;
       else if (!meaning.note) row.keep(ATTRIBUTES[key].label, choice);
-    }
+    });
     addDetails(row, type, plane, values);
     if (hasLine) addLine(row, cells, type, values);
 

@@ -3,7 +3,9 @@ import {
   distanceM,
   formationIdsOf,
   unusedRecordNames,
+  type Formation,
   type OnProgress,
+  type OutcropRecord,
 } from "@outcrop/geology";
 import {
   compareRecords,
@@ -37,6 +39,15 @@ export function keptByBoth({ same, differing }: Comparison): Comparison["differi
   return differing.length > 0 || same.some(({ mine }) => isCopyId(mine.id)) ? differing : same;
 }
 
+function usedAmong(formations: readonly Formation[], records: readonly OutcropRecord[]) {
+  const unused = new Set(formations.map(({ id }) => id));
+  for (const record of records) {
+    if (unused.size === 0) break;
+    for (const id of formationIdsOf(record)) unused.delete(id);
+  }
+  return formations.filter(({ id }) => !unused.has(id));
+}
+
 /** `choice` is for the rows that the area has already: Skip is mine, and Overwrite is theirs. */
 export function planRecordImport(
   read: ReadRecords,
@@ -49,8 +60,7 @@ export function planRecordImport(
   const nextName = unusedRecordNames(context.records.concat(read.records), context.area.name);
   const records = merged.records.map((each) => (each.name ? each : { ...each, name: nextName() }));
 
-  const usedIds = new Set(read.newFormations.length > 0 ? records.flatMap(formationIdsOf) : []);
-  const formations = read.newFormations.filter(({ id }) => usedIds.has(id));
+  const formations = usedAmong(read.newFormations, records);
   const types = (read.choices.newTypes ?? []).filter(({ id }) =>
     records.some(({ typeId }) => typeId === id),
   );

@@ -79,6 +79,7 @@ export async function readRecords(
     if (!isId) withoutIds.push(record);
     if (row.unreadKeys.length > 0) unreadKeys.set(record, row.unreadKeys);
     if (warning) row.warnings.unshift(warning);
+    if (row.warnings.length === 0) return;
     for (const message of row.warnings) warnings.push(aboutRow(index, fileRow.line, message));
   });
 

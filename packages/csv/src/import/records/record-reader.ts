@@ -164,11 +164,10 @@ export function createRecordReader(
 
     const attached = photos.read(row, record.id, id !== undefined, record.observedAt ?? now);
     if (attached) record.photos = attached;
-    for (const { column, name: header } of forNotes)
-      row.keep(header, readTextCell(row.cells[column]));
+    forNotes.forEach((each) => row.keep(each.name, readTextCell(row.cells[each.column])));
     const ownNotes = row.text("notes");
-    if (ownNotes) row.notes.unshift(ownNotes);
-    if (row.notes.length > 0) checkLength(row, (record.notes = row.notes.join("\n")));
+    const notes = row.notes.length > 0 ? [ownNotes, ...row.notes].join("\n").trim() : ownNotes;
+    if (notes) checkLength(row, (record.notes = notes));
     if (row.problems.length > 0) return undefined;
     return withTidyMeasurement(record, measured.type) as OutcropRecord;
   }
