@@ -48,8 +48,13 @@ export const COUNT_STYLE = { fontDp: 11, baselineDp: 3.6, color: LIGHT_INK, fill
 
 /** A disc of its formation's colour, in a casing. */
 export const SPECK = { radiusDp: 1.5, casingDp: 0.5 };
-/** This grey shows on both pale and dark ground. A gap is half as long as a dash. */
-export const LEADER = { color: "#8C8C8C", widthDp: 0.9, dashDp: 3 };
+/** Dashes, with gaps half as long, on a pale line: one of the two shows on any ground. */
+export const LEADER = {
+  color: "#5A5A5A",
+  widthDp: 0.9,
+  dashDp: 3,
+  underlay: { color: LIGHT_INK, opacity: 0.6, widthDp: 1.5 },
+};
 
 /** Rounded up from the font's own widths. Any other character is taken as a whole em. */
 const EMS_BY_CHARACTER: readonly (readonly [RegExp, number])[] = [

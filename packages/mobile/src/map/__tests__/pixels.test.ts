@@ -12,6 +12,7 @@ import {
   rgbOf,
 } from "../../../../../e2e/support/pictures";
 import { placeRecords } from "../placement";
+import { createSpriteAtlas } from "../render/sprite-atlas";
 import { cameraAt, HERE, numbered, TYPES } from "./support/ground";
 import {
   ACCENT,
@@ -178,6 +179,12 @@ test.each([
   expect(Math.abs(readSymbol(picture, GREEN, CENTRE, DENSITY).lengthDp - lengthDp)).toBeLessThan(
     1.2,
   );
+});
+
+test("symbols are still drawn when there is no font at all", () => {
+  const atlas = createSpriteAtlas(undefined, DENSITY, 1);
+  const picture = mapOf([plane("bedding", 30, 120)], { atlas })(cameraAt(HERE, 17));
+  expect(readSymbol(picture, GREEN, CENTRE, DENSITY).tickDeg).toBeCloseTo(120, 0);
 });
 
 test("the room kept for a text is no less than the font needs", () => {

@@ -110,6 +110,21 @@ test("a draft has room at its place, on a leader at a station, and in place of w
   expect(draftAt(HERE, "0")).toMatchObject({ draft: { x: expect.closeTo(400) }, symbols: [] });
 });
 
+test("the draft of a station's bed stays at the station, with the joints fanned round it", () => {
+  const focus = { ...HERE, recordId: "0", isDraft: true };
+  const placement = place(numbered([at(0, 0), ...joints(3)]), 17, { focus });
+  expect(placement.draft).toEqual({ x: expect.closeTo(400), y: expect.closeTo(400) });
+  expect(fannedOf(placement)).toHaveLength(3);
+});
+
+test("selecting one symbol after another in a fan that was opened in a crowd moves none", () => {
+  const [layout, records] = [createSymbolLayout(), numbered([...joints(8), ...grid(30, 30)])];
+  const fanWith = (record) => fannedOf(place(records, 16, focusOn(record), layout));
+  const opened = fanWith(records[7]);
+  expect(opened).toHaveLength(7);
+  for (const { record } of opened) expect(fanWith(record)).toEqual(opened);
+});
+
 test("an edited record is back once its form is cancelled, and a filtered one is never drawn", () => {
   const [layout, records] = [createSymbolLayout(), numbered([at(0, 0)])];
   place(records, 17, { focus: { ...HERE, recordId: "0", isDraft: true } }, layout);

@@ -52,8 +52,9 @@ const LEADER_WIDTH_DP = 2;
 const ALONG_LINE = Math.cos(20 * RADIANS_PER_DEGREE);
 /** A leader may be longer than the shortest by these. The last clears a symbol on the shortest. */
 const LONGER_BY_DP = [0, 20, 46];
+export const MOST_PUSHED_OUT_DP = 60;
 /** A fan that insists moves outward by these until all of it fits. */
-const PUSHED_OUT_DP = [0, 25, 60];
+const PUSHED_OUT_DP = [0, 25, MOST_PUSHED_OUT_DP];
 /** More than this stand in two rows. */
 const MOST_IN_ONE_ROW = 5;
 

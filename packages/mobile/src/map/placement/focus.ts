@@ -19,9 +19,9 @@ export interface MapFocus extends LatLon {
 export const DRAFT_RADIUS_DP = 38;
 const DRAFT_LOOK = { outline: discOutline(DRAFT_RADIUS_DP + 3) };
 
-/** None for a record that is not on the map. A draft's is not in the index. */
-export function pinOfFocus({ root }: PinIndex, focus: MapFocus): Pin | undefined {
-  const pin = pinAt(worldPointOf(focus), 0);
+/** None for a record that is not on the map. A draft's ranks as what it edits, or last. */
+export function pinOfFocus({ root, leftOut }: PinIndex, focus: MapFocus): Pin | undefined {
+  const pin = pinAt(worldPointOf(focus), leftOut?.priority ?? 0);
   if (focus.isDraft) return { ...pin, look: DRAFT_LOOK };
   return squareAt(root, pin, 0)?.items?.findLast(({ record }) => record?.id === focus.recordId);
 }
@@ -66,7 +66,9 @@ export function openOutcrop(
     const drawn = plan.ground.symbolsNear(hub, 1).find((symbol) => symbol.pin === hubPin);
     return focusOutcrop(plan.ground, hub, pin, drawn ? plan.fanOf(drawn) : null);
   }
-  const outcrop = round(keepsHub ? keptHub : (squareAt(index.root, pin, 0)?.top ?? pin));
+  const top = squareAt(index.root, pin, 0)?.top ?? pin;
+  const highest = top.priority > pin.priority ? top : pin;
+  const outcrop = round(keepsHub ? keptHub : highest);
   // Whatever else is left out, the record in focus is drawn.
   return outcrop.pins.has(pin) ? outcrop : round(pin);
 }

@@ -7,6 +7,7 @@ import {
   leaderLengthOf,
   longestLeaderOf,
   MOST_FANNED,
+  MOST_PUSHED_OUT_DP,
   type Fan,
   type FanRequest,
 } from "./fan";
@@ -158,7 +159,7 @@ export function focusOutcrop(
     const isWhole = open && focus === hub.pin && open.figures.length >= members.length;
     if (open && (isWhole || pinsOf(open).includes(focus))) return open;
     const neighbours = ground
-      .symbolsNear(hub, 2 * FAN_REACH_DP)
+      .symbolsNear(hub, longestLeaderOf(members.length) + MOST_PUSHED_OUT_DP + 2 * SYMBOL_REACH_DP)
       .filter((other) => !members.includes(other.pin) && !touches(other, clearing));
     const isFree = (part: Footprint) => !firstTouching(part, neighbours);
     const fanOf = (pins: readonly Pin[]) =>

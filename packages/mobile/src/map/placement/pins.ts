@@ -70,7 +70,6 @@ export function createPinIndex(initial: Timeline, types: readonly RecordType[]) 
 
   let records = initial;
   const pins = records.map((record, at) => pinOf(record, at + 1));
-  let leftOut: Pin | undefined;
 
   function add(pin: Pin): void {
     index.root = insert(index.root, pin);
@@ -86,6 +85,7 @@ export function createPinIndex(initial: Timeline, types: readonly RecordType[]) 
     root: (pins.length > 0 ? squareOf(pins.slice()) : undefined) as Square<Pin> | undefined,
     /** Where a record came or went, oldest first. */
     changes: [] as Point[],
+    leftOut: undefined as Pin | undefined,
 
     lookOf(pin: Pin): Look {
       if (pin.look) return pin.look;
@@ -97,10 +97,10 @@ export function createPinIndex(initial: Timeline, types: readonly RecordType[]) 
 
     /** Takes one record off the map, as while it is edited, and puts back the last. */
     leaveOut(recordId: string | undefined): void {
-      if (leftOut?.record?.id === recordId) return;
-      if (leftOut) add(leftOut);
-      leftOut = recordId ? pins.findLast(({ record }) => record?.id === recordId) : undefined;
-      if (leftOut) drop(leftOut);
+      if (index.leftOut?.record?.id === recordId) return;
+      if (index.leftOut) add(index.leftOut);
+      index.leftOut = recordId ? pins.findLast(({ record }) => record?.id === recordId) : undefined;
+      if (index.leftOut) drop(index.leftOut);
     },
 
     /** Follows a save, an edit or a delete. False if so much differs that a new index is better. */

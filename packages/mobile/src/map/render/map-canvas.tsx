@@ -2,7 +2,7 @@ import type { LatLon, OutcropRecord } from "@outcrop/geology";
 import { useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { latLonOf, worldPointOf, type Camera, type Viewport } from "../camera/camera-math";
+import { latLonOf, worldPointOf, type Viewport } from "../camera/camera-math";
 import type { MapCamera } from "../camera/use-live-camera";
 import { useMapGestures } from "../camera/use-map-gestures";
 import { useWheelZoom } from "../camera/use-wheel-zoom";
@@ -13,7 +13,6 @@ import { useSymbolScene, type MapSymbols } from "./use-symbol-scene";
 
 export interface MapCanvasProps extends MapSymbols {
   readonly camera: MapCamera;
-  readonly restingCamera?: Camera;
   /** The part in view, from the top left. */
   readonly viewport: Viewport;
   /** The largest that the viewport gets, so that no panel resizes the canvas. */

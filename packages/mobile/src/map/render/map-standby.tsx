@@ -39,7 +39,12 @@ function warmUpPictureOf(atlas: SpriteAtlas): SkPicture {
     },
     draft: sprites,
   };
-  return recordPicture(ONE_DP, (canvas) => drawMap(canvas, frame, { pool: [] }));
+  const memory = { pool: [] };
+  return recordPicture(ONE_DP, (canvas) => {
+    drawMap(canvas, frame, memory);
+    // A recording that is moved or stretched needs another shader.
+    drawMap(canvas, { ...frame, camera: { ...camera, zoom: 0.1 } }, memory);
+  });
 }
 
 interface MapStandbyProps {

@@ -71,14 +71,22 @@ export function speckDrawing(inkColor: string): Drawing {
 
 /** It runs north from the origin, like an unturned glyph. */
 export function leaderDrawing(lengthDp: number): Drawing {
-  const { color, widthDp: width, dashDp } = LEADER;
+  const { color, widthDp, dashDp, underlay } = LEADER;
+  const strip = (width: number, y: number, height: number) => ({ x: -width / 2, y, width, height });
+  const bounds = strip(underlay.widthDp, -lengthDp, lengthDp);
   return {
-    bounds: { x: -width / 2, y: -lengthDp, width, height: lengthDp },
-    draw: (canvas) =>
+    bounds,
+    draw(canvas) {
+      withPaint(
+        fillPaint(underlay.color),
+        (paint) => canvas.drawRect(bounds, paint),
+        underlay.opacity,
+      );
       withPaint(fillPaint(color), (paint) => {
         for (let y = -lengthDp; y < -dashDp; y += 1.5 * dashDp)
-          canvas.drawRect({ x: -width / 2, y, width, height: dashDp }, paint);
-      }),
+          canvas.drawRect(strip(widthDp, y, dashDp), paint);
+      });
+    },
   };
 }
 
@@ -93,7 +101,7 @@ export function createTextDrawings(typeface: SkTypeface | undefined) {
   function fontOf(sizeDp: number): SkFont {
     let font = fonts.get(sizeDp);
     if (!font) {
-      fonts.set(sizeDp, (font = typeface ? Skia.Font(typeface, sizeDp) : Skia.Font()));
+      fonts.set(sizeDp, (font = Skia.Font(typeface, sizeDp)));
       font.setLinearMetrics(true);
     }
     return font;
