@@ -53,8 +53,8 @@ const ALONG_LINE = Math.cos(20 * RADIANS_PER_DEGREE);
 /** A leader may be longer than the shortest by these. The last clears a symbol on the shortest. */
 const LONGER_BY_DP = [0, 20, 46];
 export const MOST_PUSHED_OUT_DP = 60;
-/** A fan that insists moves outward by these until all of it fits. */
-const PUSHED_OUT_DP = [0, 25, MOST_PUSHED_OUT_DP];
+/** A fan that insists is tried again, further out by each of these, until all of it fits. */
+const PUSHED_OUT_DP = [0, 0, 0, 0, 25, 25, MOST_PUSHED_OUT_DP];
 /** More than this stand in two rows. */
 const MOST_IN_ONE_ROW = 5;
 
@@ -177,14 +177,15 @@ export function layOutFan(request: FanRequest): Fan | undefined {
 
   let best = fill(request, countSpot, 0);
   if (!request.insists && best.figures.length < members.length * LEAST_SHARE) return undefined;
+  let last = best;
+  const others = members.slice(1);
   for (const pushedOutDp of request.insists ? PUSHED_OUT_DP : [0]) {
     if (best.figures.length === members.length) break;
-    // Those that were left out choose first, but for the one that leads.
-    const isPlaced = ({ pin }: { pin: Pin }) =>
-      Number(best.figures.some((figure) => figure.pin === pin));
-    const reordered = [members[0]!, ...members.slice(1).sort((a, b) => isPlaced(a) - isPlaced(b))];
-    const fan = fill({ ...request, members: reordered }, countSpot, pushedOutDp);
-    if (fan.figures.length > best.figures.length) best = fan;
+    // Those that were left out go to the front, behind the one that leads.
+    const placed = new Set(last.figures.map(({ pin }) => pin));
+    others.sort((a, b) => Number(placed.has(a.pin)) - Number(placed.has(b.pin)));
+    last = fill({ ...request, members: [members[0]!, ...others] }, countSpot, pushedOutDp);
+    if (last.figures.length > best.figures.length) best = last;
   }
   return best;
 }
