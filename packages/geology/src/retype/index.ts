@@ -76,6 +76,26 @@ export function notesWith(notes: string, values: readonly LabelledValue[]): stri
   return lines.filter(Boolean).join("\n") || undefined;
 }
 
+/** Gives each custom value the slot that `slotFor` names. One with none joins `displaced` in the notes. */
+export function withCustomValuesMoved(
+  record: OutcropRecord,
+  from: RecordType,
+  slotFor: (text: string, slot: FieldSlot) => FieldSlot | undefined,
+  displaced: readonly LabelledValue[],
+): OutcropRecord {
+  const moved = { ...record };
+  const forNotes = [...displaced];
+  for (const slot of FIELD_SLOTS) delete moved[customKeyOf(slot)];
+  for (const slot of FIELD_SLOTS) {
+    const text = record[customKeyOf(slot)];
+    if (text === undefined) continue;
+    const newSlot = slotFor(text, slot);
+    if (newSlot && !(customKeyOf(newSlot) in moved)) moved[customKeyOf(newSlot)] = text;
+    else forNotes.push({ label: slotLabelOf(from, slot), text });
+  }
+  return { ...moved, notes: notesWith(record.notes ?? "", forNotes) };
+}
+
 export function retypedRecord(
   record: OutcropRecord,
   from: RecordType,
@@ -88,16 +108,8 @@ export function retypedRecord(
   const retyped = { ...record, typeId: to.id };
   for (const key of VALUE_KEYS) if (!keptKeys.includes(key)) delete retyped[key];
   if (!hasDirection(retyped)) delete retyped.declinationDeg;
-
-  for (const slot of FIELD_SLOTS) delete retyped[customKeyOf(slot)];
-  for (const slot of FIELD_SLOTS) {
-    const text = record[customKeyOf(slot)];
-    if (text === undefined) continue;
-    const newSlot = matchingSlot(text, slot, from, to);
-    if (newSlot) retyped[customKeyOf(newSlot)] = text;
-    else displaced.push({ label: slotLabelOf(from, slot), text });
-  }
-  return { ...retyped, notes: notesWith(record.notes ?? "", displaced) };
+  const slotFor = (text: string, slot: FieldSlot) => matchingSlot(text, slot, from, to);
+  return withCustomValuesMoved(retyped, from, slotFor, displaced);
 }
 
 /** Whether a compass was read for it. A horizontal plane has no direction. */
