@@ -70,11 +70,16 @@ export function countSvg(count: { text: string; widthDp: number; heightDp: numbe
 
 /** Its ends may be in any unit, of which a dp is `dpLength`. */
 export function leaderSvg(from: Point, to: Point, dpLength: number): Markup {
-  const dash = LEADER.dashDp * dpLength;
-  return element("path", {
-    d: `M${numbers(from.x, from.y)}L${numbers(to.x, to.y)}`,
-    stroke: LEADER.color,
-    "stroke-width": LEADER.widthDp * dpLength,
-    "stroke-dasharray": numbers(dash, dash / 2),
+  const { color, widthDp, dashDp, underlay } = LEADER;
+  const d = `M${numbers(from.x, from.y)}L${numbers(to.x, to.y)}`;
+  const line = (stroke: string, lineDp: number) => ({
+    d,
+    stroke,
+    "stroke-width": lineDp * dpLength,
   });
+  const dash = dashDp * dpLength;
+  return element("g", {}, [
+    element("path", { ...line(underlay.color, underlay.widthDp), opacity: underlay.opacity }),
+    element("path", { ...line(color, widthDp), "stroke-dasharray": numbers(dash, dash / 2) }),
+  ]);
 }
