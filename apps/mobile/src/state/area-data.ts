@@ -21,6 +21,7 @@ import {
   type SymbolVariants,
   type Timeline,
 } from "@outcrop/geology";
+import { gridCellOf } from "@outcrop/geology/nearby";
 
 /** Past this many changes at once, starting afresh is quicker than making them one by one. */
 const MOST_SINGLE_CHANGES = 100;
@@ -34,6 +35,8 @@ export interface AreaData {
   readonly recordsById: RecordIndex<string>;
   /** By `nameKey`. */
   readonly recordsByName: RecordIndex<string>;
+  /** By `gridCellOf`. */
+  readonly recordsByCell: RecordIndex<number>;
   readonly filter: RecordFilter;
   /** The records that pass the filter, how many of them each formation has, and their symbols. */
   readonly shown: Timeline;
@@ -81,6 +84,7 @@ function indexedRecords(stored: readonly OutcropRecord[], filter: RecordFilter) 
     stations: stationsOf(records),
     recordsById: indexRecords(records, ({ id }) => id),
     recordsByName: indexRecords(records, ({ name }) => nameKey(name)),
+    recordsByCell: indexRecords(records, gridCellOf),
     lastEntered: stored.reduce(laterEntered, undefined),
     ...narrowed(records, filter),
   };
@@ -124,6 +128,7 @@ function withRecordChange(
     stations: data.stations.replacing(before, after),
     recordsById: data.recordsById.replacing(before, after),
     recordsByName: data.recordsByName.replacing(before, after),
+    recordsByCell: data.recordsByCell.replacing(before, after),
     shown: isFiltering(data.filter)
       ? timelineReplacing(data.shown, leaving[0], arriving[0])
       : records,
