@@ -48,8 +48,9 @@ export interface FanRequest {
 const LEAST_SHARE = 0.55;
 const BETWEEN_FIGURES_DP = 5;
 const LEADER_WIDTH_DP = 2;
+const CORE_OUTLINE = discOutline(8);
 /** A leader any closer to a strike line or an arrow would look like more of it. */
-const ALONG_LINE = Math.cos(20 * RADIANS_PER_DEGREE);
+const ALONG_LINE = Math.cos(14 * RADIANS_PER_DEGREE);
 /** A leader may be longer than the shortest by these. The last clears a symbol on the shortest. */
 const LONGER_BY_DP = [0, 20, 46];
 export const MOST_PUSHED_OUT_DP = 60;
@@ -65,6 +66,11 @@ export function leaderLengthOf(memberCount: number): number {
 
 export function longestLeaderOf(memberCount: number): number {
   return leaderLengthOf(memberCount) + LONGER_BY_DP.at(-1)!;
+}
+
+/** How far out a fan of so many usually reaches. */
+export function fanRadiusOf(memberCount: number): number {
+  return (memberCount > MOST_IN_ONE_ROW ? longestLeaderOf : leaderLengthOf)(memberCount) + 30;
 }
 
 /** Leaders may also run halfway between the outlines' directions. */
@@ -129,10 +135,11 @@ function slotsRound(hub: Figure, memberCount: number, pushedOutDp: number) {
 
 /** Gives each slot in turn to the first waiting member that fits there. */
 function fill(
-  { hub, members, isFree }: FanRequest,
+  { hub, members, isFree, insists }: FanRequest,
   countSpot: Footprint | undefined,
   pushedOutDp: number,
 ): Fan {
+  const mostRefusals = insists ? Infinity : 3;
   const waiting = [...members];
   const figures: Figure[] = [];
   const solids: Footprint[] = countSpot ? [countSpot] : [];
@@ -150,13 +157,17 @@ function fill(
     }
     const x = hub.x + right * length;
     const y = hub.y + down * length;
+    // Most slots that fail do so for every member, and this finds that out at once.
+    const core = { x, y, outline: CORE_OUTLINE };
+    if (firstTouching(core, solids) || !isFree(core)) continue;
+    let refusals = 0;
     const fitting = waiting.findIndex((member) => {
+      if (refusals === mostRefusals || !canLeave(member, -right, -down)) return false;
       const spot = { x, y, outline: member.outline };
-      if (firstTouching(spot, solids, BETWEEN_FIGURES_DP) || !canLeave(member, -right, -down))
+      refusals++;
+      if (firstTouching(spot, solids, BETWEEN_FIGURES_DP) || firstTouching(spot, leaders))
         return false;
-      return (
-        isFree(spot) && !touches(spot, hub, BETWEEN_FIGURES_DP) && !firstTouching(spot, leaders)
-      );
+      return !touches(spot, hub, BETWEEN_FIGURES_DP) && isFree(spot);
     });
     if (fitting < 0) continue;
     const figure = { ...waiting.splice(fitting, 1)[0]!, x, y };
@@ -197,8 +208,7 @@ export function layOutFan(request: FanRequest): Fan | undefined {
 export function clearingOf(hub: Figure, memberCount: number): Footprint {
   if (memberCount === 0) return hub;
   const behind = Math.max(12, 52 - 8 * memberCount);
-  const lengthOf = memberCount > MOST_IN_ONE_ROW ? longestLeaderOf : leaderLengthOf;
-  const disc = discOutline(lengthOf(memberCount) + 30 - behind);
+  const disc = discOutline(fanRadiusOf(memberCount) - behind);
   const back = backOf(hub);
   const reach = hub.outline.reach.map((own, step) => {
     const toward = RIGHT[step]! * RIGHT[back]! + DOWN[step]! * DOWN[back]!;

@@ -1,8 +1,9 @@
 /* Which hidden records fan out, and from which symbol. */
-import { metresPerDp, worldSizeDp, type Point } from "../camera";
+import { metresPerDp, worldSizeDp } from "../camera";
 import { countCaption } from "./caption-sizes";
 import {
   clearingOf,
+  fanRadiusOf,
   layOutFan,
   leaderLengthOf,
   longestLeaderOf,
@@ -31,9 +32,8 @@ import { remembered } from "./remembered";
 const OUTCROP_M = 10;
 /** Zoomed far in, a record further off than this is not hidden by the hub, but by something else. */
 const OUTCROP_DP = 44;
-/** A symbol with more neighbours than this within a short leader's reach is in a crowd. */
+/** A symbol with more neighbours than this where its fan would be is in a crowd. */
 const MOST_NEIGHBOURS = 3;
-const NEIGHBOUR_DP = 76;
 /** Records this close to a symbol seem to lie at its place. */
 const SAME_SPOT_DP = 8;
 
@@ -73,9 +73,10 @@ function staysOnOwnSide(hub: Cell, rival: Cell, share: number): (part: Footprint
     hub.pin.priority > rival.pin.priority
       ? directionOf(right, down)
       : (directionOf(-right, -down) + DIRECTIONS / 2) % DIRECTIONS;
-  const along = ({ x, y }: Point) => (x - hub.x) * RIGHT[step]! + (y - hub.y) * DOWN[step]!;
-  const limit = share * along(rival) - 1;
-  return (part) => along(part) + part.outline.reach[step]! <= limit;
+  const [towardX, towardY] = [RIGHT[step]!, DOWN[step]!];
+  const limit = share * (right * towardX + down * towardY) - 1;
+  return ({ x, y, outline }) =>
+    (x - hub.x) * towardX + (y - hub.y) * towardY + outline.reach[step]! <= limit;
 }
 
 /** Gives each symbol's fan. */
@@ -93,20 +94,23 @@ export function createFans(ground: Ground): (hub: Cell) => Fan | null {
     return !others.some((other) => isWithinDp(other, point, distance + 0.01));
   }
 
+  const isCrowded = (hub: Cell, memberCount: number) =>
+    symbolsNear(hub, fanRadiusOf(memberCount)).length > 1 + MOST_NEIGHBOURS;
+
   const membersOf = remembered((hub: Cell): readonly Pin[] => {
-    if (ground.blocksNear(hub, 0)[0]?.isDense) return [];
+    if (ground.blocksNear(hub, 0)[0]?.isDense || isCrowded(hub, 1)) return [];
     const others = symbolsNear(hub, 2 * OUTCROP_DP + 1).filter((other) => other !== hub);
-    if (others.filter((other) => isWithinDp(other, hub, NEIGHBOUR_DP)).length > MOST_NEIGHBOURS)
-      return [];
     const outcropDp = outcropDpAt(hub.pin, scale);
     const searchDp = Math.max(outcropDp, SAME_SPOT_DP);
     const found = highestRound(ground, hub, searchDp, MOST_FANNED + 1, (pin) =>
       isMember(pin, hub, others),
     );
-    if (outcropDp === searchDp) return found.slice(0, MOST_FANNED);
     // From far out one spot may be many outcrops, and then a count says more than a few of them.
-    const isOneOutcrop = found.every((pin) => isWithinDp(pointOf(pin, hub), hub, outcropDp));
-    return isOneOutcrop && found.length <= MOST_FANNED ? found : [];
+    const isOneOutcrop =
+      outcropDp === searchDp ||
+      (found.length <= MOST_FANNED &&
+        found.every((pin) => isWithinDp(pointOf(pin, hub), hub, outcropDp)));
+    return isOneOutcrop && !isCrowded(hub, found.length) ? found.slice(0, MOST_FANNED) : [];
   });
 
   return remembered((hub: Cell): Fan | null => {
@@ -114,12 +118,14 @@ export function createFans(ground: Ground): (hub: Cell) => Fan | null {
     if (members.length === 0) return null;
     const reachOf = (cell: Cell) => longestLeaderOf(membersOf(cell).length) + SYMBOL_REACH_DP;
     const sizeOf = (cell: Cell) => leaderLengthOf(membersOf(cell).length);
+    const distanceTo = ({ x, y }: Cell) => Math.hypot(x - hub.x, y - hub.y);
     const reach = reachOf(hub);
     const others = symbolsNear(hub, reach + FAN_REACH_DP).filter((other) => other !== hub);
     const borders = others
       .filter(
         (other) => membersOf(other).length > 0 && isWithinDp(other, hub, reach + reachOf(other)),
       )
+      .sort((a, b) => distanceTo(a) - distanceTo(b))
       .map((rival) => staysOnOwnSide(hub, rival, sizeOf(hub) / (sizeOf(hub) + sizeOf(rival))));
     const obstacles = [
       ...reserved,
@@ -129,7 +135,7 @@ export function createFans(ground: Ground): (hub: Cell) => Fan | null {
         .flatMap(({ x, y, isDense }) => (isDense ? { x, y, outline: blockOutline } : [])),
     ];
     const isFree = (part: Footprint) =>
-      !firstTouching(part, obstacles, 3) && borders.every((allows) => allows(part));
+      borders.every((allows) => allows(part)) && !firstTouching(part, obstacles, 3);
     return layOutFan({ ...requestOf(ground, hub, members), isFree }) ?? null;
   });
 }

@@ -178,16 +178,16 @@ export function zoomsOutFrom(scene: SymbolScene, camera: Camera, isZooming: bool
   return isZooming && (scene.isZoomingOut || camera.zoom < scene.camera.zoom - UNNOTICED_LEVELS);
 }
 
-export function isOutOfDate(
-  scene: SymbolScene,
-  camera: Camera,
-  viewport: Viewport,
-  isZooming: boolean,
-): boolean {
+/** Never true of the camera that a scene was made for, or new scenes would have no end. */
+export function isOutOfDate(scene: SymbolScene, camera: Camera, isZooming: boolean): boolean {
   "worklet";
+  const viewport = {
+    width: scene.size.width - 2 * MARGIN_DP,
+    height: scene.size.height - 2 * MARGIN_DP,
+  };
   const levelsIn = camera.zoom - scene.camera.zoom;
   if (zoomsOutFrom(scene, camera, isZooming) !== scene.isZoomingOut) return true;
-  if (isZooming ? levelsIn > MOST_LEVELS_IN : levelsIn !== 0) return true;
+  if (isZooming ? levelsIn > MOST_LEVELS_IN : Math.abs(levelsIn) > 0) return true;
   const { x, y, ratio } = projectionOf(scene, camera, viewport);
   const right = x + scene.size.width * ratio - viewport.width;
   const bottom = y + scene.size.height * ratio - viewport.height;

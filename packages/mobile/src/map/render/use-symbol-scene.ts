@@ -148,7 +148,7 @@ export function useSymbolScene(symbols: MapSymbols, camera: MapCamera, viewport:
     () => {
       const shown = scene.get();
       const isZooming = live.get().zoom !== restingZoom.get();
-      return shown && isOutOfDate(shown, live.get(), viewport, isZooming) ? shown : undefined;
+      return shown && isOutOfDate(shown, live.get(), isZooming) ? shown : undefined;
     },
     (outOfDate, before) => {
       if (outOfDate && outOfDate !== before) scheduleOnRN(refresh);

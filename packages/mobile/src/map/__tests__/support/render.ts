@@ -51,7 +51,7 @@ export function mapOf(
   const memory = { pool: [] };
   let scene;
   return (camera, { isZooming = false, tiles = [] } = {}) => {
-    if (!scene || isOutOfDate(scene, camera, viewport, isZooming))
+    if (!scene || isOutOfDate(scene, camera, isZooming))
       scene = sceneOf(layout, contents, camera, !!scene && zoomsOutFrom(scene, camera, isZooming));
     const size = { width: width * DENSITY, height: height * DENSITY };
     const surface = Skia.Surface.Make(size.width, size.height);
