@@ -71,6 +71,13 @@ test.each([
   expect(tap(specks[0])).toHaveLength(count);
 });
 
+test("a station at the edge of a mapped area fans out over the empty ground", () => {
+  const toTheNorth = [at(-42, 8), at(-22, 42), at(22, 42), at(42, 8)];
+  const placement = place(numbered([at(0, 0), ...joints(2), ...toTheNorth]), 17);
+  expect(placement.symbols).toHaveLength(7);
+  expect(fannedOf(placement).map(({ y }) => y > 400)).toEqual([true, true]);
+});
+
 test("a tap finds a fanned symbol by its number or its name, and nothing on bare ground", () => {
   const placement = place(numbered([at(0, 0), ...joints(2)]), 17, { showsNames: true });
   const { x, y, geometry, record } = fannedOf(placement)[0];

@@ -32,8 +32,9 @@ import { remembered } from "./remembered";
 const OUTCROP_M = 10;
 /** Zoomed far in, a record further off than this is not hidden by the hub, but by something else. */
 const OUTCROP_DP = 44;
-/** A symbol with more neighbours than this where its fan would be is in a crowd. */
+/** No fan is tried among more neighbours than this, unless they leave 135° open. */
 const MOST_NEIGHBOURS = 3;
+const OPEN_SIDE_STEPS = 9;
 /** Records this close to a symbol seem to lie at its place. */
 const SAME_SPOT_DP = 8;
 
@@ -94,8 +95,16 @@ export function createFans(ground: Ground): (hub: Cell) => Fan | null {
     return !others.some((other) => isWithinDp(other, point, distance + 0.01));
   }
 
-  const isCrowded = (hub: Cell, memberCount: number) =>
-    symbolsNear(hub, fanRadiusOf(memberCount)).length > 1 + MOST_NEIGHBOURS;
+  function isCrowded(hub: Cell, memberCount: number): boolean {
+    const neighbours = symbolsNear(hub, fanRadiusOf(memberCount)).filter((other) => other !== hub);
+    if (neighbours.length <= MOST_NEIGHBOURS) return false;
+    const steps = neighbours
+      .map(({ x, y }) => directionOf(x - hub.x, y - hub.y))
+      .sort((a, b) => a - b);
+    return steps.every(
+      (step, at) => (steps[at + 1] ?? steps[0]! + DIRECTIONS) - step < OPEN_SIDE_STEPS,
+    );
+  }
 
   const membersOf = remembered((hub: Cell): readonly Pin[] => {
     if (ground.blocksNear(hub, 0)[0]?.isDense || isCrowded(hub, 1)) return [];
