@@ -1,7 +1,8 @@
 /* What was seen on a day's walk round the dome. */
 import type { Measurement } from "../attributes";
+import { distanceM } from "../distance";
 import type { BuiltInKind } from "../entities";
-import { beddingAt, type DomePlace } from "./dome";
+import { beddingAt, latLonOnDome, type DomePlace } from "./dome";
 
 export const SAMPLE_SYMBOLS = ["cleavage", "hinge", "sample"] as const;
 
@@ -39,12 +40,8 @@ function bedsRound(ring: number, count: number, details?: Measurement): Stop[] {
   );
 }
 
-export const STOPS: readonly Stop[] = [
+const SIGHTS = [
   stop(0, 0, { type: "bedding", notes: "Flat-lying at the crest." }),
-  ...bedsRound(0.75, 5, { wayUp: "upright" }),
-  ...bedsRound(1.6, 9),
-  ...bedsRound(2.55, 12),
-  ...bedsRound(3.5, 13),
   stop(
     3.95,
     131,
@@ -75,4 +72,26 @@ export const STOPS: readonly Stop[] = [
   stop(2.1, 108, plane("joint", 84, 240)),
   stop(1.2, 350, { type: "other", notes: "Spring at the foot of the mudstone." }),
   stop(3.1, 198, { type: "sample", notes: "Oyster bed." }),
-].sort((a, b) => a.roundDeg - b.roundDeg);
+];
+
+/** Beds outrank the rest on the map, so they keep this far off, and twice as far from a station. */
+const ROOM_M = 200;
+
+function leavesRoom(bed: Stop): boolean {
+  return SIGHTS.every(
+    (sight) =>
+      distanceM(latLonOnDome(bed), latLonOnDome(sight)) >
+      ROOM_M * Math.min(2, sight.observations.length),
+  );
+}
+
+const BEDS = [
+  ...bedsRound(0.95, 4, { wayUp: "upright" }),
+  ...bedsRound(1.5, 7),
+  ...bedsRound(2.6, 10),
+  ...bedsRound(3.6, 14),
+];
+
+export const STOPS: readonly Stop[] = [...SIGHTS, ...BEDS.filter(leavesRoom)].sort(
+  (a, b) => a.roundDeg - b.roundDeg,
+);
