@@ -25,6 +25,8 @@ export interface TypeDescription {
   readonly formationRoles: readonly [FormationRole, ...FormationRole[]];
   /** The formation probably changes across it. */
   readonly isBoundary?: boolean;
+  /** Its planes come in sets that cross, so a girdle of their poles is no sign of a fold. */
+  readonly isFracture?: boolean;
   /** Where symbols crowd, the higher rank gets the room. */
   readonly rank: number;
 }
@@ -46,6 +48,7 @@ const BUILT_IN_DESCRIPTIONS: Readonly<Record<BuiltInKind, TypeDescription>> = {
     symbol: "fault",
     details: ["sense", "rake", "certainty"],
     isBoundary: true,
+    isFracture: true,
     rank: 4,
   },
   contact: {
@@ -56,7 +59,7 @@ const BUILT_IN_DESCRIPTIONS: Readonly<Record<BuiltInKind, TypeDescription>> = {
     isBoundary: true,
     rank: 3,
   },
-  joint: { ...PLANE, symbol: "joint", rank: 1 },
+  joint: { ...PLANE, symbol: "joint", isFracture: true, rank: 1 },
   other: { ...POINT, symbol: "dot", optionalAngles: PLANE_ANGLES, rank: 0 },
 };
 
@@ -70,7 +73,7 @@ export const CUSTOM_SYMBOLS: {
   lettered: { ...PLANE, symbol: "lettered", name: "Lettered plane" },
   cleavage: { ...PLANE, symbol: "cleavage", name: "Cleavage" },
   foliation: { ...PLANE, symbol: "foliation", name: "Foliation" },
-  vein: { ...PLANE, symbol: "vein", name: "Vein" },
+  vein: { ...PLANE, symbol: "vein", isFracture: true, name: "Vein" },
   lineation: { ...LINE, symbol: "lineation", name: "Lineation" },
   hinge: { ...LINE, symbol: "hinge", name: "Fold hinge" },
   sample: { ...POINT, symbol: "sample", name: "Sample" },

@@ -39,8 +39,11 @@ export function planeWithPole(pole: UnitVector): Plane {
   return { dipAmount: roundToTenth(90 - plunge), dipDirection: wrapAzimuth(trend + 180) };
 }
 
+export function cosineBetweenAxes(a: UnitVector, b: UnitVector): number {
+  return Math.abs(a.east * b.east + a.north * b.north + a.down * b.down);
+}
+
 /** In degrees, 0 to 90. */
 export function angleBetweenAxes(a: UnitVector, b: UnitVector): number {
-  const cosine = Math.abs(a.east * b.east + a.north * b.north + a.down * b.down);
-  return Math.acos(Math.min(1, cosine)) / RADIANS_PER_DEGREE;
+  return Math.acos(Math.min(1, cosineBetweenAxes(a, b))) / RADIANS_PER_DEGREE;
 }

@@ -7,7 +7,7 @@
  */
 import { EigenvalueDecomposition } from "ml-matrix";
 import { RADIANS_PER_DEGREE } from "../distance";
-import type { UnitVector } from "./directions";
+import { cosineBetweenAxes, type UnitVector } from "./directions";
 
 /** `spreadDeg` is how far a typical axis lies from the mean, or from the girdle. */
 export type AxisFit =
@@ -25,6 +25,7 @@ const WIDEST_CLUSTER_DEG = 30;
 const SHORTEST_GIRDLE_DEG = 12;
 const WIDEST_GIRDLE_DEG = 20;
 const LUCK = 0.05;
+const STRAYS = 0.05;
 
 function orientationMatrixOf(axes: readonly UnitVector[]): number[][] {
   let [ee, nn, dd, en, ed, nd] = [0, 0, 0, 0, 0, 0];
@@ -52,33 +53,51 @@ function chanceOfElongation(along: number, across: number, count: number): numbe
   return ((4 * along * across) / (along + across) ** 2) ** ((count - 2) / 2);
 }
 
-function isGirdle(along: number, across: number, count: number): boolean {
-  return (
-    count >= ENOUGH &&
-    spreadOf(along) >= Math.max(SHORTEST_GIRDLE_DEG, 2 * spreadOf(across)) &&
-    spreadOf(across) <= WIDEST_GIRDLE_DEG &&
-    chanceOfElongation(along, across, count) < LUCK
-  );
-}
-
-export function fitAxes(axes: readonly UnitVector[]): AxisFit {
-  if (axes.length < FEWEST) return { pattern: "too-few" };
+function principalAxesOf(axes: readonly UnitVector[]) {
   const { realEigenvalues, eigenvectorMatrix } = new EigenvalueDecomposition(
     orientationMatrixOf(axes),
     { assumeSymmetric: true },
   );
-  // They come least first, and rounding can leave one just below zero.
-  const [least = 0, middle = 0] = realEigenvalues.map(Math.abs);
   function eigenvector(column: number): UnitVector {
     const [east = 0, north = 0, down = 0] = eigenvectorMatrix.getColumn(column);
     return { east, north, down };
   }
+  // They come least first, and rounding can leave one just below zero.
+  const [across = 0, along = 0] = realEigenvalues.map(Math.abs);
+  return { mean: eigenvector(2), girdlePole: eigenvector(0), along, across };
+}
 
-  if (isGirdle(middle, least, axes.length))
-    return { pattern: "girdle", axis: eigenvector(0), spreadDeg: spreadOf(least) };
-  const spreadDeg = spreadOf(least + middle);
+/** Leaves out the few that lie furthest from the mean, at least one unless it has an equal. */
+function withoutStrays(axes: readonly UnitVector[], mean: UnitVector): UnitVector[] {
+  const cosines = axes.map((axis) => cosineBetweenAxes(axis, mean));
+  const limit = new Float64Array(cosines).sort()[Math.ceil(STRAYS * axes.length)] ?? 0;
+  return axes.filter((_, index) => cosines[index]! >= limit);
+}
+
+function isGirdle(
+  axes: readonly UnitVector[],
+  { mean, along, across }: ReturnType<typeof principalAxesOf>,
+): boolean {
+  const isDrawnOut =
+    axes.length >= ENOUGH &&
+    spreadOf(along) >= Math.max(SHORTEST_GIRDLE_DEG, 2 * spreadOf(across)) &&
+    spreadOf(across) <= WIDEST_GIRDLE_DEG &&
+    chanceOfElongation(along, across, axes.length) < LUCK;
+  if (!isDrawnOut) return false;
+  // A cluster and one blunder lie on a great circle too.
+  const rest = principalAxesOf(withoutStrays(axes, mean));
+  return spreadOf(rest.along) >= Math.max(SHORTEST_GIRDLE_DEG * 0.75, 2 * spreadOf(rest.across));
+}
+
+export function fitAxes(axes: readonly UnitVector[]): AxisFit {
+  if (axes.length < FEWEST) return { pattern: "too-few" };
+  const principal = principalAxesOf(axes);
+  const { mean, girdlePole, along, across } = principal;
+  if (isGirdle(axes, principal))
+    return { pattern: "girdle", axis: girdlePole, spreadDeg: spreadOf(across) };
+  const spreadDeg = spreadOf(along + across);
   const isFew = axes.length < ENOUGH;
   if (spreadDeg <= WIDEST_CLUSTER_DEG / (isFew ? 2 : 1))
-    return { pattern: "cluster", axis: eigenvector(2), spreadDeg };
+    return { pattern: "cluster", axis: mean, spreadDeg };
   return { pattern: isFew ? "too-few" : "scattered" };
 }

@@ -1,5 +1,5 @@
 /* The marks that tell one series of the net from another, as SVG paths in dp. */
-import type { BuiltInKind, RecordType } from "@outcrop/geology";
+import { describeType, type BuiltInKind, type RecordType } from "@outcrop/geology";
 import type { NetPlace, NetSeries } from "@outcrop/geology/stereonet";
 
 type Corner = readonly [x: number, y: number];
@@ -43,8 +43,8 @@ const OTHER_LINE_MARK = stepsOf(turnedEighth(corners(8, 6.6, 2.4)));
 
 export function netMarkOf({ type, plots }: NetSeries, types: readonly RecordType[]): string {
   if (plots === "slip lines") return SLIP_MARK;
-  if (type.kind !== "custom")
-    return plots === "lines" ? OTHER_LINE_MARK : BUILT_IN_MARKS[type.kind];
+  if (plots === "lines" && describeType(type).shape !== "line") return OTHER_LINE_MARK;
+  if (type.kind !== "custom") return BUILT_IN_MARKS[type.kind];
   const place = types.filter(({ builtIn }) => !builtIn).findIndex(({ id }) => id === type.id);
   return CUSTOM_MARKS[place] ?? BUILT_IN_MARKS.other;
 }

@@ -1,5 +1,11 @@
 /* What the net says of one series, in words. Its figures are whole degrees: a fit is no finer. */
-import { formatLine, formatPlane, wrapAzimuth, type Notation } from "@outcrop/geology";
+import {
+  describeType,
+  formatLine,
+  formatPlane,
+  wrapAzimuth,
+  type Notation,
+} from "@outcrop/geology";
 import {
   lineAlong,
   planeWithPole,
@@ -19,7 +25,9 @@ export const NO_FIT_REASONS = {
 } as const;
 
 export function seriesNameOf({ type, plots }: NetSeries): string {
-  return plots === "poles" || !type.builtIn ? type.name : `${type.name} ${plots}`;
+  return plots === "poles" || describeType(type).shape === "line"
+    ? type.name
+    : `${type.name} ${plots}`;
 }
 
 function planeText(pole: UnitVector, notation: Notation): string {
@@ -38,7 +46,11 @@ function lineText(axis: UnitVector, notation: Notation): string {
   );
 }
 
-export function netFiguresOf(fit: AxisFit, { plots }: NetSeries, notation: Notation): NetFigure[] {
+export function netFiguresOf(
+  fit: AxisFit,
+  { type, plots }: NetSeries,
+  notation: Notation,
+): NetFigure[] {
   if (!("axis" in fit)) return [];
   const [plane, line] = [planeText(fit.axis, notation), lineText(fit.axis, notation)];
   const spread = { label: "Spread", value: `±${Math.round(fit.spreadDeg)}°` };
@@ -49,5 +61,9 @@ export function netFiguresOf(fit: AxisFit, { plots }: NetSeries, notation: Notat
   }
   return fit.pattern === "cluster"
     ? [{ label: "Mean plane", value: plane }, spread]
-    : [{ label: "Fold axis", value: line }, { label: "Best-fit circle", value: plane }, spread];
+    : [
+        { label: describeType(type).isFracture ? "Intersection" : "Fold axis", value: line },
+        { label: "Best-fit circle", value: plane },
+        spread,
+      ];
 }

@@ -48,6 +48,11 @@ test.each([
   ["two readings on each limb", "000/40 002/42 180/40 182/38", "too-few"],
   ["the same reading five times", "030/30 030/30 030/30 030/30 030/30", "cluster"],
   ["one limb whose dip varies a little", "030/24 030/27 030/30 030/33 030/36 030/39", "cluster"],
+  [
+    "one limb, and a wrong end of the needle",
+    "030/30 034/27 026/33 031/35 024/26 036/31 029/28 210/30",
+    "cluster",
+  ],
   ["three joint sets", "000/90 002/88 090/90 092/87 000/2 090/3", "scattered"],
   ["a steep dome", "000/50 060/50 120/50 180/50 240/50 300/50", "scattered"],
 ])("%s: %s are %s", (_, readings, pattern) => {
