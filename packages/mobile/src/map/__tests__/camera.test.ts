@@ -105,6 +105,18 @@ test.each([
   expect(isUncovered(place, camera, CONTROLLED)).toBe(showsWhole);
 });
 
+test.each([
+  [60, 196],
+  [140, 156],
+])("a fan with leaders of %p is kept as clear of a panel as there is room for", (leaderDp, y) => {
+  const screen = {
+    viewport: SCREEN,
+    covered: [{ x: 0, y: 300, width: 800, height: 500 }],
+    leaderDp,
+  };
+  expect(screenPointOf(OUTCROP, framePlace(OUTCROP, { zoom: 15 }, screen)).y).toBeCloseTo(y);
+});
+
 test("a view across the 180° meridian holds both sides of it, and not Greenwich", () => {
   // At zoom 10, 400 dp is 0.55°.
   const bounds = visibleBounds({ x: 1, y: 0.5, zoom: 10 }, SCREEN);

@@ -17,6 +17,8 @@ export interface Rect extends Point, Viewport {}
 export interface MapWindow {
   readonly viewport: Viewport;
   readonly covered: readonly Rect[];
+  /** The leaders of a fan at the place, which get room too, as far as there is any. */
+  readonly leaderDp?: number;
 }
 
 export const WHOLE_WORLD: Camera = { x: 0.5, y: 0.45, zoom: 2.5 };
@@ -26,6 +28,8 @@ const OUTCROP_ZOOM = 17;
 const MAPPING_AREA_ZOOM = 13;
 /** Room for a symbol and its number. */
 const CLEARANCE_DP = 44;
+
+const hasArea = ({ width, height }: Viewport) => width > 0 && height > 0;
 
 function grown({ x, y, width, height }: Rect, byDp: number): Rect {
   return { x: x - byDp, y: y - byDp, width: width + 2 * byDp, height: height + 2 * byDp };
@@ -50,20 +54,24 @@ function partsBeside(free: Rect, cover: Rect): Rect[] {
     { ...free, y: bottom, height: free.y + free.height - bottom },
   ];
   const isMissed = parts.some(({ width, height }) => width >= free.width && height >= free.height);
-  return isMissed ? [free] : parts.filter(({ width, height }) => width > 0 && height > 0);
+  return isMissed ? [free] : parts.filter(hasArea);
 }
 
 /** The largest rectangles in which a symbol shows whole, or the whole map if there are none. */
-function freeRectsOf({ viewport, covered }: MapWindow): Rect[] {
+function freeRectsOf({ viewport, covered, leaderDp = 0 }: MapWindow): Rect[] {
+  const clearanceDp = CLEARANCE_DP + leaderDp;
   const whole = { x: 0, y: 0, ...viewport };
-  let free = [grown(whole, -CLEARANCE_DP)];
-  for (const cover of covered.filter(({ width, height }) => width > 0 && height > 0)) {
-    const parts = free.flatMap((rect) => partsBeside(rect, grown(cover, CLEARANCE_DP)));
+  let free = [grown(whole, -clearanceDp)].filter(hasArea);
+  for (const cover of covered.filter(hasArea)) {
+    const parts = free.flatMap((rect) => partsBeside(rect, grown(cover, clearanceDp)));
     free = parts
       .sort((a, b) => b.width * b.height - a.width * a.height)
       .filter((part, index) => !parts.slice(0, index).some((larger) => contains(larger, part)));
   }
-  return free.length > 0 ? free : [whole];
+  if (free.length > 0) return free;
+  return leaderDp > 0
+    ? freeRectsOf({ viewport, covered, leaderDp: Math.max(0, leaderDp - 20) })
+    : [whole];
 }
 
 /** Puts a box of the world as near to the middle of the map as the best free rectangle allows. */

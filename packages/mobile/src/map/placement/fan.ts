@@ -2,7 +2,9 @@
 import {
   LABEL_STYLE,
   RADIANS_PER_DEGREE,
+  SYMBOL_SCALES,
   type SymbolLabel,
+  type SymbolSize,
   type TurnedGlyph,
 } from "@outcrop/geology";
 import {
@@ -68,9 +70,18 @@ export function longestLeaderOf(memberCount: number): number {
   return leaderLengthOf(memberCount) + LONGER_BY_DP.at(-1)!;
 }
 
+function usualLeaderOf(memberCount: number): number {
+  return (memberCount > MOST_IN_ONE_ROW ? longestLeaderOf : leaderLengthOf)(memberCount);
+}
+
+/** How far from a station of so many records the symbols of its open fan usually stand. */
+export function stationLeaderDp(recordCount: number, size: SymbolSize): number {
+  return recordCount > 1 ? usualLeaderOf(recordCount - 1) * SYMBOL_SCALES[size] : 0;
+}
+
 /** How far out a fan of so many usually reaches. */
 export function fanRadiusOf(memberCount: number): number {
-  return (memberCount > MOST_IN_ONE_ROW ? longestLeaderOf : leaderLengthOf)(memberCount) + 30;
+  return usualLeaderOf(memberCount) + 30;
 }
 
 /** Leaders may also run halfway between the outlines' directions. */
