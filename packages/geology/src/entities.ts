@@ -100,7 +100,7 @@ export interface Origin {
 
 /**
  * An imported record may have no time, or a clock reading in no known zone. Such a reading is
- * held in `observedAt` as if it were UTC, with no offset.
+ * kept in `observedAt` as if it were UTC, with no offset.
  */
 export interface ObservedTime {
   readonly observedAt?: Instant;
