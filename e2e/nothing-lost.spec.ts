@@ -27,11 +27,19 @@ test("a second tab waits until the first has closed, and asks the browser to kee
   expect(await tab.evaluate(() => window.wasAskedToPersist)).toBe(true);
 });
 
-test("a cut-off file is reported, and the rest opens", async ({ user, page }) => {
+test("a cut-off file is reported until the user puts it away, and the rest opens", async ({
+  user,
+  page,
+}) => {
   await changeStoredFile(page, FIRST_RECORD, (text) => text.slice(0, 50));
   await user.restart();
   await user.sees(/^1 file could not be read/);
   await expect(user.row("NR-002")).toBeVisible();
+  await user.press("Don't show again");
+  await expect(user.text(/could not be read/)).toBeHidden();
+  await user.restart();
+  await expect(user.row("NR-002")).toBeVisible();
+  await expect(user.text(/could not be read/)).toBeHidden();
 });
 
 test("a month of 41 costs one record its time, names it, and stops no export", async ({

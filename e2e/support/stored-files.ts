@@ -15,5 +15,5 @@ export const storedPaths = (page) => onStoredFiles(page, "getAllKeys");
 
 export async function changeStoredFile(page, ending, change) {
   const path = (await storedPaths(page)).find((each) => each.endsWith(ending));
-  await onStoredFiles(page, "put", change(await onStoredFiles(page, "get", path)), path);
+  await onStoredFiles(page, "put", await change(await onStoredFiles(page, "get", path)), path);
 }

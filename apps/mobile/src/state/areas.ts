@@ -1,7 +1,7 @@
 /* What can be done to the list of areas. */
 import { areaNamed, sampleArea } from "@outcrop/geology";
 import { logging } from "@outcrop/mobile/errors";
-import type { AreaSummary } from "@outcrop/mobile/storage";
+import type { AreaSummary, FileFault } from "@outcrop/mobile/storage";
 import { backupFolderUri } from "./backups";
 import { lastImport } from "./last-import";
 import { lastView } from "./last-view";
@@ -11,6 +11,10 @@ export type AreaListing = Awaited<ReturnType<typeof listAreas>>;
 
 export async function listAreas() {
   return { areas: await repository.areas.list(), faults: repository.faults() };
+}
+
+export function acceptDamage(seen: readonly FileFault[]): Promise<void> {
+  return repository.acceptDamage(seen);
 }
 
 export function getArea(areaId: string): Promise<AreaSummary | undefined> {

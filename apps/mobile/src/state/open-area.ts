@@ -5,18 +5,28 @@ import {
   type Photo,
   type RecordFilter,
 } from "@outcrop/geology";
-import { logging } from "@outcrop/mobile/errors";
+import { FailedRead, logging } from "@outcrop/mobile/errors";
 import {
+  areaIdOf,
+  isSame,
   refuseIfInUse,
   type AppliedChange,
   type AreaChange,
   type ChangeOptions,
   type ChangeOutcome,
+  type FileFault,
   type Repository,
   type StoredDraft,
 } from "@outcrop/mobile/storage";
 import { createStore } from "zustand/vanilla";
-import { areaDataOf, withFilter, withFormations, withRecords, type AreaData } from "./area-data";
+import {
+  areaDataOf,
+  recordById,
+  withFilter,
+  withFormations,
+  withRecords,
+  type AreaData,
+} from "./area-data";
 
 export interface PutBack {
   readonly records: readonly OutcropRecord[];
@@ -42,8 +52,19 @@ export async function openArea(
   areaId: string,
   reloadTypes: () => Promise<void> = async () => {},
 ) {
-  const loadData = async () =>
-    areaDataOf(await repository.formations.list(areaId), await repository.records.list(areaId));
+  const unreadNow = () =>
+    repository.faults(areaId).filter(({ kind, path }) => kind === "unread" && areaIdOf(path));
+  /** The files that the screens' data lacks. The repository may have read them since. */
+  let unread: readonly FileFault[] = [];
+
+  async function loadData(): Promise<AreaData> {
+    const formations = await repository.formations.list(areaId);
+    const unreadAtFirst = unreadNow();
+    const records = await repository.records.list(areaId);
+    unread = [...unreadAtFirst, ...unreadNow()];
+    return areaDataOf(formations, records);
+  }
+
   const area = await repository.areas.get(areaId);
   if (!area) throw new Error("This mapping area is not on this device.");
   const loaded = await loadData();
@@ -63,6 +84,36 @@ export async function openArea(
 
   const refreshTypes = () => reloadTypes().catch(logging("Reloading the record types"));
 
+  /** For when records have changed by another way than these actions: a renamed choice. */
+  async function reload(): Promise<void> {
+    const fresh = await loadData();
+    await refreshTypes();
+    data.setState(({ filter }) => withFilter(fresh, filter));
+  }
+
+  /** After a failed read the screens may show old versions, which must not be saved over later ones. */
+  async function catchUpFor({ records = [], formations = [] }: AreaChange): Promise<void> {
+    const shown = data.getState();
+    await reload();
+    if (unread.length > 0) throw new FailedRead();
+    const whole = data.getState();
+    const outdated =
+      records.find(({ id }) => !isSame(recordById(shown, id), recordById(whole, id))) ??
+      formations.find(
+        ({ id }) => !isSame(shown.formationsById.get(id), whole.formationsById.get(id)),
+      );
+    if (outdated) {
+      throw new Error(
+        `${outdated.name} has a later version, which could not be read before. Look at it before you change it.`,
+      );
+    }
+  }
+
+  async function store(change: AreaChange, options?: ChangeOptions): Promise<AppliedChange> {
+    if (unread.length > 0) await catchUpFor(change);
+    return repository.applyChange(areaId, change, options);
+  }
+
   async function showPutBack(outcome: ChangeOutcome): Promise<PutBack> {
     await refreshTypes();
     return { records: show(outcome), notice: outcome.notice };
@@ -78,7 +129,7 @@ export async function openArea(
     change: AreaChange,
     { isArrival, ...options }: ChangeOptions & { readonly isArrival?: boolean } = {},
   ): Promise<Undoable> {
-    const applied = await repository.applyChange(areaId, change, options);
+    const applied = await store(change, options);
     if (change.types?.length) await refreshTypes();
     return { records: show(applied, isArrival), undo: undoOf(applied) };
   }
@@ -96,7 +147,7 @@ export async function openArea(
       onSaved: (saved: OutcropRecord, undo: Undoable["undo"]) => void,
       alongWith: readonly OutcropRecord[] = [],
     ): Promise<void> {
-      const applied = await repository.applyChange(areaId, { records: [...alongWith, record] });
+      const applied = await store({ records: [...alongWith, record] });
       onSaved(show(applied).at(-1) ?? record, undoOf(applied));
     },
 
@@ -109,13 +160,8 @@ export async function openArea(
       return applyChange({ deletedFormationIds: [id] });
     },
 
-    /** For when records have changed by another way than these actions: a renamed choice. */
-    async reload(): Promise<void> {
-      const fresh = await loadData();
-      await refreshTypes();
-      data.setState(({ filter }) => withFilter(fresh, filter));
-    },
-    faults: () => repository.faults(areaId),
+    reload,
+    faults: () => [...unread, ...repository.faults(areaId)],
     snapshot: () => repository.areas.snapshot(areaId),
 
     recentlyDeleted: {

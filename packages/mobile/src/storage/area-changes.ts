@@ -3,7 +3,7 @@ import { BUILT_IN, type RecordType } from "@outcrop/geology";
 import { ageNow } from "./area-age";
 import { liveRecord, orderedFormations } from "./area-contents";
 import { checkedChange, checkedNewTypes } from "./checks";
-import type { StoredChange } from "./format/contents";
+import type { Renaming, StoredChange } from "./format/contents";
 import { TYPES_FOLDER } from "./format/paths";
 import type { LoadedArea } from "./loaded-area";
 import { withPhotoFiles } from "./photo-files";
@@ -12,7 +12,7 @@ import type { AreaChange, ChangeOptions, ChangeOutcome } from "./repository";
 import type { SharedTypes } from "./shared-types";
 import type { StoredAreas } from "./stored-areas";
 import type { StoredFiles } from "./stored-files";
-import { undoOf, type PastChange } from "./undo";
+import { undoOf, withRenamings, type PastChange } from "./undo";
 
 /** A change that is known to be valid. It can also do what only the repository itself asks for. */
 export type ValidChange = AreaChange & Pick<StoredChange, "restoredRecordIds" | "erasedRecordIds">;
@@ -22,6 +22,9 @@ export type AreaChanges = ReturnType<typeof createAreaChanges>;
 export function createAreaChanges(stored: StoredFiles, areas: StoredAreas, shared: SharedTypes) {
   const ownTypesOf = (area: LoadedArea) => area.existingHeader().summary.ownTypes;
   const customTypesOf = async (area: LoadedArea) => ownTypesOf(area) ?? (await shared.listWhole());
+  const ownerOf = (area: LoadedArea) => (ownTypesOf(area) ? area.id : null);
+  /** Those of this run of the app, which is as long as an undo lasts. */
+  const renamings: (Renaming & { readonly owner: RecordType["areaId"] })[] = [];
 
   /** A bed can be saved while the custom types cannot be read. */
   async function customTypesFor(area: LoadedArea, { types, records }: AreaChange) {
@@ -54,7 +57,7 @@ export function createAreaChanges(stored: StoredFiles, areas: StoredAreas, share
     const deletion = { recordIds: deletedRecordIds, deletedAt: now, ageDays, ...surroundings };
     const deletions = deleted.length > 0 ? [deletion] : undefined;
     const ownTypes = ownTypesOf(area);
-    const added = types.map((type) => ({ ...type, areaId: ownTypes ? area.id : null }));
+    const added = types.map((type) => ({ ...type, areaId: ownerOf(area) }));
     const summary = { updatedAt: now, ...(ownTypes && { ownTypes: [...ownTypes, ...added] }) };
 
     await withPhotoFiles(stored, area, records, options, () =>
@@ -80,8 +83,7 @@ export function createAreaChanges(stored: StoredFiles, areas: StoredAreas, share
     const area = await areas.openWhole(areaId);
     const { contents } = area;
     const customTypes = await customTypesFor(area, change);
-    const owner = ownTypesOf(area) ? areaId : null;
-    const types = checkedNewTypes(change.types ?? [], owner, customTypes);
+    const types = checkedNewTypes(change.types ?? [], ownerOf(area), customTypes);
     const valid = await checkedChange(change, area, [...customTypes, ...types], options.onProgress);
     const formations = [
       ...(valid.formations ?? []).map((after) => ({ id: after.id, after })),
@@ -89,7 +91,7 @@ export function createAreaChanges(stored: StoredFiles, areas: StoredAreas, share
     ].map((transition) => ({ ...transition, before: contents.formations.get(transition.id) }));
     const surroundings = { formations: [...contents.formations.values()], types: customTypes };
     const outcome = await commit(area, { ...valid, types }, customTypes, options);
-    return { outcome, formations, types, surroundings };
+    return { outcome, formations, types, surroundings, renamingCount: renamings.length };
   }
 
   /** A record comes back even if a photo's file has gone in the meantime. */
@@ -107,9 +109,16 @@ export function createAreaChanges(stored: StoredFiles, areas: StoredAreas, share
   async function undo(areaId: string, past: PastChange): Promise<ChangeOutcome> {
     const area = await areas.openWhole(areaId);
     const customTypes = await customTypesOf(area);
-    const { change, notices } = undoOf(past, area.contents, customTypes);
+    const since = renamings
+      .slice(past.renamingCount)
+      .filter(({ owner }) => owner === ownerOf(area));
+    const { change, notices } = undoOf(withRenamings(past, since), area.contents, customTypes);
     return commitPutBack(area, change, customTypes, notices);
   }
 
-  return { customTypesOf, apply, commitPutBack, undo };
+  function noteRenaming(owner: RecordType["areaId"], renaming: Renaming): void {
+    renamings.push({ ...renaming, owner });
+  }
+
+  return { customTypesOf, apply, commitPutBack, undo, noteRenaming };
 }

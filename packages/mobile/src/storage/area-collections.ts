@@ -1,4 +1,10 @@
-import { BUILT_IN, formationIdsOf, withItem, type OutcropRecord } from "@outcrop/geology";
+import {
+  BUILT_IN,
+  formationIdsOf,
+  withItem,
+  type Instant,
+  type OutcropRecord,
+} from "@outcrop/geology";
 import type { AreaChanges } from "./area-changes";
 import { liveRecord, liveRecords, orderedFormations } from "./area-contents";
 import { areaCreation } from "./area-creation";
@@ -42,6 +48,19 @@ export function areaCollections(
     };
   }
 
+  /** It lists what was saved since, because a checkpoint does not keep when each record was. */
+  async function markBackedUp(id: string, revision: number, backedUpAt: Instant): Promise<void> {
+    const area = await areas.openWhole(id);
+    const notBackedUpIds: string[] = [];
+    area.contents.notBackedUp.forEach((savedIn, recordId) => {
+      if (savedIn > revision) notBackedUpIds.push(recordId);
+    });
+    await area.commit(
+      { backedUpEntry: area.revision(), notBackedUpIds },
+      { summary: { backedUpAt } },
+    );
+  }
+
   return {
     areas: {
       list: async () =>
@@ -52,8 +71,7 @@ export function areaCollections(
       ...areaCreation(stored, areas, shared),
       delete: areas.remove,
       snapshot,
-      markBackedUp: async (id, backedUpEntry, backedUpAt) =>
-        (await areas.openWhole(id)).commit({ backedUpEntry }, { summary: { backedUpAt } }),
+      markBackedUp,
     },
     formations: {
       list: async (areaId) => orderedFormations(await contentsOf(areaId)),

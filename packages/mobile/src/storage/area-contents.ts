@@ -43,10 +43,8 @@ export function photoUrisOf(records: Iterable<OutcropRecord | undefined>): Set<s
   return uris;
 }
 
-export function withRenamedChoices(
-  record: OutcropRecord,
-  choices: Renaming["choices"],
-): OutcropRecord {
+export function withRenaming(record: OutcropRecord, { typeId, choices }: Renaming): OutcropRecord {
+  if (record.typeId !== typeId) return record;
   let renamed = record;
   for (const { slot, from, to } of choices) {
     const key = customKeyOf(slot);
@@ -85,10 +83,8 @@ function saveRecords(contents: AreaContents, change: StoredChange, entry: number
 /** `entry` is the number of the journal entry that made the change. */
 export function replay(contents: AreaContents, change: StoredChange, entry: number): void {
   const { formations, records, deletions, notBackedUp } = contents;
-  change.renamings?.forEach(({ typeId, choices }) =>
-    records.forEach((record, id) => {
-      if (record.typeId === typeId) records.set(id, withRenamedChoices(record, choices));
-    }),
+  change.renamings?.forEach((renaming) =>
+    records.forEach((record, id) => records.set(id, withRenaming(record, renaming))),
   );
   change.formations?.forEach((formation) => formations.set(formation.id, formation));
   change.restoredRecordIds?.forEach((id) => deletions.delete(id));

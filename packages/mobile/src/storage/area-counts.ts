@@ -44,10 +44,7 @@ export function countsAfter(before: Counts, contents: AreaContents, change: Stor
   });
   change.deletions?.forEach(({ recordIds }) => recordIds.forEach(uncount));
   change.erasedRecordIds?.forEach(uncount);
-  const { backedUpEntry } = change;
-  if (backedUpEntry !== undefined)
-    contents.notBackedUp.forEach(
-      (savedIn) => savedIn <= backedUpEntry && counts.notBackedUpCount--,
-    );
+  if (change.backedUpEntry !== undefined)
+    counts.notBackedUpCount = change.notBackedUpIds?.length ?? 0;
   return counts;
 }

@@ -117,15 +117,16 @@ async function checkedRecords(
     contents.records.get(id)?.typeId === typeId ? BUILT_IN.other : undefined;
   const checked = new Map<string, OutcropRecord>();
 
-  for (const record of change.records ?? []) {
+  const { records = [] } = change;
+  for (let index = 0, record; (record = records[index]); index++) {
     const type = typesById.get(record.typeId) ?? lostTypeOf(record);
     if (!type) throw new Error(`The record type of ${record.name} no longer exists`);
     refuseProblems(recordProblems(record, type));
     if (record.areaId !== areaId) throw new Error(`${record.name} belongs to another area`);
-    if (checked.has(record.id)) throw new Error(`Two records have the id ${record.id}`);
     if (!formationIdsOf(record).every(isKnownFormation))
       throw new Error(`A formation of ${record.name} no longer exists`);
     checked.set(record.id, tidyRecord(record, type));
+    if (checked.size === index) throw new Error(`Two records have the id ${record.id}`);
     if (checked.size % RECORDS_PER_STEP === 0) await onProgress?.(0);
   }
   return checked;

@@ -23,6 +23,13 @@ export async function draftPhotoUris(stored: StoredFiles, areaId: string): Promi
   return uris;
 }
 
+/** Removes the drafts of which nothing can be read. */
+export async function removeRuinedDrafts(stored: StoredFiles, areaId: string): Promise<void> {
+  for (const { path } of stored.faultsUnder(areaFolders(areaId).draft)) {
+    if (!(await readDraft(stored, path))) await stored.files.remove(path);
+  }
+}
+
 /** Each save of a draft is a new file, and only then are the older ones removed. */
 export function draftCollection(stored: StoredFiles): Repository["drafts"] {
   const numbersOf = (areaId: string) => stored.numbersIn(areaFolders(areaId).draft);

@@ -2,10 +2,12 @@ import { logging } from "../errors";
 import type { FileStore } from "../files/file-store";
 import { createMemoryFiles } from "../files/memory-files";
 import { createQueue } from "../files/queue";
+import { acceptDamage } from "./accept-damage";
 import { createAreaChanges } from "./area-changes";
 import { areaCollections } from "./area-collections";
 import { draftCollection } from "./draft-collection";
 import { areaFolders, TYPES_FOLDER } from "./format/paths";
+import { isSame } from "./is-same";
 import { photoFileCollection } from "./photo-files";
 import { recentlyDeletedCollection } from "./recently-deleted";
 import type { ChangeOutcome, Repository } from "./repository";
@@ -13,7 +15,7 @@ import { createSharedTypes, type SharedTypes } from "./shared-types";
 import { createStoredAreas } from "./stored-areas";
 import { createStoredFiles } from "./stored-files";
 import { typeCollections } from "./type-collections";
-import { isSame, type PastChange } from "./undo";
+import type { PastChange } from "./undo";
 
 type Call = (...args: never[]) => Promise<unknown>;
 
@@ -23,7 +25,12 @@ export function createFileRepository(files: FileStore): Repository {
   const shared: SharedTypes = createSharedTypes(stored, () => storedAreas.headers());
   const storedAreas = createStoredAreas(stored, shared.renamings);
   const changes = createAreaChanges(stored, storedAreas, shared);
-  const { recordTypes, fieldDefs } = typeCollections(stored, storedAreas, shared);
+  const { recordTypes, fieldDefs } = typeCollections(
+    stored,
+    storedAreas,
+    shared,
+    changes.noteRenaming,
+  );
   const { areas, formations, records, photos } = areaCollections(
     stored,
     storedAreas,
@@ -68,6 +75,7 @@ export function createFileRepository(files: FileStore): Repository {
       const past = await inTurn(() => changes.apply(areaId, change, options));
       return { ...past.outcome, undo: () => inTurn(() => undo(areaId, past)) };
     },
+    acceptDamage: (seen) => inTurn(() => acceptDamage(stored, storedAreas, shared, seen)),
     faults: (areaId) =>
       areaId === undefined
         ? stored.faults()

@@ -68,7 +68,7 @@ export async function loadArea(stored: StoredFiles, id: string) {
     // A crash may have come between the two entries that name the checkpoint.
     if (header?.checkpoint && entryCount === header.checkpoint.entry + 1) await append({ header });
     await journal.removeBefore(header?.checkpoint?.entry ?? 0);
-    await parts.removeWhere((batch) => !batches.has(batch));
+    await parts.removeAllBut(batches);
   }
 
   /** Two entries name a checkpoint, so that damage to one cannot lose the whole area. */
@@ -81,8 +81,8 @@ export async function loadArea(stored: StoredFiles, id: string) {
     await append({ header });
   }
 
-  async function compact(onProgress?: OnProgress): Promise<void> {
-    await removeUnusedFiles();
+  /** Later openings start from here. It removes nothing. */
+  async function writeAfresh(onProgress?: OnProgress): Promise<void> {
     // The checkpoint has followed them already, so its own entry must not store them.
     if (unstoredRenamings.length > 0) await append({ header });
     const formerCheckpoint = header?.checkpoint ?? BEGINNING;
@@ -93,8 +93,10 @@ export async function loadArea(stored: StoredFiles, id: string) {
   async function compactIfWasteful(leastOldVersions: number, onProgress?: OnProgress) {
     const size = contents.records.size + contents.formations.size;
     const isWasteful = versionCount - size > Math.max(leastOldVersions, size * OLD_VERSIONS_SHARE);
-    if (isWasteful && !stored.hasFault(root))
-      await compact(onProgress).catch(logging("Compacting an area"));
+    if (!isWasteful || stored.hasFault(root)) return;
+    await removeUnusedFiles()
+      .then(() => writeAfresh(onProgress))
+      .catch(logging("Compacting an area"));
   }
 
   return {
@@ -106,6 +108,8 @@ export async function loadArea(stored: StoredFiles, id: string) {
     revision: () => entryCount - 1,
     isCurrent,
     removeUnusedFiles,
+    unnamedPartPaths: () => parts.pathsOfAllBut(batches),
+    writeAfresh,
     compactIfWasteful,
 
     /** Stores a new area, empty or with all that it holds. */

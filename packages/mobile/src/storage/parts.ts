@@ -39,6 +39,8 @@ export function openPartFiles(stored: StoredFiles, areaId: string) {
   const pathOf = (batch: number, part: number) => `${folder}/${batch}/${part}.json`;
   const remove = (batch: number) =>
     stored.files.remove(`${folder}/${batch}`).catch(logging("Removing unused parts"));
+  const batchesBut = async (named: ReadonlySet<number>) =>
+    (await stored.numbersIn(folder)).filter((batch) => !named.has(batch));
 
   return {
     remove,
@@ -76,8 +78,16 @@ export function openPartFiles(stored: StoredFiles, areaId: string) {
       return isFormat1 === true ? undefined : { batch: entry, count: last + 1 };
     },
 
-    async removeWhere(isUnused: (batch: number) => boolean): Promise<void> {
-      for (const batch of (await stored.numbersIn(folder)).filter(isUnused)) await remove(batch);
+    async removeAllBut(named: ReadonlySet<number>): Promise<void> {
+      for (const batch of await batchesBut(named)) await remove(batch);
+    },
+
+    async pathsOfAllBut(named: ReadonlySet<number>): Promise<string[]> {
+      const paths: string[] = [];
+      for (const batch of await batchesBut(named))
+        for (const part of await stored.numbersIn(`${folder}/${batch}`))
+          paths.push(pathOf(batch, part));
+      return paths;
     },
   };
 }

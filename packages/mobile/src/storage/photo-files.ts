@@ -51,14 +51,19 @@ export async function withPhotoFiles(
   try {
     for (const [index, name] of names.entries()) {
       const path = photoPath(area.id, name);
-      if (!readPhoto && area.contents.savedPhotoUris.has(name)) continue;
-      if (await stored.files.exists(path)) continue;
-      if (!readPhoto)
+      if (!readPhoto) {
+        if (area.contents.savedPhotoUris.has(name) || (await stored.files.exists(path))) continue;
         throw new Error("A photo's file is missing. Remove that photo and add it again.");
+      }
+      const size = await stored.files.sizeOf(path);
+      if (size) continue;
       await onProgress?.(index / names.length);
       const bytes = await readPhoto(name);
+      if (!bytes) continue;
       brought.push(name);
-      if (bytes) await publish(stored.files, path, bytes);
+      // A loss of power can leave a file empty.
+      if (size === 0) await stored.files.remove(path);
+      await publish(stored.files, path, bytes);
     }
     await commit();
   } catch (error) {

@@ -1,22 +1,19 @@
 /* Fits records from the past into an area whose formations and types have changed since. */
 import {
   BUILT_IN,
-  customKeyOf,
-  FIELD_SLOTS,
   fieldHolds,
   fieldInSlot,
   firstProblem,
   formationIdsOf,
   formationsByName,
   nameKey,
-  slotLabelOf,
   typeProblems,
   type FieldSlot,
   type Formation,
   type OutcropRecord,
   type RecordType,
 } from "@outcrop/geology";
-import { FORMATION_ROLES, matchingSlot, notesWith } from "@outcrop/geology/retype";
+import { FORMATION_ROLES, matchingSlot, withCustomValuesMoved } from "@outcrop/geology/retype";
 import type { AreaContents } from "./area-contents";
 import type { Transition } from "./repository";
 
@@ -51,18 +48,12 @@ function slotFor(text: string, slot: FieldSlot, then: RecordType, now: RecordTyp
 
 /** A value never appears under another's label. One with no field goes into the notes. */
 function withType(record: OutcropRecord, then: RecordType, now: RecordType): OutcropRecord {
-  const fitted = { ...record, typeId: now.id };
-  const displaced = now.builtIn ? [{ label: "Type", text: then.name }] : [];
-  for (const slot of FIELD_SLOTS) delete fitted[customKeyOf(slot)];
-  for (const slot of FIELD_SLOTS) {
-    const text = record[customKeyOf(slot)];
-    if (text === undefined) continue;
-    const newSlot = slotFor(text, slot, then, now);
-    if (newSlot && !(customKeyOf(newSlot) in fitted)) fitted[customKeyOf(newSlot)] = text;
-    else displaced.push({ label: slotLabelOf(then, slot), text });
-  }
-  if (displaced.length > 0) fitted.notes = notesWith(record.notes ?? "", displaced);
-  return fitted;
+  return withCustomValuesMoved(
+    { ...record, typeId: now.id },
+    then,
+    (text, slot) => slotFor(text, slot, then, now),
+    now.builtIn ? [{ label: "Type", text: then.name }] : [],
+  );
 }
 
 /**

@@ -32,6 +32,8 @@ interface History {
   readonly batches: Set<number>;
   /** How many records and formations it holds, old versions included. */
   readonly versionCount: number;
+  /** The last entry of the types' journal whose renaming it holds. */
+  readonly renamedAsOf?: number;
 }
 
 export function areaFilesOf(stored: StoredFiles, id: string): AreaFiles {
@@ -58,10 +60,12 @@ async function readHistory({ journal, parts }: AreaFiles, from: Checkpoint): Pro
   const contents = emptyContents();
   const batches = new Set(from.count > 0 ? [from.batch] : []);
   let versionCount = 0;
+  let renamedAsOf: number | undefined;
   let number = from.entry;
   function follow(change: StoredChange): void {
     replay(contents, change, number);
     versionCount += versionsIn(change);
+    renamedAsOf = change.renamings?.at(-1)?.typesEntry ?? renamedAsOf;
   }
 
   await parts.read(from, follow);
@@ -75,7 +79,7 @@ async function readHistory({ journal, parts }: AreaFiles, from: Checkpoint): Pro
     }
     number++;
   }
-  return { contents, batches, versionCount };
+  return { contents, batches, versionCount, renamedAsOf };
 }
 
 /** The records of a lost formation stay together, under one that the user can rename. */
@@ -114,7 +118,10 @@ export async function readArea(files: AreaFiles): Promise<History & { header?: A
     history = await readHistory(files, formerCheckpoint);
   }
 
-  const { contents } = history;
+  // After damage the header can be older than the entries, and a renaming must not apply twice.
+  const { contents, renamedAsOf = -1 } = history;
+  if (renamedAsOf > (header.renamedAsOf ?? -1)) header = { ...header, renamedAsOf };
+
   const liveCount = contents.records.size - contents.deletions.size;
   if (stored.hasFault(folders.root) || header.summary.recordCount !== liveCount) {
     addLostFormations(contents, id);

@@ -218,4 +218,6 @@ export interface Repository {
   applyChange(areaId: string, change: AreaChange, options?: ChangeOptions): Promise<AppliedChange>;
   /** What was wrong with the files read so far: all, or those that one area depends on. */
   faults(areaId?: string): readonly FileFault[];
+  /** Stores what could be read afresh, so that this damage is no longer a fault. Its files are kept. */
+  acceptDamage(seen: readonly FileFault[]): Promise<void>;
 }

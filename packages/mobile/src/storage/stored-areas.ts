@@ -67,6 +67,7 @@ export function createStoredAreas(
   }
 
   return {
+    forget,
     peek,
     open,
 

@@ -87,7 +87,8 @@ export function createStoredFiles(device: FileStore) {
     },
 
     /** `path` must be new: a stored file is never rewritten. */
-    create: (path: string, content: object) => publish(files, path, fileTextOf(content)),
+    create: async (path: string, content: object) =>
+      publish(files, path, await fileTextOf(content)),
 
     numbersIn: async (folder: string) => numbersAmong(await files.list(folder)),
   };

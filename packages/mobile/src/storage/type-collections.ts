@@ -9,7 +9,7 @@ import {
   type OutcropRecord,
   type RecordType,
 } from "@outcrop/geology";
-import { liveRecords, withRenamedChoices } from "./area-contents";
+import { liveRecords, withRenaming } from "./area-contents";
 import { checkedType, refuseBuiltIn } from "./checks";
 import type { Renaming } from "./format/contents";
 import { areaFolders } from "./format/paths";
@@ -33,6 +33,7 @@ export function typeCollections(
   stored: StoredFiles,
   areas: StoredAreas,
   shared: SharedTypes,
+  onRenamed: (owner: Owner, renaming: Renaming) => void,
 ): Pick<Repository, "recordTypes" | "fieldDefs"> {
   const ownTypesOf = async (areaId?: string) =>
     areaId === undefined ? undefined : (await areas.header(areaId))?.summary.ownTypes;
@@ -87,13 +88,13 @@ export function typeCollections(
 
   /** The first field whose change would leave values in records with no place. */
   async function findOrphans(
-    saved: RecordType | undefined,
+    saved: RecordType,
     type: RecordType,
     renamed: readonly RenamedChoice[] = [],
   ) {
     const changes = FIELD_SLOTS.map((slot) => ({
       key: customKeyOf(slot),
-      before: saved && fieldInSlot(saved, slot),
+      before: fieldInSlot(saved, slot),
       after: fieldInSlot(type, slot),
     })).filter(
       ({ before, after }) =>
@@ -102,7 +103,7 @@ export function typeCollections(
     const outcomes = await findUses(
       type,
       changes.map(({ key, before, after }) => (record) => {
-        const value = withRenamedChoices(record, renamed)[key];
+        const value = withRenaming(record, { typeId: type.id, choices: renamed })[key];
         return Boolean(value && changeOrphansValue(before, after, value));
       }),
     );
@@ -128,10 +129,9 @@ export function typeCollections(
         `${orphans.label} has values in ${formatUse(orphans.use)} that would no longer fit. Change those records first.`,
       );
     }
-    await store(
-      withItem(types, type),
-      choices.length > 0 ? { typeId: type.id, choices } : undefined,
-    );
+    const renaming = choices.length > 0 ? { typeId: type.id, choices } : undefined;
+    await store(withItem(types, type), renaming);
+    if (renaming) onRenamed(owner, renaming);
   }
 
   async function existing(id: string, areaId?: Owner): Promise<RecordType> {

@@ -4,10 +4,13 @@ import {
   formationIdsOf,
   nameKey,
   type Formation,
+  type OutcropRecord,
   type RecordType,
 } from "@outcrop/geology";
 import type { ValidChange } from "./area-changes";
-import { liveRecord, liveRecords, type AreaContents } from "./area-contents";
+import { liveRecord, liveRecords, withRenaming, type AreaContents } from "./area-contents";
+import type { Renaming } from "./format/contents";
+import { isSame } from "./is-same";
 import { createPutBack, type Surroundings } from "./put-back";
 import type { ChangeOutcome, Transition } from "./repository";
 
@@ -18,11 +21,20 @@ export interface PastChange {
   readonly types: readonly RecordType[];
   /** The area's formations and custom types before it. */
   readonly surroundings: Surroundings;
+  /** How many renamings this run of the app had made before it. */
+  readonly renamingCount: number;
 }
 
-/** An area that was read again has equal items in place of the same ones. */
-export function isSame(a: object | undefined, b: object | undefined): boolean {
-  return a === b || (!!a && !!b && JSON.stringify(a) === JSON.stringify(b));
+/** The change as it would have been, had the choices always had their present names. */
+export function withRenamings(past: PastChange, renamings: readonly Renaming[]): PastChange {
+  if (renamings.length === 0) return past;
+  const renamed = (record?: OutcropRecord) => record && renamings.reduce(withRenaming, record);
+  const records = past.outcome.records.map(({ id, before, after }) => ({
+    id,
+    before: renamed(before),
+    after: renamed(after),
+  }));
+  return { ...past, outcome: { records } };
 }
 
 /** The transitions that still stand, and how many were overtaken by something else. */

@@ -1,5 +1,6 @@
 import { beforeEach, expect, jest, test } from "@jest/globals";
 import { NO_FILTER } from "@outcrop/geology";
+import { createFileRepository } from "@outcrop/mobile/storage";
 import {
   customType,
   formation,
@@ -59,3 +60,41 @@ test("only an arrival clears the filter", async () => {
   await opened.applyChange({ records: [record("e")] }, { isArrival: true });
   expect(opened.data.getState()).toMatchObject({ shown: { length: 60 }, arrivals: [record("e")] });
 });
+
+/** Opens the area while its newest entry, which adds a note and a formation, cannot be read. */
+async function openedInPart(failedReadCount) {
+  const records = [record("old0", { notes: "Ripples" })];
+  await opened.applyChange({ records, formations: [formation("Tensleep")] });
+  const newest = [...notebook.contents.keys()].findLast((path) => path.includes("journal/0/"));
+  let failuresLeft = failedReadCount;
+  async function readText(path) {
+    if (path === newest && failuresLeft-- > 0) throw new Error("EIO");
+    return notebook.files.readText(path);
+  }
+  const inPart = await openArea(createFileRepository({ ...notebook.files, readText }), "ridge");
+  failuresLeft = 0;
+  return inPart;
+}
+
+test("an old version, shown because a read failed, is not saved over the later one", async () => {
+  const inPart = await openedInPart(Infinity);
+  const edited = { ...shownBy(inPart).records.old0, dipAmount: 31 };
+  await expect(inPart.saveRecord(edited, () => {})).rejects.toThrow("old0 has a later version");
+  expect(shownBy(inPart).records.old0.notes).toBe("Ripples");
+  expect(shownBy(inPart)).toEqual(await shownAfterRestart());
+});
+
+test("once the device reads again, a new record is saved and the screens show the whole area", async () => {
+  const inPart = await openedInPart(Infinity);
+  await inPart.saveRecord(record("d"), () => {});
+  expect(shownBy(inPart)).toEqual(await shownAfterRestart());
+});
+
+test.each([6, 9, 12, 15, 18, 21])(
+  "after %i failed reads an area is whole, or says so",
+  async (count) => {
+    const inPart = await openedInPart(count);
+    const isWhole = shownBy(inPart).formations.length === 3;
+    expect(isWhole || inPart.faults().length > 0).toBe(true);
+  },
+);

@@ -9,6 +9,7 @@ import {
   idsOf,
   record,
   records,
+  veinType,
 } from "./support/entities";
 import { folderFiles } from "./support/folder-files";
 import { filesIn, scratchFolder } from "./support/scratch";
@@ -29,7 +30,7 @@ beforeEach(async () => {
 
 test.each([
   ["empty", () => ""],
-  ["cut off", (text) => text.slice(0, -20)],
+  ["cut off", (text) => text.slice(0, -100)],
   ["of the wrong shape", () => '{"format":1,"content":{"records":[null]}}'],
   ["just null", () => "null"],
 ])(
@@ -75,6 +76,26 @@ test("a changed digit that leaves a valid dip is found, and the record is named"
   const store = createFileRepository(files);
   expect(await idsIn(store)).toEqual(["a", "b", "c"]);
   expect(store.faults()).toEqual([{ kind: "damaged", path: ENTRY_OF_B, names: ["b"] }]);
+});
+
+test("a changed digit in the format's number is damage, and locks nothing", async () => {
+  await replaceIn(ENTRY_OF_B, '"format":2', '"format":3');
+  const store = createFileRepository(files);
+  await store.records.save(record("d"));
+  expect(await idsIn(store)).toEqual(["a", "b", "c", "d"]);
+});
+
+test("choices that swapped names do not swap back when the entry that followed them is damaged", async () => {
+  const writer = createFileRepository(files);
+  await writer.recordTypes.save(veinType());
+  await writer.records.save(record("d", { typeId: "Vein", custom1: "quartz" }));
+  await writer.recordTypes.save(veinType(), [
+    { slot: 1, from: "quartz", to: "calcite" },
+    { slot: 1, from: "calcite", to: "quartz" },
+  ]);
+  await writer.records.save(record("e"));
+  await replaceIn("areas/ridge/journal/0/5.json", '"dipAmount":30', '"dipAmount":80');
+  expect((await createFileRepository(files).records.get("ridge", "d")).custom1).toBe("calcite");
 });
 
 test("a spoiled line among 2,000 imported records costs that record alone", async () => {

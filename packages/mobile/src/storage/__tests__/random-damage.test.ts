@@ -5,8 +5,6 @@ import { recordSchema } from "..";
 import { record } from "./support/entities";
 import { notebookOf, usedNotebook } from "./support/notebook";
 
-const FORMAT_DIGIT = '{"format":'.length;
-
 /** The line of the byte, and the next one too if the byte is what parts them. */
 function linesAt(text, offset) {
   const end = text.indexOf("\n", offset + 1);
@@ -32,8 +30,7 @@ test("random bytes changed in a notebook are reported, and cost only the records
     for (const { path, at, byte } of hits) {
       const bytes = new TextEncoder().encode(start.get(path));
       const offset = at % bytes.length;
-      // A higher digit there is a newer format, and no damage.
-      if (bytes[offset] === byte || offset === FORMAT_DIGIT) continue;
+      if (bytes[offset] === byte) continue;
       bytes[offset] = byte;
       notebook.contents.set(path, bytes);
       touched[path] = linesAt(start.get(path), offset);

@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, describe, expect, jest, test } from "@jest/globals";
+import { createFileRepository } from "..";
 import { customType, deletedIdsIn, field, formation, record } from "./support/entities";
 import { usedNotebook } from "./support/notebook";
 
@@ -56,6 +57,15 @@ describe("a deleted record", () => {
     setDay(-5000);
     await store.records.delete("ridge", "a");
     expect(await listedAfter(1, 2, 9)).toEqual(["a", "b"]);
+  });
+
+  test("does not keep a full disk from being cleared of photos that nothing names", async () => {
+    notebook.contents.set("areas/ridge/photos/left-over.jpg", "picture");
+    setDay(2);
+    const write = () => Promise.reject(new Error("No space left on device"));
+    expect(await deletedIdsIn(createFileRepository({ ...notebook.files, write }))).toEqual(["b"]);
+    expect(notebook.contents.has("areas/ridge/photos/left-over.jpg")).toBe(false);
+    expect(hasPhotoOfB()).toBe(true);
   });
 
   test("can be erased at once, and its photo with it", async () => {

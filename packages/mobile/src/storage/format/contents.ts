@@ -34,7 +34,7 @@ export interface StoredChange {
   /** Gone for good. */
   readonly erasedRecordIds?: readonly string[];
   readonly deletedFormationIds?: readonly string[];
-  /** A backup holds the area as it was after this entry. */
+  /** A backup holds the area as it was after this entry, but for `notBackedUpIds`. */
   readonly backedUpEntry?: number;
 }
 

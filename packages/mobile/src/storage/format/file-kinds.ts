@@ -1,6 +1,13 @@
 import type { FileFault } from "../repository";
 import type { AreaEntry, DraftFile, StoredChange, TypesEntry } from "./contents";
-import { FORMAT_VERSION, isIntact, parseFields, remainsOf, type Remains } from "./file-text";
+import {
+  FORMAT_VERSION,
+  isIntact,
+  isIntactAfterOpening,
+  parseFields,
+  remainsOf,
+  type Remains,
+} from "./file-text";
 import { repairAreaEntry, repairDraft, repairTypesEntry, type Repaired } from "./repair";
 import { upgradeAreaEntry, upgradeDraft, upgradePart, upgradeTypesEntry } from "./upgrade";
 
@@ -32,16 +39,18 @@ export const TYPES_ENTRY_KIND: FileKind<TypesEntry> = {
 
 export const DRAFT_KIND: FileKind<DraftFile> = { fromFormat1: upgradeDraft, repair: repairDraft };
 
-export function readingOf<Content>(
+export async function readingOf<Content>(
   path: string,
   text: string,
   kind: FileKind<Content>,
-): Reading<Content> {
-  const { format, checksum, content } = parseFields(text) ?? {};
-  if (format === FORMAT_VERSION && isIntact(text)) return { content: content as Content };
-  if (typeof format === "number" && format > FORMAT_VERSION)
+): Promise<Reading<Content>> {
+  // The device works out the checksum on another thread while the text is parsed.
+  const checking = isIntact(text);
+  const { format, sha256, content } = parseFields(text) ?? {};
+  if (await checking) return { content: content as Content };
+  if (typeof format === "number" && format > FORMAT_VERSION && !(await isIntactAfterOpening(text)))
     return { fault: { kind: "newer", path } };
-  const upgraded = format === 1 && checksum === undefined ? kind.fromFormat1(content) : undefined;
+  const upgraded = format === 1 && sha256 === undefined ? kind.fromFormat1(content) : undefined;
   if (upgraded) return { content: upgraded };
 
   const { names = [], ...repaired } = kind.repair?.(remainsOf(text)) ?? {};

@@ -1,15 +1,17 @@
 /*
  * The text of a stored file. It is JSON with a line for each field and for each item of a list,
- * so that the other lines can still be read when one is spoiled:
+ * so that the other lines can still be read when one is spoiled. It ends with the SHA-256 of all
+ * that comes before:
  *
- *   {"format":2,"checksum":"5d0e41c7","content":{
+ *   {"format":2,"content":{
  *   "header":{…},
  *   "records":[
  *   {"id":…},
  *   {"id":…}
  *   ]
- *   }}
+ *   },"sha256":"5d0e…"}
  */
+import { sha256 } from "../../files/sha256";
 
 export const FORMAT_VERSION = 2;
 
@@ -24,33 +26,9 @@ export interface Remains {
   readonly lostNames: readonly string[];
 }
 
-const BLOCK_BYTES = 32;
-const CRC_32_POLYNOMIAL = 0x04c11db7;
-
-/**
- * For each block, one step of a CRC's shift register, then XOR with the block's eight words. Any
- * change within one word alters it. A library's CRC goes byte by byte, and with no JIT would cost
- * several times as much as parsing the file.
- */
-function checksumOf(text: string): string {
-  // The spaces fill the last block.
-  const bytes = new TextEncoder().encode(text + " ".repeat(BLOCK_BYTES - 1));
-  const wordCount = (bytes.length - (bytes.length % BLOCK_BYTES)) / 4;
-  const words = new Int32Array(bytes.buffer, bytes.byteOffset, wordCount);
-  let sum = 0;
-  for (let at = 0; at < wordCount; at += 8) {
-    sum = (sum << 1) ^ ((sum >> 31) & CRC_32_POLYNOMIAL);
-    sum ^= words[at]! ^ words[at + 1]! ^ words[at + 2]! ^ words[at + 3]!;
-    sum ^= words[at + 4]! ^ words[at + 5]! ^ words[at + 6]! ^ words[at + 7]!;
-  }
-  return (sum >>> 0).toString(16).padStart(8, "0");
-}
-
-function openingOf(body: string): string {
-  return `{"format":${FORMAT_VERSION},"checksum":"${checksumOf(body)}","content":`;
-}
-
-const OPENING_LENGTH = openingOf("").length;
+const OPENING = `{"format":${FORMAT_VERSION},"content":{`;
+const endingOf = (checksum: string) => `,"sha256":"${checksum}"}`;
+const ENDING_LENGTH = endingOf("").length + 64;
 
 export function isFields(value: unknown): value is Fields {
   return typeof value === "object" && value !== null && !Array.isArray(value);
@@ -62,20 +40,24 @@ function linesOf(value: unknown): string {
     : JSON.stringify(value);
 }
 
-export function fileTextOf(content: object): string {
+export async function fileTextOf(content: object): Promise<string> {
   const fields = Object.entries(content)
     .filter(([, value]) => value !== undefined)
     .map(([key, value]) => `"${key}":${linesOf(value)}`);
-  const body = `{\n${fields.join(",\n")}\n}}`;
-  return openingOf(body) + body;
+  const body = `${OPENING}\n${fields.join(",\n")}\n}`;
+  return body + endingOf(await sha256(body));
 }
 
 /** Whether the text is just as `fileTextOf` gave it. */
-export function isIntact(text: string): boolean {
+export async function isIntact(text: string): Promise<boolean> {
   return (
-    text.startsWith(`{"format":${FORMAT_VERSION},`) &&
-    text.startsWith(openingOf(text.slice(OPENING_LENGTH)))
+    text.startsWith(OPENING) && text.endsWith(endingOf(await sha256(text.slice(0, -ENDING_LENGTH))))
   );
+}
+
+/** Tells a spoiled format number from a newer format, whose checksum covers its own number. */
+export function isIntactAfterOpening(text: string): Promise<boolean> {
+  return isIntact(OPENING + text.slice(OPENING.length));
 }
 
 /** The object that the text is, if it is one. */

@@ -22,7 +22,16 @@ export function areaFolders(areaId: string) {
     parts: `${root}/parts`,
     photos: `${root}/photos`,
     draft: `${root}/draft`,
+    damaged: `${root}/damaged`,
+    /** Holds an empty file, of the same name, for each photo that a damaged file may have named. */
+    keptPhotos: `${root}/damaged/photos`,
   };
+}
+
+/** The area that a file belongs to, if any. */
+export function areaIdOf(path: string): string | undefined {
+  const [folder, areaId] = path.split("/");
+  return folder === AREAS_FOLDER ? areaId : undefined;
 }
 
 export function photoPath(areaId: string, name: string): string {

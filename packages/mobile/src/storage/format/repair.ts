@@ -5,7 +5,6 @@ import { NO_RECORDS } from "../area-counts";
 import type { AreaEntry, AreaHeader, DraftFile, TypesEntry } from "./contents";
 import { isFields, type Fields, type Remains } from "./file-text";
 import {
-  countSchema,
   deletionSchema,
   draftFileSchema,
   formationSchema,
@@ -117,13 +116,14 @@ export function repairAreaEntry(remains: Remains, areaId: string): Repaired<Area
     formations: mendAll(["colorHex", "sortOrder"], mendedFormation),
     restoredRecordIds: idsIn("restoredRecordIds"),
     records: mendAll(["lat", "lon"], mendedRecord),
-    notBackedUpIds: undefined,
     deletions: mendAll(["recordIds"], (item) =>
       mended(deletionSchema, item, { formations: [], types: [] }),
     ),
     erasedRecordIds: idsIn("erasedRecordIds"),
     deletedFormationIds: idsIn("deletedFormationIds"),
-    backedUpEntry: countSchema.safeParse(fields.backedUpEntry).data,
+    // A damaged file is not trusted to say that anything is backed up.
+    backedUpEntry: undefined,
+    notBackedUpIds: undefined,
   } satisfies Record<keyof AreaEntry, unknown>;
 
   // A changed digit leaves a valid value, and then any item may be the one.

@@ -47,7 +47,7 @@ const fileName = z.string().refine(isSafeName);
 const slot = z.literal(FIELD_SLOTS);
 const within = (most: number) => z.number().min(-most).max(most);
 
-export const countSchema = z.int().min(0);
+const countSchema = z.int().min(0);
 export const idsSchema = z.array(id);
 
 const areaShape = { id, name: z.string(), createdAt: instant, updatedAt: instant };
