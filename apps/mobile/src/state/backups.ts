@@ -7,24 +7,16 @@ import {
   planRestore,
   restore,
   type BackupOutcome,
-  type BackupServices,
   type FoundBackup,
   type RestorePlan,
 } from "@outcrop/mobile/backup";
 import { logging } from "@outcrop/mobile/errors";
 import { pickFolderToRead, reopenFolder, type Folder } from "@outcrop/mobile/sharing";
-import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import { z } from "zod";
 import { backupCsv } from "./backup-csv";
 import { preference } from "./preferences";
 import { loadRecordTypes } from "./record-types";
 import { newId, repository } from "./services";
-
-const services: BackupServices = {
-  repository,
-  sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
-  ...backupCsv,
-};
 
 export const backupFolderUri = (areaId: string) =>
   preference(`backup-folder/${areaId}`, z.string());
@@ -42,7 +34,7 @@ export async function backUpArea(
 ): Promise<BackupOutcome> {
   if (picked.uri !== undefined)
     await backupFolderUri(areaId).write(picked.uri).catch(logging("Remembering the backup folder"));
-  return backUp(services, { areaId, picked, now: new Date(), stage });
+  return backUp({ repository, ...backupCsv }, { areaId, picked, now: new Date(), stage });
 }
 
 /** Newest first. Gives nothing if the user cancels. */
@@ -58,7 +50,7 @@ export async function previewRestore(
   found: FoundBackup,
   onProgress: OnProgress,
 ): Promise<RestorePlan> {
-  return planRestore(repository, await openBackup(found, services.sha256, onProgress), newId);
+  return planRestore(repository, await openBackup(found, onProgress), newId);
 }
 
 export async function restoreArea(plan: RestorePlan, onProgress: OnProgress): Promise<void> {

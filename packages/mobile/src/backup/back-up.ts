@@ -1,12 +1,4 @@
-import {
-  BUILT_IN_TYPES,
-  observedTimeOf,
-  typeById,
-  type OnProgress,
-  type OutcropRecord,
-} from "@outcrop/geology";
-import { FORMATION_ROLES } from "@outcrop/geology/retype";
-import { logError } from "../errors";
+import { observedTimeOf, type OnProgress } from "@outcrop/geology";
 import { writeChecked, type Folder, type FolderFile } from "../sharing/folder";
 import {
   datedNotebooks,
@@ -17,11 +9,12 @@ import {
   TABLES,
   timeStampOf,
 } from "./file-names";
-import { mendLastBackup, sizeIn, writeMissingOrShort, type Target } from "./mend";
-import { describePhotos, photosOf, type RecordPhoto } from "./missing-photos";
+import { mendLastBackup, writeUnlessSound, type Target } from "./mend";
+import type { RecordPhoto } from "./missing-photos";
 import { checkedNotebook } from "./notebook-checks";
 import { encodeNotebook, RefusedBackup, refuseIfTooLarge, type Notebook } from "./notebook-file";
-import type { AreaEntities, BackupServices } from "./services";
+import type { BackupServices } from "./services";
+import { surveyPhotos, writePhotos } from "./write-photos";
 
 export interface BackupRequest {
   readonly areaId: string;
@@ -51,68 +44,6 @@ async function openTarget(picked: Folder, suffix: string, newName: string): Prom
   return { folder: await picked.createFolder(newName), files: new Map() };
 }
 
-/** A record whose type or formation was lost with a damaged file goes in as the app shows it. */
-function withoutLostLinks({ formations, types, records }: AreaEntities): OutcropRecord[] {
-  const allTypes = [...BUILT_IN_TYPES, ...types];
-  const formationIds = new Set(formations.map(({ id }) => id));
-  return records.map((record) => {
-    const typeId = typeById(allTypes, record.typeId).id;
-    let shown = typeId === record.typeId ? record : { ...record, typeId };
-    for (const role of FORMATION_ROLES) {
-      const id = record[role];
-      if (id !== undefined && !formationIds.has(id)) shown = { ...shown, [role]: undefined };
-    }
-    return shown;
-  });
-}
-
-/** Goes by sizes alone, so a photo that the drive has already is not read. */
-async function surveyPhotos(
-  { repository }: BackupServices,
-  { area, records }: AreaEntities,
-  target: Target,
-  onProgress: OnProgress,
-) {
-  const photos = photosOf(records);
-  const sizes = new Map<string, number>();
-  const toWrite: RecordPhoto[] = [];
-  const missing: RecordPhoto[] = [];
-  for (const [index, each] of photos.entries()) {
-    await onProgress(index / photos.length);
-    if (sizes.has(each.fileName)) continue;
-    const onDevice = (await repository.photoFiles.sizeOf(area.id, each.photo.localUri)) ?? 0;
-    const onDrive = sizeIn(target, each.fileName);
-    if (onDevice > onDrive) toWrite.push(each);
-    if (onDevice + onDrive > 0) sizes.set(each.fileName, Math.max(onDevice, onDrive));
-    else missing.push(each);
-  }
-  return { sizes, toWrite, missing };
-}
-
-/** One at a time. A photo that cannot be read holds up no other. */
-async function writePhotos(
-  { repository }: BackupServices,
-  areaId: string,
-  photos: readonly RecordPhoto[],
-  target: Target,
-  onProgress: OnProgress,
-): Promise<void> {
-  const unread: RecordPhoto[] = [];
-  for (const [index, each] of photos.entries()) {
-    await onProgress(index / photos.length);
-    const bytes = await repository.photoFiles
-      .read(areaId, each.photo.localUri)
-      .catch((error) => logError("Backing up a photo", error));
-    if (bytes) await writeMissingOrShort(target, each.fileName, bytes);
-    else unread.push(each);
-  }
-  if (unread.length > 0) {
-    throw new Error(
-      `${describePhotos(unread, "unreadable on this device")} The rest is backed up. Try again.`,
-    );
-  }
-}
-
 /** A backup that Restore would refuse must not be called done. */
 async function checkRestorable(
   name: string,
@@ -136,10 +67,9 @@ export async function backUp(
   services: BackupServices,
   { areaId, picked, now, stage }: BackupRequest,
 ): Promise<BackupOutcome> {
-  const { repository, sha256, fileStem, csvOf } = services;
+  const { repository, fileStem, csvOf } = services;
   const whileChecking = stage("Checking the folder");
-  const { revision, ...stored } = await repository.areas.snapshot(areaId);
-  const contents = { ...stored, records: withoutLostLinks(stored) };
+  const { revision, ...contents } = await repository.areas.snapshot(areaId);
   const suffix = folderSuffixOf(areaId);
   const target = await openTarget(picked, suffix, fileStem(contents.area.name, suffix));
   const [last] = datedNotebooks([...target.files.values()]);
@@ -158,11 +88,13 @@ export async function backUp(
     fileSizes[tableName(stem, table)] = bytes.length;
   }
   const notebook = { backedUpAt: now.toISOString(), ...contents, fileSizes };
-  const encoded = await encodeNotebook(notebook, sha256);
+  await whileWriting(1);
+  const encoded = await encodeNotebook(notebook);
+  await whileWriting(1);
   await writeChecked(target.folder, notebookName(stem), encoded);
-  for (const [name, bytes] of tables) await writeMissingOrShort(target, name, bytes);
+  for (const [name, bytes] of tables) await writeUnlessSound(target, name, bytes);
 
-  await writePhotos(services, areaId, photos.toWrite, target, stage("Writing the photos"));
+  await writePhotos(services, photos, stem, stage("Writing the photos"));
 
   await checkRestorable(notebookName(stem), notebook, encoded.length, stage("Checking the backup"));
   await repository.areas.markBackedUp(areaId, revision, notebook.backedUpAt);

@@ -3,6 +3,7 @@
  *   North-Ridge_2027-06-14_183000-0600_notebook.json    one of each for every backup
  *   North-Ridge_2027-06-14_183000-0600_records.csv
  *   North-Ridge_2027-06-14_183000-0600_formations.csv
+ *   North-Ridge_2027-06-14_183000-0600_unchecked.txt    only until its photos are all written
  *   <photo id>.jpg                                      shared by all the backups
  *
  * The folder is flat, since a browser can pick files from only one folder at a time.
@@ -35,6 +36,9 @@ export const folderSuffixOf = (areaId: string) => `backup_${areaId.slice(0, 8)}`
 export const isBackupFolderName = (name: string) => name.includes("_backup_");
 export const notebookName = (stem: string) => `${stem}_notebook.json`;
 export const tableName = (stem: string, table: Table) => `${stem}_${table}.csv`;
+export const uncheckedListName = (stem: string) => `${stem}_unchecked.txt`;
+export const isUncheckedList = (file: ReadableFile) =>
+  file.name.endsWith(uncheckedListName("")) && !isHidden(file);
 
 export function photoName({ id, localUri }: Photo): string {
   return id + (/\.[^.]+$/.exec(localUri)?.[0] ?? "");

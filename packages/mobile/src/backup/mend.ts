@@ -1,6 +1,6 @@
 import type { OnProgress } from "@outcrop/geology";
 import { logError } from "../errors";
-import { writeChecked, type Folder, type FolderFile } from "../sharing/folder";
+import { areEqual, writeChecked, type Folder, type FolderFile } from "../sharing/folder";
 import { tableName, TABLES, type NamedNotebook } from "./file-names";
 import { checkedNotebook, fileSizesSchema } from "./notebook-checks";
 import { CutShortBackup, decodeNotebook } from "./notebook-file";
@@ -16,15 +16,22 @@ export function sizeIn({ files }: Target, name: string): number {
   return files.get(name)?.size ?? 0;
 }
 
-/** A short file is removed first, since writing over one on Android may not truncate it. */
-export async function writeMissingOrShort(
+/** A longer file counts as sound: then it is the device's copy that was cut short. */
+async function isSound(file: FolderFile, wanted: Uint8Array): Promise<boolean> {
+  // A cloud drive may give no size for a sound file.
+  if (file.size > 0 && file.size < wanted.length) return false;
+  const found = await file.bytes();
+  return found.length > wanted.length || areEqual(found, wanted);
+}
+
+/** A spoiled file is removed first, since writing over one on Android may not truncate it. */
+export async function writeUnlessSound(
   target: Target,
   name: string,
   bytes: Uint8Array,
 ): Promise<void> {
   const existing = target.files.get(name);
-  // A cloud drive may give no size for a sound file, so only its bytes can condemn it.
-  if (existing && (await existing.bytes()).length >= bytes.length) return;
+  if (existing && (await isSound(existing, bytes))) return;
   await existing?.remove();
   await writeChecked(target.folder, name, bytes);
 }
@@ -34,14 +41,14 @@ export async function writeMissingOrShort(
  * was cut short. Each run does this for the one before it, so no older backup needs it.
  */
 export async function mendLastBackup(
-  { sha256, csvOf }: BackupServices,
+  { csvOf }: BackupServices,
   target: Target,
   { file, stem }: NamedNotebook<FolderFile>,
   onProgress: OnProgress,
 ): Promise<void> {
   let content: unknown;
   try {
-    content = await decodeNotebook(file, sha256);
+    content = await decodeNotebook(file);
   } catch (error) {
     // An old backup that is damaged, or from a newer app, must not stand in the way of a new one.
     if (error instanceof CutShortBackup) await file.remove();
@@ -58,6 +65,6 @@ export async function mendLastBackup(
     );
     if (!notebook) return;
     const text = await csvOf(table, notebook, onProgress);
-    await writeMissingOrShort(target, name, new TextEncoder().encode(text));
+    await writeUnlessSound(target, name, new TextEncoder().encode(text));
   }
 }

@@ -1,5 +1,6 @@
 import {
   BUILT_IN_TYPES,
+  forEachWithProgress,
   formatDay,
   nameKey,
   observedTimeOf,
@@ -67,7 +68,7 @@ async function findLostPhotos(
       const from = theirs.photos?.find(({ id }) => id === photo.id)?.localUri;
       if (from === undefined || !backup.photoFiles.has(from)) continue;
       await onProgress?.(index / pairs.length);
-      if ((await sizeOf(photo)) === undefined) found.push({ from, photo, record: mine });
+      if (!(await sizeOf(photo))) found.push({ from, photo, record: mine });
     }
   }
   return found;
@@ -85,18 +86,19 @@ export async function previewMerge(
   const formations = new Map([...mine.formations, ...added].map((each) => [each.id, each]));
   const types = [...BUILT_IN_TYPES, ...mine.types, ...request.types.added];
 
-  const adopted = adoptRecords(notebook.records, {
-    areaId,
-    origin: originOf(notebook, mine.area.name),
-    typeIds: request.types.matchedIds,
-    formationIds,
-  }).map((record, index) => {
-    const theirTypeId = notebook.records[index]?.typeId ?? "";
+  const origin = originOf(notebook, mine.area.name);
+  const adoption = { areaId, origin, typeIds: request.types.matchedIds, formationIds };
+  function withAnswer(record: OutcropRecord, theirTypeId: string): OutcropRecord {
     const myTypeId = answers.get(theirTypeId);
     if (myTypeId === undefined) return record;
     // Two editions of one type share an id, and their fields must still be matched by label.
     const [from, to] = [typeById(notebook.types, theirTypeId), typeById(types, myTypeId)];
     return retypedRecord({ ...record, typeId: "" }, from, to, formations);
+  }
+  const adopted: OutcropRecord[] = [];
+  await forEachWithProgress(notebook.records, onProgress && (() => onProgress(0)), (theirs) => {
+    for (const record of adoptRecords([theirs], adoption))
+      adopted.push(withAnswer(record, theirs.typeId));
   });
 
   const comparison = await compareRecords(mine.records, adopted, onProgress);

@@ -4,6 +4,7 @@
  */
 import type { Formation, Instant, MappingArea, OutcropRecord, RecordType } from "@outcrop/geology";
 import { z } from "zod";
+import { sha256 } from "../files/sha256";
 import type { ReadableFile } from "../sharing/folder";
 
 const KIND = "outcrop-notebook-backup";
@@ -24,9 +25,6 @@ export interface Notebook {
   readonly fileSizes: Readonly<Record<string, number>>;
 }
 
-/** Of the text as UTF-8, in lower-case hex. */
-export type Sha256 = (text: string) => Promise<string>;
-
 /** The file was read, and cannot be restored. */
 export class RefusedBackup extends Error {}
 /** What an interrupted backup leaves. */
@@ -37,7 +35,7 @@ export function damaged(fileName: string, cause: string): RefusedBackup {
 }
 
 /** Its only line break is its last byte, so a file that has none was cut short. */
-export async function encodeNotebook(notebook: Notebook, sha256: Sha256): Promise<Uint8Array> {
+export async function encodeNotebook(notebook: Notebook): Promise<Uint8Array> {
   const content = JSON.stringify(notebook);
   const header = `"kind":"${KIND}","format":${FORMAT_VERSION},"sha256":"${await sha256(content)}"`;
   return new TextEncoder().encode(`{${header},"content":${content}}\n`);
@@ -61,17 +59,20 @@ export function refuseIfTooLarge({ name, size }: Pick<ReadableFile, "name" | "si
 }
 
 /** The content as it was written. `checkedNotebook` says whether it obeys the rules. */
-export async function decodeNotebook(file: ReadableFile, sha256: Sha256): Promise<unknown> {
+export async function decodeNotebook(file: ReadableFile): Promise<unknown> {
   refuseIfTooLarge(file);
-  const json = parseJson(file.name, new TextDecoder().decode(await file.bytes()));
-  const envelope = envelopeSchema.safeParse(json).data;
+  const text = new TextDecoder().decode(await file.bytes());
+  const envelope = envelopeSchema.safeParse(parseJson(file.name, text)).data;
   if (!envelope) throw new RefusedBackup(`${file.name} is not a backup made by this app.`);
   if (envelope.format > FORMAT_VERSION) {
     throw new RefusedBackup(
       `${file.name} was made by a newer version of the app. Update the app to restore it.`,
     );
   }
-  if (envelope.sha256 !== (await sha256(JSON.stringify(envelope.content ?? null))))
+  // Only a file that an editor has laid out afresh needs its content written out again.
+  const asWritten = text.slice(text.indexOf("{", 1), text.lastIndexOf("}"));
+  const matches = async (content: string) => envelope.sha256 === (await sha256(content));
+  if (!(await matches(asWritten)) && !(await matches(JSON.stringify(envelope.content ?? null))))
     throw damaged(file.name, "it has changed since it was written");
   return envelope.content;
 }

@@ -10,7 +10,7 @@ import {
 } from "./file-names";
 import { photosOf, type RecordPhoto } from "./missing-photos";
 import { checkedNotebook } from "./notebook-checks";
-import { decodeNotebook, MAX_FILE_BYTES, type Notebook, type Sha256 } from "./notebook-file";
+import { decodeNotebook, MAX_FILE_BYTES, type Notebook } from "./notebook-file";
 
 /** Known by its name alone, since a season's folder holds a hundred. */
 export interface FoundBackup extends NamedNotebook {
@@ -59,10 +59,9 @@ export async function findBackups(
 /** Throws a `RefusedBackup` that names a damaged or newer file. It reads no photo. */
 export async function openBackup(
   { file, neighbours }: FoundBackup,
-  sha256: Sha256,
   onProgress: OnProgress,
 ): Promise<Backup> {
-  const content = await decodeNotebook(file, sha256);
+  const content = await decodeNotebook(file);
   const notebook = await checkedNotebook(file.name, content, (done) => onProgress(done / 2));
 
   const byName = new Map<string, ReadableFile[]>();
@@ -90,7 +89,7 @@ export async function readPhotoFile(file: ReadableFile | undefined) {
     return await file?.bytes();
   } catch (cause) {
     throw new Error(
-      `${file?.name} could not be read, so nothing was changed. Check the drive and try again.`,
+      `${file?.name} could not be read, so nothing was changed. Check the drive and try again, or take that file out of the folder to go on without it.`,
       { cause },
     );
   }

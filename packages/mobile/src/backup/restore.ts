@@ -16,15 +16,17 @@ export async function planRestore(
   backup: Backup,
   newId: () => string,
 ): Promise<RestorePlan> {
-  const { area, types } = backup.notebook;
+  const { area, types, records } = backup.notebook;
   const areas = await repository.areas.list();
   const fit = fitTypes(await repository.recordTypes.list(), types);
   const keepsOwnTypes = fit.unfitted.length > 0 || types.some(({ areaId }) => areaId !== null);
+  // A backup's folder is named by the area's id, so those who share a template must not share that.
+  const needsNewId = records.length === 0 || areas.some(({ id }) => id === area.id);
   return {
     backup,
     area: {
       ...area,
-      id: areas.some(({ id }) => id === area.id) ? newId() : area.id,
+      id: needsNewId ? newId() : area.id,
       name: unusedAreaName(area.name, areas),
     },
     sharedTypes: keepsOwnTypes ? undefined : fit,

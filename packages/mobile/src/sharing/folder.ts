@@ -27,7 +27,7 @@ export interface Folder extends ReadableFolder {
 }
 
 /** Four bytes at a time, since a photo has millions and Hermes has no JIT. */
-function areEqual(a: Uint8Array, b: Uint8Array): boolean {
+export function areEqual(a: Uint8Array, b: Uint8Array): boolean {
   if (a.length !== b.length) return false;
   const wordCount = a.length >>> 2;
   const wordsOf = (bytes: Uint8Array) =>
@@ -49,10 +49,14 @@ function failedWrite(name: string, cause: unknown): never {
 }
 
 /** Writes a new file and reads it back. One that differs is removed, so as not to pass for sound. */
-export async function writeChecked(folder: Folder, name: string, bytes: Uint8Array): Promise<void> {
+export async function writeChecked(
+  folder: Folder,
+  name: string,
+  bytes: Uint8Array,
+): Promise<FolderFile | undefined> {
   const fail = (cause: unknown) => failedWrite(name, cause);
   const file = await folder.createFile(name, bytes).catch(fail);
-  if (!file || areEqual(await file.bytes().catch(fail), bytes)) return;
+  if (!file || areEqual(await file.bytes().catch(fail), bytes)) return file;
   await file.remove();
   throw new Error(
     `${name} did not read back as it was written. The drive may be faulty: try another.`,

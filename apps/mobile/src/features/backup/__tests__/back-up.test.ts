@@ -58,7 +58,7 @@ test("the next backup touches only the new photo, also after a rename with the c
     newPhotoCount: 1,
   });
   expect(reads).toHaveBeenCalledTimes(1);
-  expect(operations.filter((operation) => /jpg$|^delete/.test(operation))).toEqual(
+  expect(operations.filter((operation) => /jpg$|^delete.*(json|csv)$/.test(operation))).toEqual(
     ["create", "write", "read"].map((name) => `${name} of-NR-004.jpg`),
   );
   expect(onDrive()).toMatchObject(first);
@@ -99,6 +99,32 @@ test("a photo that cannot be read holds up no other, and the backup is not calle
   await expect(tablet.backUp()).rejects.toThrow("of-NR-001.jpg of NR-001");
   expect(Object.keys(onDrive("jpg"))).toEqual(["of-NR-002.jpg"]);
   expect(await notBackedUp(tablet)).toBe(3);
+});
+
+test("a photo of which not even the size can be read keeps no record out of the backup", async () => {
+  const tablet = await tabletWith(RIDGE);
+  for (const call of ["sizeOf", "read"])
+    jest.spyOn(tablet.repository.photoFiles, call).mockRejectedValueOnce(new Error("EIO"));
+  await expect(tablet.backUp()).rejects.toThrow("of-NR-001.jpg of NR-001");
+  expect(await newestBackup()).toMatchObject({
+    notebook: RIDGE,
+    missingPhotos: [{ recordName: "NR-001" }],
+  });
+});
+
+test("photos that a stick pulled out too soon holds at full size, but blank, are written again", async () => {
+  const tablet = await tabletWith(RIDGE);
+  disk.drive.onOperation = (name, path) => {
+    if (name === "read" && path.endsWith("002.jpg")) throw new Error("Pulled out");
+  };
+  await expect(tablet.backUp()).rejects.toThrow("could not be written");
+  const photos = onDrive("jpg");
+  for (const name in photos) changeOnDrive(name, (text) => "\0".repeat(text.length));
+  await expect(tablet.backUp()).rejects.toThrow();
+  watchDrive();
+  await tablet.backUp();
+  expect(onDrive("jpg")).toEqual(photos);
+  expect(onDrive("txt")).toEqual({});
 });
 
 test("a drive that gives back other bytes than it took is found out", async () => {

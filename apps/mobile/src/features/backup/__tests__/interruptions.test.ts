@@ -18,7 +18,9 @@ function reconnectDrive() {
   Object.assign(disk.drive, { onOperation: () => {}, freeBytes: Infinity });
 }
 
-const isWhole = ([name, text]) => text.endsWith(name.endsWith("jpg") ? "jpg" : "\n");
+/** A list of unchecked photos is left only by a run that did not finish. */
+const isWhole = ([name, text]) =>
+  !name.endsWith("txt") && text.endsWith(name.endsWith("jpg") ? "jpg" : "\n");
 const succeeds = (work) => work.then(() => true).catch(() => false);
 
 /** The time of the last edit is the clock's, and no part of what a stop could change. */

@@ -88,10 +88,13 @@ test("a template brings its formations and types, and a partner only the types i
   expect(await areaOn(tablet)).toMatchObject({ types: [VEIN], formations: RIDGE.formations });
 });
 
-test("my own backup gives back a photo that the tablet has lost", async () => {
+test.each([
+  ["lost", (files, path) => files.remove(path)],
+  ["left empty", (files, path) => files.write(path, "")],
+])("my own backup gives back a photo that the tablet has %s", async (__, lose) => {
   const tablet = await mineAfterBackupOf(RIDGE);
   const { area: _, ...before } = await areaOn(tablet);
-  await tablet.files.remove("areas/ridge/photos/file-of-of-NR-001.jpg");
+  await lose(tablet.files, "areas/ridge/photos/file-of-of-NR-001.jpg");
   await tablet.merge("mine");
   expect(await areaOn(tablet)).toEqual({ ...before, area: expect.anything() });
 });

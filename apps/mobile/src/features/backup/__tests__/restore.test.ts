@@ -14,6 +14,7 @@ import {
 import { randomArea } from "./support/random-areas";
 import {
   changeOnDrive,
+  disk,
   onDrive,
   plugInEmptyDrive,
   sha256,
@@ -34,11 +35,15 @@ async function restoredOnto(types, contents = RIDGE) {
 
 test("any area comes back exactly", async () => {
   await fc.assert(
-    fc.asyncProperty(randomArea, async (contents) => {
+    fc.asyncProperty(randomArea, async (original) => {
       plugInEmptyDrive();
-      await (await tabletWith(contents)).backUp({ areaId: contents.area.id });
+      await (await tabletWith(original)).backUp({ areaId: original.area.id });
       const tablet = tabletOn();
-      await tablet.restore();
+      const { id } = (await tablet.restore()).area;
+      const isTemplate = original.records.length === 0;
+      const contents = isTemplate
+        ? JSON.parse(JSON.stringify(original).replaceAll(original.area.id, id))
+        : original;
       const pictures = contents.records.flatMap(({ photos = [] }) =>
         photos.map(({ localUri }) => `picture-${localUri}`),
       );
@@ -92,6 +97,13 @@ test("restoring an area that is here makes a second, and leaves the first alone"
   );
 });
 
+test("two students who start from one template back up to one stick in separate folders", async () => {
+  await (await tabletWith({ ...RIDGE, records: [] })).backUp();
+  for (const tablet of [tabletOn(), tabletOn()])
+    await tablet.backUp({ areaId: (await tablet.restore()).area.id });
+  expect(new Set([...disk.files.keys()].map((path) => path.split("/")[1])).size).toBe(3);
+});
+
 test("photos that are absent or cut short are named, and their records come back", async () => {
   await (await tabletWith(RIDGE)).backUp();
   changeOnDrive("001.jpg", () => undefined);
@@ -112,8 +124,7 @@ const folderOf = (texts) => ({
     })),
   }),
 });
-const openAmong = async (texts) =>
-  openBackup((await findBackups(folderOf(texts)))[0], sha256, () => {});
+const openAmong = async (texts) => openBackup((await findBackups(folderOf(texts)))[0], () => {});
 
 test.each([
   ["numbered by a browser", (name, text) => [[name.replace(".", " (1)."), text]]],

@@ -50,7 +50,7 @@ export function changeOnDrive(ending, change) {
 
 export async function newestBackup() {
   const [newest] = await findBackups(await pickFolderToWrite());
-  return openBackup(newest, sha256, () => {});
+  return openBackup(newest, () => {});
 }
 
 export function tabletOn(files = createMemoryFiles()) {
@@ -73,7 +73,7 @@ export function tabletOn(files = createMemoryFiles()) {
     preview,
     async backUp({ areaId = "ridge", now = EVENING, stage = () => () => {} } = {}) {
       const picked = await pickFolderToWrite();
-      return backUp({ repository, sha256, ...backupCsv }, { areaId, picked, now, stage });
+      return backUp({ repository, ...backupCsv }, { areaId, picked, now, stage });
     },
     async restore(onProgress) {
       const plan = await planRestore(repository, await newestBackup(), randomUUID);
