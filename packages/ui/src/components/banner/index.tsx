@@ -31,7 +31,7 @@ export function Banner({ icon, text, detail, children }: BannerProps) {
   return (
     <BaseToast
       pointerEvents={children ? "auto" : "none"}
-      className={`max-w-full flex-row items-center gap-2 pl-4 ${children ? "pr-2" : "pr-4"}`}
+      className={`max-w-full flex-row items-center gap-2 border-line pl-4 dark:border ${children ? "pr-2" : "pr-4"}`}
     >
       <Icon name={icon} size={16} />
       <View className="shrink py-2">

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from "react";
-import { View, type ScrollView } from "react-native";
+import { View, type ScrollView, type ScrollViewProps } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -15,11 +15,17 @@ interface ScrollingFormProps {
 }
 
 /** Scrolls, and keeps the focused input above the keyboard. */
-export function ScrollingForm({ children, scrollRef }: ScrollingFormProps) {
+export function ScrollingForm({
+  children,
+  scrollRef,
+  onScroll,
+}: ScrollingFormProps & Pick<ScrollViewProps, "onScroll">) {
   return (
     <KeyboardAwareScrollView
       ref={scrollRef as Ref<KeyboardAwareScrollViewRef>}
       bottomOffset={88}
+      onScroll={onScroll}
+      scrollEventThrottle={32}
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}
       contentContainerStyle={{ flexGrow: 1 }}

@@ -27,7 +27,7 @@ export function ReadyMadeTypes({ types, onAdd }: ReadyMadeTypesProps) {
             key={symbol}
             aria-label={`Add ${name}`}
             onPress={() => onAdd(symbol)}
-            className="flex-row items-center gap-0.5 rounded-large bg-accent-wash pr-2"
+            className="flex-row items-center gap-0.5 rounded-large bg-accent-wash pl-1 pr-2"
           >
             <NewTypeSymbol type={{ kind: "custom", planar: shape === "plane", symbol }} />
             <Text variant="strong" tone="accent">
