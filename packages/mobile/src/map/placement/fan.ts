@@ -47,7 +47,7 @@ export interface FanRequest {
 }
 
 /** With room for less of a fan than this, a count says more. */
-const LEAST_SHARE = 0.55;
+const LEAST_SHARE = 0.5;
 const BETWEEN_FIGURES_DP = 5;
 const LEADER_WIDTH_DP = 2;
 const CORE_OUTLINE = discOutline(8);
@@ -135,9 +135,9 @@ function leaderFrom({ x, y }: Footprint, { right, down, leaders }: Bearing, leng
 function slotsRound(hub: Figure, memberCount: number, pushedOutDp: number) {
   const back = 2 * backOf(hub) + BEARINGS;
   const isOneRow = memberCount <= MOST_IN_ONE_ROW && pushedOutDp === 0;
-  const bearings = TURNS.filter((turn) => !isOneRow || turn % 2 === 0)
-    .map((turn) => BEARING_VECTORS[(back + turn) % BEARINGS]!)
-    .filter(({ right, down }) => canLeave(hub, right, down));
+  const bearings = TURNS.map((turn) => BEARING_VECTORS[(back + turn) % BEARINGS]!).filter(
+    ({ right, down }) => canLeave(hub, right, down),
+  );
   const lengths = LONGER_BY_DP.map((more) => leaderLengthOf(memberCount) + pushedOutDp + more);
   return isOneRow
     ? lengths.flatMap((length) => bearings.map((bearing) => ({ bearing, length })))
