@@ -90,3 +90,40 @@ test("on a phone a swipe over the wheel scrolls the form, until the wheel has be
   await swipeUpOverWheel();
   await expect(user.radio("Formation", "Dakota")).toBeChecked();
 });
+
+test("on a short screen with no position the keypad stays whole, and Save brings the position's inputs", async ({
+  user,
+  page,
+  context,
+}) => {
+  await context.clearPermissions();
+  await context.grantPermissions(["camera"]);
+  await user.restart();
+  for (const [width, height, opener] of [
+    [360, 740, "Save"],
+    [1024, 600, "Enter manually"],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await user.press("New record");
+    await expect(user.text("Location permission is denied.")).toBeInViewport({ ratio: 1 });
+    await expect(user.button("0")).toBeInViewport({ ratio: 1 });
+    await user.press(..."30", "Next", ..."120", opener);
+    await expect(user.input("Latitude")).toBeInViewport({ ratio: 1 });
+    await user.fill({ Latitude: "39.1234, -108.6543" });
+    await user.press("Done");
+    await expect(user.button("0")).toBeInViewport({ ratio: 1 });
+    await user.save();
+  }
+});
+
+test("when photos and a message push inputs out of sight, the form says so", async ({ user }) => {
+  await user.press("New record");
+  await expect(user.button("Re-acquire")).toBeInViewport({ ratio: 1 });
+  await expect(user.text(/^More (above|below)/)).toBeHidden();
+  await user.pressAndPick("Choose from Library", photoOf("#AA5533"));
+  await user.press(..."082");
+  await user.sees("More below");
+  await user.button("Re-acquire").scrollIntoViewIfNeeded();
+  await user.sees("More above");
+  await expect(user.text("More below")).toBeHidden();
+});

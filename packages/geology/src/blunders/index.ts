@@ -5,12 +5,13 @@
  * Among beds dipping 80 toward 301, a reading of 80 toward 212 has its pole 87° from theirs.
  * Turned by 90° it lies 1° from them. That is far closer, so 302 is offered.
  */
-import { distanceM, METRES_PER_DEGREE } from "../distance";
+import { distanceM } from "../distance";
 import type { LatLon } from "../entities";
+import { NEARBY_M } from "../nearby";
 import type { Plane } from "../orientation";
 import { angleBetweenAxes, poleOf } from "../stereonet/directions";
 
-const NEIGHBOURS = { withinM: 300, most: 5, fewest: 3 };
+const NEIGHBOURS = { most: 5, fewest: 3 };
 /** A reading this close to any neighbour agrees with it. */
 const AGREES_WITHIN_DEG = 12;
 /** The turned reading must lie this close to the neighbours, at the median… */
@@ -22,18 +23,15 @@ const TURNS_DEG = [90, 180, 270] as const;
 export type BlunderTurn = (typeof TURNS_DEG)[number];
 
 /** The measured planes that a reading at `place` is held against. Of two as near, the later counts. */
-export function neighboursOf<Reading extends LatLon & Partial<Plane>>(
+export function neighboursOf(
   place: LatLon,
-  readings: readonly Reading[],
-  counts: (reading: Reading) => boolean = () => true,
+  readings: readonly (LatLon & Partial<Plane>)[],
 ): Plane[] {
-  const reachDeg = NEIGHBOURS.withinM / METRES_PER_DEGREE;
   const near: (Plane & { awayM: number; index: number })[] = [];
   readings.forEach((reading, index) => {
-    if (Math.abs(reading.lat - place.lat) > reachDeg || !counts(reading)) return;
     const { dipAmount, dipDirection } = reading;
     const awayM = distanceM(place, reading);
-    if (dipAmount !== undefined && dipDirection !== undefined && awayM <= NEIGHBOURS.withinM)
+    if (dipAmount !== undefined && dipDirection !== undefined && awayM <= NEARBY_M)
       near.push({ dipAmount, dipDirection, awayM, index });
   });
   return near.sort((a, b) => a.awayM - b.awayM || b.index - a.index).slice(0, NEIGHBOURS.most);

@@ -5,6 +5,7 @@ import {
   parseTypedNumber,
   PLANE_ANGLES,
   type AnglePair,
+  type AttributeKey,
   type FieldSlot,
   type Formation,
   type RecordType,
@@ -12,14 +13,13 @@ import {
 import { matchingSlot, VALUE_KEYS, type ValueKey } from "@outcrop/geology/retype";
 import { fieldKeyOf, filledFields, fromKeys, type Draft } from "./draft";
 import { displacedFields, storedKeysOf, type TypeOf } from "./draft-values";
-import { draftAttitude, validMeasurement } from "./reading";
+import { sidePickedAt, validMeasurement } from "./reading";
 
 export type DraftChange = Partial<Draft>;
 
-/** Notes which way the plane faces as a side is picked. An unmeasured plane has no sides yet. */
-function pickedSide(draft: Draft, key: ValueKey): DraftChange {
-  const { dipAmount, dipDirection } = validMeasurement(draft);
-  return { sidesPickedAt: { ...draft.sidesPickedAt, [key]: dipAmount ? dipDirection : undefined } };
+function pickedSide(draft: Draft, key: AttributeKey): DraftChange {
+  const pickedAt = sidePickedAt(key, validMeasurement(draft));
+  return { sidesPickedAt: { ...draft.sidesPickedAt, [key]: pickedAt } };
 }
 
 function sideEffectsOf(draft: Draft, key: ValueKey, text: string): DraftChange | false {
@@ -36,7 +36,7 @@ function sideEffectsOf(draft: Draft, key: ValueKey, text: string): DraftChange |
       return { isDirectionAssumed: false, ...(tiesRake && pickedSide(draft, "rake")) };
     }
     case "rake":
-      return draft.rake === "" && pickedSide(draft, key);
+      return draft.sidesPickedAt.rake === undefined && pickedSide(draft, key);
     case "sense":
     case "wayUp":
       return pickedSide(draft, key);
@@ -55,9 +55,8 @@ export function changedRakeEnd(draft: Draft, isRakeFromLeft: boolean): DraftChan
 
 /** On a vertical bed that leaves the side to be picked. */
 export function changedTopKnown(draft: Draft, isKnown: boolean): DraftChange {
-  const change = changedValue(draft, "wayUp", isKnown ? "upright" : "");
-  if (draftAttitude(draft) !== "vertical") return change;
-  return { ...change, sidesPickedAt: { ...draft.sidesPickedAt, wayUp: undefined } };
+  const sidesPickedAt = { ...draft.sidesPickedAt, wayUp: undefined };
+  return { wayUp: isKnown ? "upright" : "", sidesPickedAt };
 }
 
 /** A horizontal line still has a trend. */
@@ -67,8 +66,17 @@ export function madeHorizontal(_: Draft, pair: AnglePair): DraftChange {
     : { [pair[0]]: "0" };
 }
 
-export function swapped(draft: Draft, [one, other]: readonly [ValueKey, ValueKey]): DraftChange {
-  return { [one]: draft[other], [other]: draft[one] };
+/** For a direction typed as the steepness. The direction that a record came with is no steepness. */
+export function swappedAngles(
+  draft: Draft,
+  [steepness, azimuth]: AnglePair,
+  untouched: Draft,
+): DraftChange {
+  const isTyped = draft[azimuth] !== untouched[azimuth];
+  return {
+    ...changedValue(draft, azimuth, draft[steepness]),
+    [steepness]: isTyped ? draft[azimuth] : untouched[steepness],
+  };
 }
 
 export function changedCustom(draft: Draft, slot: FieldSlot, text: string): DraftChange {

@@ -121,6 +121,8 @@ export function recordOf(draft: Draft, place: Place, saving: Saving): Whole<Outc
     observedAt: draft.time.observedAt,
     utcOffsetMinutes: draft.time.utcOffsetMinutes,
     ...observed,
+    // The wheel shows no formation for one that has been deleted since it was picked.
+    ...fromKeys(FORMATION_ROLES, (role) => saving.formationsById.get(observed[role] ?? "")?.id),
     declinationDeg: hasDirection(observed) ? declinationOf(draft)?.declinationDeg : undefined,
     ...customValuesOf(draft, type),
     notes: notesWith(draft.notes.trim(), displacedOf(draft, saving)),

@@ -37,6 +37,8 @@ export const draftSchema = z.object({
   typeId: z.string(),
   name: z.string(),
   time: z.object({ observedAt: z.string().optional(), utcOffsetMinutes: z.number().optional() }),
+  /** Whether the user set the time, here or for the record before at this station. */
+  isTimeSet: z.boolean().optional(),
   place: placeSchema.optional(),
   typedPlace: typedPlaceSchema.optional(),
   /** The station that the record is added to, for as long as it lies there. */

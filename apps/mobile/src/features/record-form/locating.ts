@@ -187,11 +187,13 @@ export function stepLocating(locating: Locating, moment: Moment): LocatingStep {
         return goTo({ state: "asking", fix });
       return goTo({ ...locating, wasDescribed: isDescribed });
     }
-    case "asking":
+    case "asking": {
+      if (!fix || fix === locating.fix) break;
       // The first fix is the nearest in time to the reading, so only a better one of that spot replaces it.
-      if (fix && errorOf(fix) < errorOf(locating.fix) && !hasLeft(locating.fix, fix))
-        return goTo({ ...locating, fix });
+      const isBetter = errorOf(fix) < errorOf(locating.fix) && !hasLeft(locating.fix, fix);
+      if (isBetter || !isDescribed) return goTo({ ...locating, fix });
       break;
+    }
   }
   return { locating };
 }

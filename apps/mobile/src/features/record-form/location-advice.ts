@@ -44,11 +44,17 @@ export function noFixAdvice(
   { place, typedPlace }: Placed,
   { state }: Locating,
   trouble: LocationTrouble | undefined,
-): string | undefined {
+): { cause: string; remedy: string } | undefined {
   if (state === "settled" && !place && !typedPlace)
-    return "This record has no position yet. Re-acquire if you are still there, or enter it manually.";
+    return {
+      cause: "This record has no position yet.",
+      remedy: "Re-acquire if you are still there, or enter it manually.",
+    };
   if (state !== "listening" && !(state === "seeking" && trouble)) return undefined;
-  return `${NO_FIX_CAUSES[trouble ?? "no-fix"]} Enter the position manually, or place it on the map.`;
+  return {
+    cause: NO_FIX_CAUSES[trouble ?? "no-fix"],
+    remedy: "Enter the position manually, or place it on the map.",
+  };
 }
 
 /** What the user must settle before the record can be saved. */

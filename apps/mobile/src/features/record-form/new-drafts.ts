@@ -15,6 +15,7 @@ import {
 import { FORMATION_ROLES, hasDirection, VALUE_KEYS } from "@outcrop/geology/retype";
 import { draftSchema, fieldKeyOf, fromKeys, type Draft } from "./draft";
 import { asManual, placeOfRecord, type Place } from "./place";
+import { sidePickedAt } from "./reading";
 
 export function blankDraft(recordId: string, isMagnetic: boolean): Draft {
   const time = observedTimeOf(new Date());
@@ -42,7 +43,8 @@ export function placeSharedWith(record: OutcropRecord): Place {
 
 /** A reading shows as it was taken. `isMagnetic` is for one that the record does not have yet. */
 export function draftEditing(record: OutcropRecord, type: RecordType, isMagnetic: boolean): Draft {
-  const { observedAt, utcOffsetMinutes, createdAt, updatedAt, origin, declinationDeg } = record;
+  const { observedAt, utcOffsetMinutes, createdAt, updatedAt, origin } = record;
+  const declinationDeg = hasDirection(record) ? record.declinationDeg : undefined;
   const read = turnedBy(record, -(declinationDeg ?? 0));
   const slots = FIELD_SLOTS.filter((slot) => record[customKeyOf(slot)] !== undefined);
   const keys = VALUE_KEYS.filter((key) => record[key] !== undefined);
@@ -66,7 +68,10 @@ export function draftEditing(record: OutcropRecord, type: RecordType, isMagnetic
     isMagnetic: hasDirection(record) ? declinationDeg !== undefined : isMagnetic,
     declinationDeg,
     isRakeFromLeft: false,
-    sidesPickedAt: fromKeys(ATTRIBUTE_KEYS, () => (read.dipAmount ? read.dipDirection : undefined)),
+    sidesPickedAt: fromKeys(
+      ATTRIBUTE_KEYS.filter((key) => keys.includes(key)),
+      (key) => sidePickedAt(key, read),
+    ),
     notes: record.notes ?? "",
     photos: record.photos ?? [],
   };

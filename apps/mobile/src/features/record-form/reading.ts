@@ -67,14 +67,20 @@ export function trueMeasurement(draft: Draft, keys = ATTRIBUTE_KEYS): Measuremen
 /** Turned further than this, a plane's ends and sides are no longer the ones that the user picked. */
 const SAME_SIDE_WITHIN_DEG = 45;
 
+/** The dip direction that a detail picked now goes by: only a vertical plane's sense and top name a side. */
+export function sidePickedAt(key: AttributeKey, read: Measurement): number | undefined {
+  const namesSide = key === "rake" ? !!read.dipAmount : attitudeOf(read) === "vertical";
+  return namesSide ? read.dipDirection : undefined;
+}
+
 /** The details that are stored relative to the dip direction, though the user names a compass side. */
 const SIDE_QUESTIONS: {
-  readonly [Key in AttributeKey]?: (read: Measurement, attitude: Attitude) => string | false;
+  readonly [Key in AttributeKey]?: (read: Measurement, isVertical: boolean) => string | false;
 } = {
   rake: () => "Pick the end that the rake is measured from",
-  sense: ({ sense }, attitude) =>
-    attitude === "vertical" && !!sense && isDipSlip(sense) && "Pick the side that went down",
-  wayUp: (_, attitude) => attitude === "vertical" && "Pick the side that the top faces",
+  sense: ({ sense }, isVertical) =>
+    !!sense && isDipSlip(sense) && `Pick the ${isVertical ? "side that went down" : "sense again"}`,
+  wayUp: () => "Pick the side that the top faces",
 };
 
 /** What the user must still pick for this detail. A rake starts from the right-hand end. */
@@ -82,12 +88,13 @@ export function sideQuestion(draft: Draft, key: AttributeKey): string | undefine
   if (draft[key] === "") return undefined;
   const read = validMeasurement(draft);
   if (!read.dipAmount || read.dipDirection === undefined) return undefined;
+  const isVertical = attitudeOf(read) === "vertical";
   const pickedAt = draft.sidesPickedAt[key];
   const isPicked =
     pickedAt === undefined
-      ? key === "rake"
+      ? key === "rake" || !isVertical
       : angleBetween(pickedAt, read.dipDirection) <= SAME_SIDE_WITHIN_DEG;
-  return (!isPicked && SIDE_QUESTIONS[key]?.(read, attitudeOf(read))) || undefined;
+  return (!isPicked && SIDE_QUESTIONS[key]?.(read, isVertical)) || undefined;
 }
 
 /** Directions are written with three digits, and a dip never is: `082`. */

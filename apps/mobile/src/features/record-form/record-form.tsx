@@ -6,11 +6,13 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useWindowDimensions, View, type ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PanelHeader } from "../../components/panel-header";
+import { useRecordTypes } from "../../state/record-types";
 import { AngleInputs } from "./components/angle-inputs";
 import { CustomInput } from "./components/custom-input";
 import { DetailInputs } from "./components/detail-inputs";
 import { FormationWheels } from "./components/formation-wheels";
 import { LocationCard } from "./components/location-card";
+import { MoreSign } from "./components/more-sign";
 import { PhotoButtons, PhotoStrip, useCameraAccess } from "./components/photo-inputs";
 import { NameInput, NotesInput, TimeInput, TypePicker } from "./components/plain-inputs";
 import { RoseCard } from "./components/rose-card";
@@ -19,6 +21,9 @@ import { StationMoveDialog } from "./components/station-move-dialog";
 import { inputProblems } from "./draft-problems";
 import { formLayoutOf, type FormLayout } from "./form-layout";
 import { useDraftType, useFormSession, useOpenForm, useShownInputs } from "./use-form";
+
+/** This much of an input can be cut off with none of its text. */
+const BLANK_EDGE_DP = 6;
 
 interface InputsProps {
   readonly layout: FormLayout;
@@ -80,7 +85,7 @@ function Inputs({ layout, formScrolls }: InputsProps) {
       ))}
       <View className={row}>
         {!hasRoomBesideWheel && <NotesInput className={isWide ? "flex-[2]" : "min-h-24"} />}
-        <LocationCard isWide={isWide} />
+        <LocationCard layout={layout} />
       </View>
       {!hasTimeBesideName && <TimeInput />}
     </View>
@@ -94,6 +99,9 @@ function ScrollingInputs({ layout }: Pick<InputsProps, "layout">) {
   const scroller = useRef<ScrollView>(null);
   const [roomDp, setRoomDp] = useState(Infinity);
   const [contentDp, setContentDp] = useState(0);
+  const [offsetDp, setOffsetDp] = useState(0);
+  const hiddenDp = contentDp - roomDp;
+  const formScrolls = hiddenDp > 1;
 
   // The name and the angles are at the top, and the notes and custom fields at the end.
   const revealProblem = useEffectEvent(() => {
@@ -109,11 +117,16 @@ function ScrollingInputs({ layout }: Pick<InputsProps, "layout">) {
 
   return (
     <View className="flex-1" onLayout={({ nativeEvent }) => setRoomDp(nativeEvent.layout.height)}>
-      <ScrollingForm scrollRef={scroller}>
+      <ScrollingForm
+        scrollRef={scroller}
+        onScroll={({ nativeEvent }) => setOffsetDp(nativeEvent.contentOffset.y)}
+      >
         <View onLayout={({ nativeEvent }) => setContentDp(nativeEvent.layout.height)}>
-          <Inputs layout={layout} formScrolls={contentDp > roomDp + 1} />
+          <Inputs layout={layout} formScrolls={formScrolls} />
         </View>
       </ScrollingForm>
+      {formScrolls && offsetDp > BLANK_EDGE_DP && <MoreSign side="above" />}
+      {hiddenDp - offsetDp > BLANK_EDGE_DP && <MoreSign side="below" />}
     </View>
   );
 }
@@ -126,7 +139,8 @@ export function RecordForm({ widthDp }: { readonly widthDp: number }) {
     savedName: form.savedName,
   }));
   const { top, bottom } = useSafeAreaInsets();
-  const layout = formLayoutOf(widthDp, useWindowDimensions().height - top - bottom);
+  const heightDp = useWindowDimensions().height - top - bottom;
+  const layout = formLayoutOf(widthDp, heightDp, useRecordTypes().types.length);
 
   return (
     <View role="form" aria-label="Record" className="flex-1">
@@ -145,7 +159,7 @@ export function RecordForm({ widthDp }: { readonly widthDp: number }) {
         <Button label="Cancel" variant="link" onPress={() => cancel()} />
       </PanelHeader>
       <ScrollingInputs key={recordId} layout={layout} />
-      <SaveBar isWide={layout.isWide} />
+      <SaveBar layout={layout} />
       <StationMoveDialog />
     </View>
   );

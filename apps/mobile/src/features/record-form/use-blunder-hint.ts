@@ -1,5 +1,6 @@
 import { describeType, wrapAzimuth, type Plane } from "@outcrop/geology";
 import { blunderTurnOf, neighboursOf } from "@outcrop/geology/blunders";
+import { gridCellsAround } from "@outcrop/geology/nearby";
 import { useEffect, useState } from "react";
 import { useOpenArea } from "../../state/open-area-context";
 import { trueMeasurement, validMeasurement } from "./reading";
@@ -29,11 +30,11 @@ export function useBlunderHint(): { turnDeg: number; directionDeg: number } | un
     const { dipAmount, dipDirection, recordId, typeId } = plane;
     if (!isBedding || !place || dipAmount === undefined || dipDirection === undefined) return;
     const timer = setTimeout(() => {
-      const beds = neighboursOf(
-        place,
-        data.getState().records,
-        (record) => record.typeId === typeId && record.id !== recordId,
-      );
+      const { recordsByCell } = data.getState();
+      const nearby = gridCellsAround(place)
+        .flatMap((cell) => recordsByCell.get(cell))
+        .filter((record) => record.typeId === typeId && record.id !== recordId);
+      const beds = neighboursOf(place, nearby);
       setFinding({ plane, turnDeg: blunderTurnOf({ dipAmount, dipDirection }, beds) });
     }, TYPING_PAUSE_MS);
     return () => clearTimeout(timer);

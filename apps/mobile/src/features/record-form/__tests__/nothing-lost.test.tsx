@@ -121,3 +121,28 @@ test("Cancel asks only when the user has changed something", () => {
     phase: { name: "asking-to-discard" },
   });
 });
+
+test("a form opened while the last one is still being read loses neither", async () => {
+  app.measure("42");
+  await wait(300);
+  const files = openDeviceFiles("notebook");
+  let isFailing = true;
+  const readText = (path) =>
+    isFailing && path.includes("/draft") ? Promise.reject(new Error("I/O")) : files.readText(path);
+  const slow = await startApp({ files: { ...files, readText } });
+  isFailing = false;
+  const recovery = slow.form.recover().catch((error) => error.message);
+  gps.fix(38.8, -109.5);
+  slow.form.openNew();
+  slow.measure("17");
+  expect(await recovery).toMatch(/open form first/);
+  await slow.save();
+  await slow.form.recover();
+  expect([slow.records()[0].dipAmount, slow.draft().dipAmount]).toEqual([17, "42"]);
+});
+
+test("a formation that is deleted while the form has it does not stop Save", async () => {
+  app.form.setFormation("formationId", "deleted");
+  await app.save();
+  expect(app.records().map(({ formationId }) => formationId)).toStrictEqual([undefined]);
+});

@@ -91,3 +91,18 @@ test.each([
     "picture 1",
   ]);
 });
+
+test.each([
+  ["Save waits for it", "save", undefined, [{ photos: [{ width: 4032 }] }]],
+  ["Cancel asks first", "cancel", "asking-to-discard", []],
+])(
+  "while the camera has closed and its picture is still being encoded, %s",
+  async (_, button, phase, records) => {
+    camera.answer = () => new Promise((resolve) => setTimeout(resolve, 1500, camera.shoot()));
+    void app.form.takePhoto();
+    await wait(1000);
+    app.form[button]();
+    await wait(1000);
+    expect([app.state()?.phase.name, app.records()]).toMatchObject([phase, records]);
+  },
+);

@@ -260,3 +260,42 @@ test("in Edit only Place on map lets a long press move the record, and Undo brin
   await app.save();
   expect(app.records()).toMatchObject([{ lat: HERE, locationSource: "gps", accuracyM: 4 }]);
 });
+
+test("a blank form at a station set by hand, brought back 12 km on, asks where its reading belongs", async () => {
+  app.form.placeAt({ lat: HERE, lon: LON });
+  await app.saveAndAddAnother();
+  app.form.setType("joint");
+  await wait(300);
+  app = await startApp();
+  gps.fix(CAMP, LON);
+  app.measure();
+  expect(app.question()).toMatch(/^You are 12 km from/);
+});
+
+test("a key typed into the position and rubbed out is no answer to where a record belongs", async () => {
+  openAt(HERE);
+  await app.save();
+  gps.fix(CAMP, LON);
+  app.form.openDuplicate(app.records()[0]);
+  for (const lat of ["38.75", "38.7"]) app.form.typePlace({ lat, lon: "-109.5" });
+  expect(app.question()).toMatch(/^You are 12 km from/);
+});
+
+test("a question left open on a form that is blank again offers the fix of the next reading", async () => {
+  app.form.openNew();
+  app.measure("3", "");
+  await wait(60_000);
+  gps.fix(HERE, LON);
+  app.measure("", "");
+  gps.fix(FAR, LON);
+  app.measure();
+  app.form.acceptFix();
+  expect(app.draft().place).toMatchObject({ lat: FAR });
+});
+
+test("a clock that is put back while the form is blank gives the reading its time", () => {
+  app.form.openNew();
+  jest.setSystemTime(Date.now() - 3_600_000);
+  app.measure();
+  expect(app.draft().time.observedAt).toBe("2027-06-14T14:05:00.000Z");
+});

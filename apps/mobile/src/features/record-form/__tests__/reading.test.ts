@@ -1,7 +1,8 @@
 import { describe, expect, test } from "@jest/globals";
 import { LINE_ANGLES, PLANE_ANGLES } from "@outcrop/geology";
-import { changedRakeEnd, changedTopKnown, madeHorizontal, swapped } from "../draft-changes";
+import { changedRakeEnd, changedTopKnown, madeHorizontal, swappedAngles } from "../draft-changes";
 import { draftDuplicating } from "../new-drafts";
+import { northOffer } from "../north";
 import { captionsOf } from "../reading-captions";
 import { keypadOrderOf, shownInputs } from "../shown-inputs";
 import { after, as, BLANK, editing, problemsOf, saved, typed, typeOf } from "./support/drafts";
@@ -30,8 +31,17 @@ test("a dip typed over Horizontal needs a direction of its own, in Edit too", ()
 test("082 is not taken as a dip of 82, and one swap makes it the direction", () => {
   const draft = typed(BLANK, { dipAmount: "082", dipDirection: "35" });
   expect(problemsOf(draft)).toEqual(["Dip has three digits"]);
-  expect(saved(after(draft, swapped, PLANE_ANGLES))).toMatchObject({
+  expect(saved(after(draft, swappedAngles, PLANE_ANGLES, BLANK))).toMatchObject({
     dipAmount: 35,
+    dipDirection: 82,
+  });
+});
+
+test("in Edit, 082 typed over the dip and swapped leaves the dip as it was", () => {
+  const stored = editing(saved(typed(BLANK, { dipAmount: "30", dipDirection: "75" })));
+  const draft = typed(stored, { dipAmount: "082" });
+  expect(saved(after(draft, swappedAngles, PLANE_ANGLES, stored))).toMatchObject({
+    dipAmount: 30,
     dipDirection: 82,
   });
 });
@@ -83,6 +93,15 @@ describe("a rake", () => {
     expect(problemsOf(after(flipped, changedRakeEnd, true))).toEqual([]);
   });
 
+  test("typed or retyped after the plane was turned still needs the end that was picked before", () => {
+    const fromSouthWest = after(typed(as("fault"), PLANE), changedRakeEnd, true);
+    expect(problemsOf(typed(fromSouthWest, { dipDirection: "300", rake: "45" }))).toEqual(
+      WHICH_END,
+    );
+    const withNoRake = editing(saved(typed(as("fault"), PLANE)));
+    expect(problemsOf(typed(withNoRake, { dipDirection: "300", rake: "45" }))).toEqual([]);
+  });
+
   test("has no place on a horizontal fault, which keeps its sense", () => {
     const flat = after(typed(fault, { sense: "reverse" }), madeHorizontal, PLANE_ANGLES);
     expect(saved(flat)).toMatchObject({ sense: "reverse", rake: undefined, notes: "Rake: 45°" });
@@ -107,6 +126,22 @@ describe("a vertical plane has no side that the user did not pick", () => {
   ])("for a %s fault turned end for end", (sense, problems) => {
     const fault = editing(saved(typed(as("fault"), { ...VERTICAL, sense })));
     expect(problemsOf(typed(fault, { dipDirection: "300" }))).toEqual(problems);
+  });
+
+  // Top to the NW, or down to the NW, is upright or normal once the plane dips that way.
+  test.each([
+    ["bedding", { wayUp: "overturned" }],
+    ["fault", { sense: "reverse" }],
+  ])("for a %s that is measured again as dipping the other way", (typeId, side) => {
+    const otherWay = { dipAmount: "85", dipDirection: "300" };
+    const vertical = typed(as(typeId), { ...VERTICAL, ...side });
+    const inclined = typed(as(typeId), { ...PLANE, ...side });
+    for (const reopen of [(draft) => draft, (draft) => editing(saved(draft))]) {
+      const asking = typed(reopen(vertical), otherWay);
+      expect(problemsOf(asking)).toEqual([expect.stringMatching(/^Pick the/)]);
+      expect(problemsOf(typed(asking, side))).toEqual([]);
+      expect(problemsOf(typed(reopen(inclined), otherWay))).toEqual([]);
+    }
   });
 });
 
@@ -137,6 +172,36 @@ describe("with a compass that reads magnetic north", () => {
       expect(draft.dipDirection).toBe("359");
       expect(saved({ ...draft, place: BLANK.place })).toMatchObject(CORRECTED);
     }
+  });
+
+  test("another declination is offered only once the place or the direction has changed", () => {
+    const offerAfter = (record, change, readsMagnetic = true) =>
+      northOffer(
+        { draft: { ...editing(record), ...change }, untouched: editing(record) },
+        readsMagnetic,
+      );
+    // NOAA's value for 0, 120 is 0.16° west.
+    const moved = { typedPlace: { lat: "0", lon: "120" } };
+    const retyped = { dipDirection: "5" };
+    const fromTrue = saved({ ...fault, isMagnetic: false });
+    expect(offerAfter(saved(fault), moved)).toEqual({
+      isMagnetic: true,
+      storedDeg: 1.3,
+      offeredDeg: -0.2,
+    });
+    expect(offerAfter(saved(fault), retyped, false)).toMatchObject({
+      isMagnetic: false,
+      offeredDeg: 0,
+    });
+    expect(offerAfter(fromTrue, retyped)).toMatchObject({ storedDeg: 0, offeredDeg: 1.3 });
+    expect(offerAfter(saved(fault), retyped)).toBeUndefined();
+    expect(offerAfter(fromTrue, moved)).toBeUndefined();
+    expect(offerAfter({ ...saved(fault), declinationDeg: 12 }, { notes: "Gouge" })).toBeUndefined();
+  });
+
+  test("a declination that a record has without a direction is not added to a later one", () => {
+    const unmeasured = { ...saved(BLANK), declinationDeg: 12 };
+    expect(saved(typed(editing(unmeasured), PLANE)).dipDirection).toBe(120);
   });
 
   test("a reading taken from true north stays true, and a first reading added in Edit is magnetic", () => {

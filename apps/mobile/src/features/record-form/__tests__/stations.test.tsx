@@ -1,5 +1,6 @@
 import { beforeEach, expect, jest, test } from "@jest/globals";
 import { gps } from "../../../../../../jest/fakes/location";
+import { areaDataOf } from "../../../state/area-data";
 import { startApp, wait } from "./support/outcrop";
 
 let app;
@@ -118,3 +119,60 @@ test.each([
     expect(latitudes()).toEqual([38.001, 38.001]);
   },
 );
+
+test("a date set by hand holds for the whole station, and not for the next place", async () => {
+  nextAt(1);
+  app.form.setClock(Date.UTC(2026, 6, 14, 12));
+  for (const stop of [1, 1, 1, 2, 2]) {
+    standAt(stop);
+    app.measure();
+    await app.saveAndAddAnother();
+    await wait(180_000);
+  }
+  const july = new Date(2026, 6, 14, 12).toISOString();
+  expect(app.records().map(({ observedAt }) => observedAt)).toEqual([
+    ...Array(3).fill(july),
+    "2027-06-14T15:14:00.000Z",
+    "2027-06-14T15:17:00.000Z",
+  ]);
+});
+
+test("the series goes on from a place whose deletion was undone", async () => {
+  await recordAt(1, "bedding");
+  nextAt(2);
+  app.form.setName("Q-50");
+  await app.save();
+  app.form.addHere(named("NR-001"));
+  app.measure();
+  await app.save();
+  const { undo } = await app.opened.applyChange({ deletedRecordIds: [named("Q-50").id] });
+  expect(nextAt(3).name).toBe("NR-002");
+  app.form.cancel();
+  await undo();
+  expect(nextAt(3).name).toBe("Q-51");
+});
+
+test("after a restart, + and Save read only the latest of a season's records", async () => {
+  await recordAt(1, "bedding", "joint");
+  app = await startApp();
+  const readIds = new Set();
+  const lastYear = {
+    observedAt: "2026-07-01T00:00:00.000Z",
+    createdAt: "2026-07-01T00:00:00.000Z",
+  };
+  const season = Array.from(
+    { length: 2000 },
+    (_, index) =>
+      new Proxy(
+        { ...named("NR-001"), ...lastYear, id: `${index}`, name: `A-${index}`, lat: index / 100 },
+        { get: (record, key) => readIds.add(record.id) && record[key] },
+      ),
+  );
+  const data = areaDataOf([], [...season, ...app.records()]);
+  for (const part of Object.values(data)) part.prepare?.();
+  app.opened.data.setState(data);
+  readIds.clear();
+  await recordAt(2, "bedding", "joint");
+  expect(readIds.size).toBeLessThanOrEqual(200);
+  expect(named("NR-002b")).toBeDefined();
+});

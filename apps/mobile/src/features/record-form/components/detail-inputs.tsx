@@ -56,10 +56,11 @@ function WayUpInput() {
   const { setValue, setTopKnown } = useFormSession();
   const wayUp = useDraft((draft) => draft.wayUp);
   const attitude = useDraft(draftAttitude);
+  const namesSides = !!useDraft((draft) => sideQuestion(draft, "wayUp")) || attitude === "vertical";
   // An upper and a lower formation tell the top already, so there the switch shows only while it is on.
   const asksIfKnown =
     describeType(useDraftType()).formationRoles.length === 1 ||
-    (wayUp === "upright" && attitude !== "vertical");
+    (wayUp === "upright" && !namesSides);
   const isDisabled = attitude === "horizontal" && wayUp === "";
   return (
     <View className="flex-1 basis-full flex-row flex-wrap gap-1.5">
@@ -73,7 +74,7 @@ function WayUpInput() {
           />
         </View>
       )}
-      {attitude === "vertical" ? (
+      {namesSides ? (
         <ChoiceInput detail="wayUp" />
       ) : (
         <View className={SWITCH_CLASS}>

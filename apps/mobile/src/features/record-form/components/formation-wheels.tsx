@@ -65,7 +65,7 @@ function WheelCard({ role, hint, needsTap }: WheelCardProps) {
 
 /** With a unit carried over, one tap fills both wheels from the stratigraphic order. */
 function ContactButtons({ isWide }: { readonly isWide: boolean }) {
-  const { setContactAt, swap } = useFormSession();
+  const { setContactAt, swapFormations } = useFormSession();
   const unit = useAreaData("formationsById").get(useDraft((draft) => draft.formationId));
   const edgeButton = (edge: "top" | "base") =>
     unit && (
@@ -85,7 +85,7 @@ function ContactButtons({ isWide }: { readonly isWide: boolean }) {
         label="Swap upper and lower"
         shortLabel="Swap"
         icon="repeat"
-        onPress={() => swap(["upperFormationId", "lowerFormationId"])}
+        onPress={swapFormations}
       />
       {edgeButton("base")}
     </View>

@@ -1,10 +1,12 @@
 import { formatDistance, formatLatLon, formatPositionSource } from "@outcrop/geology";
 import { Text } from "@outcrop/ui/text";
 import { TextBox } from "@outcrop/ui/text-box";
+import type { ReactNode } from "react";
 import { Keyboard, Platform, View } from "react-native";
 import { useStore } from "zustand";
 import { positions } from "../../../state/services";
 import { useSettings } from "../../../state/settings";
+import type { FormLayout } from "../form-layout";
 import { noFixAdvice } from "../location-advice";
 import { PLACE_LABELS, splitPlace, textOfPlace, type PlaceInput, type TypedPlace } from "../place";
 import { useDraft, useFormSession, useOpenForm, useProblem } from "../use-form";
@@ -22,31 +24,28 @@ export function useLocationTrouble() {
   return useStore(positions.tracking, ({ trouble }) => trouble);
 }
 
-function useShowsPlaceInputs(): boolean {
+/** Where the position's inputs stand, if they are needed. */
+export function usePlaceInputsSpot({ hasRoomForPlace }: FormLayout) {
   const trouble = useLocationTrouble();
-  return useOpenForm(
-    ({ draft, locating, wantsPlaceInputs = false }) =>
-      wantsPlaceInputs ||
-      draft.typedPlace !== undefined ||
-      (draft.place
-        ? draft.place.source === "manual" && !draft.station
-        : noFixAdvice(draft, locating, trouble) !== undefined),
-  );
+  return useOpenForm(({ draft, locating, wantsPlaceInputs, isPlacePinned }) => {
+    const { place, typedPlace, station } = draft;
+    const isNeeded = place
+      ? place.source === "manual" && !station
+      : noFixAdvice(draft, locating, trouble) !== undefined;
+    if (!isNeeded && !wantsPlaceInputs && !typedPlace) return undefined;
+    return isPlacePinned || (!place && hasRoomForPlace) ? "above-save" : "in-form";
+  });
 }
 
-function PlaceButtons({ offersInputs = false }) {
-  const { reacquire, enterManually, startPlacing } = useFormSession();
+export function EnterButton({ onPress }: { readonly onPress: () => void }) {
+  return <SmallButton label="Enter manually" shortLabel="Enter" icon="edit-3" onPress={onPress} />;
+}
+
+function PlaceButtons({ children }: { readonly children?: ReactNode }) {
+  const { reacquire, startPlacing } = useFormSession();
   return (
     <View className="flex-row">
       <SmallButton label="Re-acquire" icon="crosshair" onPress={reacquire} />
-      {offersInputs && (
-        <SmallButton
-          label="Enter manually"
-          shortLabel="Enter"
-          icon="edit-3"
-          onPress={enterManually}
-        />
-      )}
       <SmallButton
         label="Place on map"
         shortLabel="On map"
@@ -56,6 +55,7 @@ function PlaceButtons({ offersInputs = false }) {
           startPlacing();
         }}
       />
+      {children}
     </View>
   );
 }
@@ -100,10 +100,12 @@ function PlaceBox({ typed, input, text }: PlaceBoxProps) {
 }
 
 interface LayoutProps {
-  readonly isWide: boolean;
+  readonly layout: FormLayout;
 }
 
-function PlaceInputs({ isWide }: LayoutProps) {
+export function PlaceInputs({ layout: { isWide, hasRoomForPlace } }: LayoutProps) {
+  const { pinPlaceInputs } = useFormSession();
+  const coversKeypad = useOpenForm((form) => form.isPlacePinned && !hasRoomForPlace);
   const isUtm = useSettings().coordinateFormat === "utm";
   const { place, typedPlace } = useDraft((draft) => ({
     place: draft.place,
@@ -117,28 +119,28 @@ function PlaceInputs({ isWide }: LayoutProps) {
           <PlaceBox key={input} typed={typed} input={input as PlaceInput} text={text} />
         ))}
       </View>
-      <PlaceButtons />
+      <PlaceButtons>
+        {coversKeypad && (
+          <SmallButton label="Done" icon="check" onPress={() => pinPlaceInputs(false)} />
+        )}
+      </PlaceButtons>
     </View>
   );
 }
 
-/** For a record with no fix they stand above Save, where they are in sight on any screen. */
-export function MissingPlaceInputs({ isWide }: LayoutProps) {
-  const hasPlace = useDraft(({ place }) => place !== undefined);
-  return useShowsPlaceInputs() && !hasPlace && <PlaceInputs isWide={isWide} />;
-}
-
-export function LocationCard({ isWide }: LayoutProps) {
+export function LocationCard({ layout }: LayoutProps) {
+  const { isWide } = layout;
+  const { enterManually } = useFormSession();
   const { distanceUnit, coordinateFormat } = useSettings();
   const place = useDraft((draft) => draft.place);
   const isLooking = useOpenForm(({ locating }) => ["seeking", "refining"].includes(locating.state));
-  if (useShowsPlaceInputs()) {
+  const inputsSpot = usePlaceInputsSpot(layout);
+  if (inputsSpot === "above-save") return null;
+  if (inputsSpot === "in-form") {
     return (
-      place && (
-        <View className={isWide ? "flex-[6]" : ""}>
-          <PlaceInputs isWide={isWide} />
-        </View>
-      )
+      <View className={isWide ? "flex-[6]" : ""}>
+        <PlaceInputs layout={layout} />
+      </View>
     );
   }
   const facts = place && [
@@ -159,7 +161,9 @@ export function LocationCard({ isWide }: LayoutProps) {
           {place ? formatLatLon(place, coordinateFormat) : "Finding your position…"}
         </Text>
       </View>
-      <PlaceButtons offersInputs />
+      <PlaceButtons>
+        <EnterButton onPress={enterManually} />
+      </PlaceButtons>
     </View>
   );
 }

@@ -6,17 +6,30 @@ import { useSettings } from "../../../state/settings";
 import { accuracyWarning, formatSeparation, noFixAdvice, placeQuestion } from "../location-advice";
 import { currentPlace } from "../place";
 import { useDraft, useFormSession, useOpenForm } from "../use-form";
-import { useLocationTrouble } from "./location-card";
+import { EnterButton, useLocationTrouble } from "./location-card";
 import { SettingsNotice } from "./settings-notice";
 
-function FixNotice() {
+interface PlaceNoticesProps {
+  readonly hasInputsInSight: boolean;
+}
+
+function FixNotice({ hasInputsInSight }: PlaceNoticesProps) {
+  const { pinPlaceInputs } = useFormSession();
   const { distanceUnit } = useSettings();
   const trouble = useLocationTrouble();
   const advice = useOpenForm(({ draft, locating }) => noFixAdvice(draft, locating, trouble));
   const warning = useDraft((draft) => accuracyWarning(currentPlace(draft), distanceUnit));
-  const isPermission = trouble === "denied" || trouble === "approximate";
-  if (advice && isPermission && Platform.OS !== "web") return <SettingsNotice text={advice} />;
-  return <Notice tone="caution" text={advice ?? warning} />;
+  const offersInputs = useDraft(({ place }) => !place && !hasInputsInSight);
+  if (!advice) return <Notice tone="caution" text={warning} />;
+  const text = offersInputs ? advice.cause : `${advice.cause} ${advice.remedy}`;
+  const button = offersInputs && <EnterButton onPress={() => pinPlaceInputs(true)} />;
+  if ((trouble === "denied" || trouble === "approximate") && Platform.OS !== "web")
+    return <SettingsNotice text={text}>{button}</SettingsNotice>;
+  return (
+    <Notice tone="caution" text={text}>
+      {button}
+    </Notice>
+  );
 }
 
 function PlaceQuestion() {
@@ -54,11 +67,11 @@ function MoveNotice() {
   );
 }
 
-export function PlaceNotices() {
+export function PlaceNotices(props: PlaceNoticesProps) {
   return (
     <>
       <MoveNotice />
-      <FixNotice />
+      <FixNotice {...props} />
       <PlaceQuestion />
     </>
   );

@@ -11,7 +11,6 @@ import { captionsOf } from "../reading-captions";
 import { useDraft, useDraftType, useProblems, useShownInputs } from "../use-form";
 import { DetailInput, detailUnderRose } from "./detail-inputs";
 
-const SMALL_ROSE_DP = 116;
 /** The reading and two lines below it. */
 const WORDS_DP = 68;
 const CONTROL_DP = 48;
@@ -62,7 +61,7 @@ export function RoseCard({ layout }: { readonly layout: FormLayout }) {
       </View>
       <View className={isWide ? "grow justify-center" : ""}>
         <CompassRose
-          size={isWide ? Math.min(roomDp, widestRoseDp) : SMALL_ROSE_DP}
+          size={isWide ? Math.min(roomDp, widestRoseDp) : widestRoseDp}
           symbol={symbolFor(observed)}
           color={symbolColorOf(observed, formationsById)}
         />

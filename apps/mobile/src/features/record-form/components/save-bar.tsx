@@ -6,10 +6,11 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { clearMapTiles } from "../../../state/base-maps";
 import { pointerToProblems } from "../draft-problems";
+import type { FormLayout } from "../form-layout";
 import { isInDoubt } from "../locating";
 import { currentPlace } from "../place";
 import { useDraft, useDraftType, useFormSession, useOpenForm } from "../use-form";
-import { MissingPlaceInputs } from "./location-card";
+import { PlaceInputs, usePlaceInputsSpot } from "./location-card";
 import { PlaceNotices } from "./place-notices";
 import { ValueNotices } from "./value-notices";
 
@@ -69,10 +70,11 @@ function SaveNotice() {
 }
 
 /** Messages stand here, where they are always in sight and move no control. */
-export function SaveBar({ isWide }: { readonly isWide: boolean }) {
+export function SaveBar({ layout }: { readonly layout: FormLayout }) {
   const { save, saveAndAddAnother } = useFormSession();
   const isNew = useDraft(({ editing }) => !editing);
   const news = useOpenForm((form) => form.news);
+  const hasPlaceInputs = usePlaceInputsSpot(layout) === "above-save";
 
   return (
     <KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }}>
@@ -80,9 +82,9 @@ export function SaveBar({ isWide }: { readonly isWide: boolean }) {
         <Notice tone="accent" text={news} />
         <PhotoNotices />
         <ValueNotices />
-        <PlaceNotices />
+        <PlaceNotices hasInputsInSight={hasPlaceInputs} />
         <SaveNotice />
-        <MissingPlaceInputs isWide={isWide} />
+        {hasPlaceInputs && <PlaceInputs layout={layout} />}
         <View className="flex-row gap-1.5">
           {isNew && (
             <Button

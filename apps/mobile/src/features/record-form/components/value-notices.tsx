@@ -10,8 +10,10 @@ import { Notice } from "@outcrop/ui/notice";
 import { View } from "react-native";
 import { useAreaData } from "../../../state/open-area-context";
 import { useRecordTypes } from "../../../state/record-types";
+import { useSettings } from "../../../state/settings";
 import { draftHints } from "../draft-problems";
 import { displacedOf } from "../draft-values";
+import { northOffer } from "../north";
 import { looksLikeDirection } from "../reading";
 import { useBlunderHint } from "../use-blunder-hint";
 import { useDraft, useDraftType, useFormSession, useOpenForm, useShownInputs } from "../use-form";
@@ -19,8 +21,8 @@ import { useDraft, useDraftType, useFormSession, useOpenForm, useShownInputs } f
 const LONGEST_QUOTE = 24;
 
 function SwapQuestion({ pair }: { readonly pair: AnglePair }) {
-  const { swap, setValue } = useFormSession();
-  const [steepness, azimuth] = pair;
+  const { swapAngles, setValue } = useFormSession();
+  const [steepness] = pair;
   const text = useDraft((draft) => looksLikeDirection(draft[steepness]) && draft[steepness]);
   if (!text) return null;
   const angleDeg = parseTypedNumber(text) ?? 0;
@@ -35,7 +37,7 @@ function SwapQuestion({ pair }: { readonly pair: AnglePair }) {
             onPress={() => setValue(steepness, formatPlainNumber(angleDeg))}
           />
         )}
-        <Button label="Swap" variant="link" onPress={() => swap([steepness, azimuth])} />
+        <Button label="Swap" variant="link" onPress={() => swapAngles(pair)} />
       </View>
     </Notice>
   );
@@ -57,6 +59,26 @@ function BlunderHint() {
         variant="link"
         onPress={() => setValue("dipDirection", direction)}
       />
+    </Notice>
+  );
+}
+
+function formatDeclination(angleDeg: number): string {
+  return angleDeg === 0 ? "none" : `${Math.abs(angleDeg)}° ${angleDeg < 0 ? "west" : "east"}`;
+}
+
+function NorthHint() {
+  const { setNorth } = useFormSession();
+  const { north } = useSettings();
+  const offer = useOpenForm((form) => northOffer(form, north === "magnetic"));
+  if (!offer) return null;
+  const [stored, offered] = [offer.storedDeg, offer.offeredDeg].map(formatDeclination);
+  return (
+    <Notice
+      tone="caution"
+      text={`Declination added: ${stored}. A new reading here would get ${offered}.`}
+    >
+      <Button label={`Use ${offered}`} variant="link" onPress={() => setNorth(offer.isMagnetic)} />
     </Notice>
   );
 }
@@ -97,6 +119,7 @@ export function ValueNotices() {
       {useShownInputs().pairs.map((pair) => (
         <SwapQuestion key={pair[0]} pair={pair} />
       ))}
+      <NorthHint />
       <BlunderHint />
     </>
   );

@@ -9,6 +9,7 @@ import { storedFormSchema, type StoredForm } from "../stored-form";
 import type { FormStore, OpenForm } from "./form-state";
 
 const KEEP_WITHIN_MS = 250;
+const ANOTHER_IS_OPEN = "Save or cancel the open form first.";
 
 function storedFormOf({ draft, untouched, locating }: OpenForm): StoredForm {
   return { draft, untouched, isPlaceInDoubt: isInDoubt(locating) };
@@ -54,6 +55,7 @@ export function createDraftKeeper(form: FormStore, { drafts, getRecord }: OpenAr
      * cannot be read this throws, and the form stays on disk for the next try.
      */
     async recover(): Promise<StoredForm | undefined> {
+      if (form.getState()) throw new Error(ANOTHER_IS_OPEN);
       const file = await drafts.get();
       if (!file) return undefined;
       const { data: stored, error } = storedFormSchema.safeParse(file.form);
@@ -63,6 +65,10 @@ export function createDraftKeeper(form: FormStore, { drafts, getRecord }: OpenAr
       }
       const { recordId, editing } = stored.draft;
       const record = await getRecord(recordId);
+      if (form.getState()) {
+        await drafts.setAside();
+        throw new Error(ANOTHER_IS_OPEN);
+      }
       if (record === undefined || record.updatedAt === editing?.updatedAt) return (kept = stored);
       await drafts.delete();
       return undefined;

@@ -1,4 +1,4 @@
-import { withClock, type AngleKey, type FormationRole } from "@outcrop/geology";
+import { withClock, type AngleKey, type AnglePair, type FormationRole } from "@outcrop/geology";
 import type { OpenArea } from "../../../state/open-area";
 import type { Draft } from "../draft";
 import {
@@ -9,7 +9,7 @@ import {
   changedValue,
   contactAt,
   madeHorizontal,
-  swapped,
+  swappedAngles,
   withoutDisplaced,
   type DraftChange,
   type UnitEdge,
@@ -43,10 +43,20 @@ export function createFormEdits(
     setRakeEnd: edit(changedRakeEnd),
     setTopKnown: edit(changedTopKnown),
     setHorizontal: edit(madeHorizontal),
-    swap: edit(swapped),
+    swapAngles: edit((draft, pair: AnglePair) =>
+      swappedAngles(draft, pair, form.getState()?.untouched ?? draft),
+    ),
+    swapFormations: edit((draft) => ({
+      upperFormationId: draft.lowerFormationId,
+      lowerFormationId: draft.upperFormationId,
+    })),
+    setNorth: edit((_, isMagnetic: boolean) => ({ isMagnetic, declinationDeg: undefined })),
     setName: edit((_, name: string) => ({ name })),
     setNotes: edit((_, notes: string) => ({ notes })),
-    setClock: edit(({ time }, clockMs: number) => ({ time: withClock(time, clockMs) })),
+    setClock: edit(({ time }, clockMs: number) => ({
+      time: withClock(time, clockMs),
+      isTimeSet: true,
+    })),
     setType: edit((draft, typeId: string) => changedType(draft, typeOf(typeId), typeOf)),
     setContactAt: edit((draft, edge: UnitEdge) =>
       contactAt(draft, edge, data.getState().formations),

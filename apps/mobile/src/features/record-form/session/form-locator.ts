@@ -69,7 +69,7 @@ export function createFormLocator(
     isStepping = true;
     if (taken) take(taken);
     if (hasWalkedOn) {
-      form.propose({ time: observedTimeOf(new Date()), ...series.nextPlace() });
+      form.propose({ time: observedTimeOf(new Date()), isTimeSet: false, ...series.nextPlace() });
       const hasSameType = form.draft()?.typeId === state.draft.typeId;
       form.update({ news: hasSameType ? WALKED_NEWS : RETYPED_NEWS, movedFrom: undefined });
     }
@@ -78,8 +78,9 @@ export function createFormLocator(
   }
 
   function keepTimeFresh(state: OpenForm | undefined, before: OpenForm | undefined): void {
-    if (!state || !before || !describes(state) || describes(before) || state.draft.original) return;
-    if (Date.now() - Date.parse(state.draft.time.observedAt ?? "") > STALE_TIME_MS)
+    if (!state || !before || !describes(state) || describes(before)) return;
+    const { time, isTimeSet } = state.draft;
+    if (!isTimeSet && Math.abs(Date.now() - Date.parse(time.observedAt ?? "")) > STALE_TIME_MS)
       form.propose({ time: observedTimeOf(new Date()) });
   }
 
@@ -103,7 +104,8 @@ export function createFormLocator(
       if (editing || typedPlace) return SETTLED;
       if (!place) return seeking(Date.now(), begunAtMs);
       if (stored.isPlaceInDoubt) return checking(place, begunAtMs);
-      return place.source === "gps" && !isDescribed(stored) ? following(place) : SETTLED;
+      if (isDescribed(stored)) return SETTLED;
+      return place.source === "gps" ? following(place) : keepingInView(place);
     },
 
     /** The answer that the record belongs at the fix in question. */

@@ -42,6 +42,7 @@ export function createFormMover(form: FormStore, locator: FormLocator, positions
   return {
     stopPlacing,
     enterManually: () => form.update({ wantsPlaceInputs: true }),
+    pinPlaceInputs: (isPlacePinned: boolean) => form.update({ isPlacePinned }),
 
     startPlacing(): void {
       clearTimeout(landing);
@@ -54,9 +55,15 @@ export function createFormMover(form: FormStore, locator: FormLocator, positions
       landing = setTimeout(stopPlacing, LANDING_MS);
     },
 
+    /** Text that is back at the place's own settles nothing about that place. */
     typePlace(typed: TypedPlace): void {
+      const state = form.getState();
+      if (!state) return;
+      const { draft, movedFrom } = state;
+      const placed = withTypedPlace(draft, typed);
+      const { locating } = movedFrom && movedFrom.place === draft.place ? movedFrom : state;
       form.update({ wantsPlaceInputs: true });
-      moveTo(withTypedPlace(form.draft() ?? {}, typed), SETTLED);
+      moveTo(placed, placed.typedPlace ? SETTLED : locating);
     },
 
     /** The record keeps its place until a fix comes, unless nothing bore that place out. */

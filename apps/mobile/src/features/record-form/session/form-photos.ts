@@ -45,19 +45,19 @@ export function createFormPhotos(
   async function add(pick: () => Promise<PickedPhoto[]>): Promise<void> {
     const draft = form.draft();
     if (!draft || room() <= 0) return;
-    const copying = newId();
+    const picking = newId();
     form.update({ photoError: undefined });
+    // The picker closes, and leaves Save in reach, before it has encoded its pictures.
+    form.setBusy(picking, true);
     try {
       // Android may kill the app while the picker is open.
       await keeper.keepNow({ evenIfUntouched: true });
-      const picked = await pick();
-      form.setBusy(copying, true);
-      await copyIn(picked, draft.recordId);
+      await copyIn(await pick(), draft.recordId);
     } catch (error) {
       logError("Adding a photo", error);
       fail(`The photo could not be added. ${messageOf(error)}`);
     }
-    form.setBusy(copying, false);
+    form.setBusy(picking, false);
   }
 
   return {

@@ -9,12 +9,18 @@ import { isStorageFull, logError } from "@outcrop/mobile/errors";
 import { messageOf } from "../../../lib/error-message";
 import { recordById } from "../../../state/area-data";
 import type { OpenArea, Undoable } from "../../../state/open-area";
-import { isChanged, type Draft } from "../draft";
+import type { Draft } from "../draft";
 import { inputProblems } from "../draft-problems";
 import { recordOf, type TypeOf } from "../draft-values";
 import { currentPlace, positionAt, type Place } from "../place";
 import type { FormLocator } from "./form-locator";
-import { EDITING, type AfterSave, type FormStore, type OpenForm } from "./form-state";
+import {
+  EDITING,
+  hasAnythingToLose,
+  type AfterSave,
+  type FormStore,
+  type OpenForm,
+} from "./form-state";
 
 const EDITED_SINCE = "Not saved yet, as you went on editing. Press Save when you are done.";
 
@@ -36,7 +42,7 @@ interface SaverParts {
 
 /** The form that "Save and add another" opened, with nothing added. */
 function isUnwanted(state: OpenForm): boolean {
-  return state.savedName !== undefined && state.busyInputs.length === 0 && !isChanged(state);
+  return state.savedName !== undefined && !hasAnythingToLose(state);
 }
 
 export function createFormSaver({ form, locator, opened, typeOf, ...events }: SaverParts) {
@@ -84,7 +90,8 @@ export function createFormSaver({ form, locator, opened, typeOf, ...events }: Sa
     const isValid = !firstProblem(inputProblems(state, typeOf(draft.typeId)));
     if (isValid && locator.holdsSave(locating)) return;
     const place = currentPlace(draft);
-    if (!isValid || !place) return form.update({ phase: EDITING, refusals: refusals + 1 });
+    if (!isValid || !place)
+      return form.update({ phase: EDITING, refusals: refusals + 1, isPlacePinned: !place });
     const others = leftBehind(draft, place);
     if (others.length > 0) form.enter({ name: "asking-to-move", others });
     else void store(phase.after);

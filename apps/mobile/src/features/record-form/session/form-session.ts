@@ -1,8 +1,8 @@
 import type { LatLon, OutcropRecord } from "@outcrop/geology";
 import type { PositionTracker } from "@outcrop/mobile/location";
 import type { OpenArea, Undoable } from "../../../state/open-area";
-import { settingsStore } from "../../../state/settings";
-import { isChanged, isDescribed, type Draft } from "../draft";
+import { settingsStore, type Settings } from "../../../state/settings";
+import { isDescribed, type Draft } from "../draft";
 import { changedType } from "../draft-changes";
 import type { TypeOf } from "../draft-values";
 import { checking, seeking, SETTLED } from "../locating";
@@ -13,6 +13,7 @@ import {
   draftEditing,
   placeSharedWith,
 } from "../new-drafts";
+import { hasTypedDirection } from "../north";
 import { currentPlace, pressedPlaceAt, type Place } from "../place";
 import { createDraftKeeper } from "./draft-keeper";
 import { createFormEdits } from "./form-edits";
@@ -20,7 +21,7 @@ import { createFormLocator } from "./form-locator";
 import { createFormMover } from "./form-mover";
 import { createFormPhotos } from "./form-photos";
 import { createFormSaver } from "./form-saver";
-import { createFormStore, EDITING, type OpenForm } from "./form-state";
+import { createFormStore, EDITING, hasAnythingToLose, type OpenForm } from "./form-state";
 import { createRecordSeries } from "./record-series";
 
 export interface FormServices {
@@ -58,10 +59,12 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
     ...carriedFormations(record),
   });
 
-  function openBeside(record: OutcropRecord, place: Place, savedName?: string): void {
+  /** After "Save and add another", a time that the user set holds for the station. */
+  function openBeside(record: OutcropRecord, place: Place, justSaved?: Draft): void {
+    const time = justSaved?.isTimeSet && { time: justSaved.time, isTimeSet: true };
     openNamed(
-      { ...blank(), ...sameAs(record), place, station: series.stationOf(record) },
-      { locating: locator.locatingAt(place), savedName },
+      { ...blank(), ...sameAs(record), ...time, place, station: series.stationOf(record) },
+      { locating: locator.locatingAt(place), savedName: justSaved && record.name },
     );
   }
 
@@ -83,7 +86,7 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
     onSaved({ draft, record, undo, after }) {
       series.noteSaved(draft);
       if (after === "close") finish();
-      else finish(() => openBeside(record, placeSharedWith(record), record.name));
+      else finish(() => openBeside(record, placeSharedWith(record), draft));
       services.onSaved(record, draft.editing && undo);
     },
   });
@@ -105,9 +108,17 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
   function cancel(onDiscarded: () => void = () => {}): void {
     const state = form.getState();
     if (state?.phase.name === "saving") return;
-    if (state && isChanged(state)) return form.enter({ name: "asking-to-discard", onDiscarded });
+    if (state && hasAnythingToLose(state))
+      return form.enter({ name: "asking-to-discard", onDiscarded });
     finish();
     onDiscarded();
+  }
+
+  /** A reading that is not stored yet is off the compass that the setting describes. */
+  function followNorth(now: Settings, before: Settings): void {
+    const untouched = form.getState()?.untouched;
+    if (now.north !== before.north && untouched && !hasTypedDirection(untouched))
+      form.fillIn({ isMagnetic: readsMagnetic() });
   }
 
   return {
@@ -161,6 +172,7 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
     startPlacing: asEdit(mover.startPlacing),
     stopPlacing: mover.stopPlacing,
     enterManually: asEdit(mover.enterManually),
+    pinPlaceInputs: mover.pinPlaceInputs,
     typePlace: asEdit(mover.typePlace),
     reacquire: asEdit(mover.reacquire),
     undoMove: asEdit(mover.undoMove),
@@ -189,7 +201,6 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
 
     /** Brings back the form that a crash or a force-quit interrupted. Its type may be gone by now. */
     async recover(): Promise<void> {
-      if (isOpen()) throw new Error("Save or cancel the open form first.");
       const stored = await keeper.recover();
       if (!stored) return;
       const { draft, untouched } = stored;
@@ -204,6 +215,8 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
       );
       if (!draft.editing && series.isInUse(draft.name))
         form.propose({ name: series.nameFor(draft) });
+      if (!hasTypedDirection(draft) && !hasTypedDirection(untouched))
+        form.fillIn({ isMagnetic: readsMagnetic() });
       await photos.recover();
     },
 
@@ -215,6 +228,7 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
         keeper.connect(),
         form.subscribe(saver.proceed),
         positions.tracking.subscribe(saver.proceed),
+        settingsStore.subscribe(followNorth),
       ];
       return () => stops.forEach((stop) => stop());
     },

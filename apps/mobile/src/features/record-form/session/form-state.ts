@@ -1,6 +1,6 @@
 import type { OutcropRecord, Photo } from "@outcrop/geology";
 import { createStore } from "zustand/vanilla";
-import type { Draft, DraftPair } from "../draft";
+import { isChanged, type Draft, type DraftPair } from "../draft";
 import type { DraftChange } from "../draft-changes";
 import { SETTLED, type Locating } from "../locating";
 import type { Placed } from "../place";
@@ -24,12 +24,14 @@ export const EDITING: Phase = { name: "editing" };
 export interface OpenForm extends DraftPair {
   readonly phase: Phase;
   readonly locating: Locating;
-  /** Inputs whose value is still on its way: a turning wheel, or a photo being copied. */
+  /** Inputs whose value is still on its way: a turning wheel, or a photo being taken. */
   readonly busyInputs: readonly string[];
   /** How often Save has found problems. Most of them show only from the first time. */
   readonly refusals: number;
   /** The user asked for the position's inputs. */
   readonly wantsPlaceInputs?: boolean;
+  /** They stand above Save, even if that covers the keypad. */
+  readonly isPlacePinned?: boolean;
   /** Where the record lay before the user moved it. */
   readonly movedFrom?: Placed & { readonly locating: Locating };
   /** What Undo can bring back, the latest last. Their files stay until the form closes. */
@@ -39,6 +41,10 @@ export interface OpenForm extends DraftPair {
   readonly news?: string;
   readonly draftError?: string;
   readonly photoError?: string;
+}
+
+export function hasAnythingToLose(form: OpenForm): boolean {
+  return form.busyInputs.length > 0 || isChanged(form);
 }
 
 export type FormStore = ReturnType<typeof createFormStore>;

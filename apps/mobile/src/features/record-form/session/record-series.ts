@@ -9,7 +9,6 @@ import {
   stationNameOf,
   type OutcropRecord,
 } from "@outcrop/geology";
-import { recordById } from "../../../state/area-data";
 import type { OpenArea } from "../../../state/open-area";
 import type { Draft } from "../draft";
 import type { TypeOf } from "../draft-values";
@@ -18,6 +17,8 @@ import { currentPlace } from "../place";
 
 /** This near the last station, a new record may be added to it. */
 const SAME_OUTCROP_M = 10;
+/** The latest place is looked for among this many, so that a large area opens its form as fast. */
+const RECENT_RECORDS = 200;
 
 const bySaveOrder = ({ createdAt: a }: OutcropRecord, { createdAt: b }: OutcropRecord) =>
   a < b ? -1 : Number(a > b);
@@ -33,8 +34,6 @@ export type RecordSeries = ReturnType<typeof createRecordSeries>;
 export function createRecordSeries({ area, data }: OpenArea, typeOf: TypeOf) {
   /** Records made with a plain +. One may fall on another's exact position, as a resting GPS repeats itself. */
   const plainIds = new Set<string>();
-  /** The record that began the latest place. Adding to an older station leaves the series there. */
-  let latestPlaceId: string | undefined;
 
   const isInUse = (name: string) => data.getState().recordsByName.get(nameKey(name)).length > 0;
 
@@ -48,17 +47,14 @@ export function createRecordSeries({ area, data }: OpenArea, typeOf: TypeOf) {
 
   const isFirst = (record: OutcropRecord) => firstOf(record).id === record.id;
 
+  /** The record that began the latest place. Adding to an older station leaves the series there. */
   function latestPlace(): OutcropRecord | undefined {
     const { lastEntered, records } = data.getState();
     if (!lastEntered || isFirst(lastEntered)) return lastEntered;
-    const latest =
-      recordById(data.getState(), latestPlaceId) ??
-      records
-        .filter(({ origin }) => !origin)
-        .sort(bySaveOrder)
-        .findLast(isFirst);
-    latestPlaceId = latest?.id;
-    return latest;
+    return [firstOf(lastEntered), ...records.slice(-RECENT_RECORDS)]
+      .filter(({ origin }) => !origin)
+      .sort(bySaveOrder)
+      .findLast(isFirst);
   }
 
   return {
@@ -94,9 +90,7 @@ export function createRecordSeries({ area, data }: OpenArea, typeOf: TypeOf) {
     },
 
     noteSaved(draft: Draft): void {
-      if (draft.editing || isAtItsStation(draft)) return;
-      plainIds.add(draft.recordId);
-      latestPlaceId = draft.recordId;
+      if (!draft.editing && !isAtItsStation(draft)) plainIds.add(draft.recordId);
     },
   };
 }

@@ -22,8 +22,13 @@ export const storedPictures = () =>
     .map(([, content]) => String(content));
 
 /** Starts the app on the tablet's own adapters. Calling it again is a restart after a crash. */
-export async function startApp({ customTypes = [], files = openDeviceFiles("notebook") } = {}) {
+export async function startApp({
+  customTypes = [],
+  files = openDeviceFiles("notebook"),
+  whileClosed = () => {},
+} = {}) {
   quit();
+  await whileClosed();
   const repository = createFileRepository(files);
   const now = new Date().toISOString();
   if (!(await repository.areas.get("ridge")))
