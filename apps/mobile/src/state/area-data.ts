@@ -135,7 +135,7 @@ function withRecordChange(
     shownCounts,
     shownVariants: countVariants(arriving, 1, countVariants(leaving, -1, data.shownVariants)),
     lastEntered:
-      !after && before === data.lastEntered
+      before && before === data.lastEntered && laterEntered(before, after) !== after
         ? records.reduce(laterEntered, undefined)
         : laterEntered(data.lastEntered, after),
   };

@@ -64,3 +64,11 @@ test("a change to hundreds of records keeps the filter and their order", () => {
   expect(data.records.map(({ id }) => id)).toEqual([...Array(299).keys()]);
   expect(data.shown).toHaveLength(200);
 });
+
+test("the next record never starts from one that was deleted or overwritten by a partner's", () => {
+  const [first, last] = ["1", "2"].map((id) => ({ id, name: id, lat: 0, lon: 0, createdAt: id }));
+  const data = areaDataOf([], [first, last]);
+  expect(withRecords(data, [], ["2"]).lastEntered).toBe(first);
+  expect(withRecords(data, [{ ...last, origin: { kind: "merge" } }]).lastEntered).toBe(first);
+  expect(withRecords(data, [{ ...last, name: "Edited" }]).lastEntered.name).toBe("Edited");
+});
