@@ -2,17 +2,11 @@
  * The key to the symbols in use. As on a printed map, each row explains one thing: an inferred
  * normal fault is under both "Fault, normal" and "Fault, inferred".
  */
-import {
-  ANGLE_PAIRS,
-  ATTRIBUTE_KEYS,
-  ATTRIBUTES,
-  type Attribute,
-  type AttributeKey,
-  type Measurement,
-} from "../attributes";
+import { ATTRIBUTES, type Attribute, type AttributeKey, type Measurement } from "../attributes";
 import type { OutcropRecord, RecordType } from "../entities";
 import { attitudeOf, lineAttitudeOf, type Attitude } from "../orientation";
 import { typeById } from "../record-types";
+import { DETAIL_KEYS } from "../rules/measurement-rules";
 import { isDipSlip } from "../slip";
 import { symbolOf, typeMarks, type SymbolGeometry } from "../symbols";
 import { describeType, takesDetail } from "../type-descriptions";
@@ -30,10 +24,6 @@ export interface KeyRow {
   /** A plane strikes east–west, and a line points east. It has no number. */
   readonly symbol: SymbolGeometry;
 }
-
-const DETAIL_KEYS = ATTRIBUTE_KEYS.filter(
-  (key) => !ANGLE_PAIRS.flat().some((angle) => angle === key),
-);
 
 /** In the key's order, each with the dip or plunge that it is drawn at. */
 const ATTITUDES: readonly { attitude: Attitude; words?: string; steepnessDeg?: number }[] = [
@@ -94,6 +84,19 @@ function valuesInUse(key: AttributeKey, records: readonly Keyed[]): (string | nu
   return attribute.choices.filter((choice) => values.includes(choice));
 }
 
+/** A horizontal fault keeps its sense as a word, but no mark shows it. */
+function isDrawn(type: RecordType, key: AttributeKey, lying: Measurement): boolean {
+  const attribute: Attribute = ATTRIBUTES[key];
+  function inkOf(value?: string): string {
+    const { strokes, fillPath } = symbolOf(type, { ...lying, [key]: value }).glyph;
+    return fillPath + strokes.map(({ path }) => path).join();
+  }
+  return (
+    takesDetail(type, key, lying) &&
+    (attribute.kind === "angle" || attribute.choices.some((value) => inkOf(value) !== inkOf()))
+  );
+}
+
 function rowsOf(type: RecordType, examples: readonly Keyed[], mark?: string): KeyRow[] {
   const { shape, angles, details } = describeType(type);
   const rows = new Map<string, KeyRow>();
@@ -110,7 +113,7 @@ function rowsOf(type: RecordType, examples: readonly Keyed[], mark?: string): Ke
     const lying = angles
       ? { [angles[0]]: steepnessDeg, [angles[1]]: shape === "line" ? 90 : 0 }
       : {};
-    const keys = details.filter((key) => takesDetail(type, key, lying));
+    const keys = details.filter((key) => isDrawn(type, key, lying));
     if (alike.some((record) => keys.every((key) => record[key] === undefined)))
       add(lying, angles && words);
     for (const key of keys) {

@@ -47,3 +47,8 @@ test("a row has the very shape that the map draws", () => {
   const thrust = plane("fault", 25, { sense: "reverse" });
   expect(keyOf(thrust)[0].symbol.glyph).toBe(symbolOf(BUILT_IN.fault, thrust).glyph);
 });
+
+test("the key gives no meaning to a symbol that does not show it", () => {
+  const key = keyOf({ typeId: "fault", sense: "normal" }, plane("fault", 0, { sense: "reverse" }));
+  expect(key.map(({ label }) => label)).toEqual(["Fault, horizontal", "Fault, not measured"]);
+});
