@@ -21,8 +21,11 @@ const PLAIN_FORMS: Readonly<Record<string, string>> = {
   "−": "-",
 };
 
+const NEEDS_FOLDING = /[^ -~]|['"`]/;
+
 /** Text as a search compares it: with no case, accents, apostrophes or quotation marks. */
 export function searchKey(text: string): string {
+  if (!NEEDS_FOLDING.test(text)) return text.toLowerCase();
   return text
     .replace(/['"`´‘’ʻʼ“”„]/g, "")
     .normalize("NFKD")

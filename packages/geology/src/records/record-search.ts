@@ -1,4 +1,5 @@
-import { ATTRIBUTE_KEYS } from "../attributes";
+import { ATTRIBUTE_KEYS, ATTRIBUTES } from "../attributes";
+import { formatAttribute } from "../details";
 import { customKeyOf, FIELD_SLOTS, type OutcropRecord } from "../entities";
 import { searchKey } from "../text";
 import { formationIdsOf } from "./record-formations";
@@ -8,7 +9,8 @@ interface Named {
   readonly name: string;
 }
 
-const TEXT_KEYS = ["name", "notes", ...FIELD_SLOTS.map(customKeyOf), ...ATTRIBUTE_KEYS] as const;
+const TEXT_KEYS = ["name", "notes", ...FIELD_SLOTS.map(customKeyOf)] as const;
+const CHOICE_KEYS = ATTRIBUTE_KEYS.filter((key) => ATTRIBUTES[key].kind === "choice");
 
 const textCache = new WeakMap<OutcropRecord, string>();
 
@@ -16,10 +18,18 @@ function textOf(record: OutcropRecord): string {
   let text = textCache.get(record);
   if (text === undefined) {
     text = "";
-    for (const key of TEXT_KEYS) if (typeof record[key] === "string") text += ` ${record[key]}`;
+    for (const key of TEXT_KEYS) if (record[key]) text += ` ${record[key]}`;
+    // As the list words them: a vertical fault that is stored as reverse is no reverse fault.
+    for (const key of CHOICE_KEYS)
+      if (record[key]) text += ` ${formatAttribute(key, record, "strike-dip")}`;
     textCache.set(record, (text = searchKey(text)));
   }
   return text;
+}
+
+/** Does the work of the first search among these records now. */
+export function prepareSearch(records: readonly OutcropRecord[]): void {
+  records.forEach(textOf);
 }
 
 /**

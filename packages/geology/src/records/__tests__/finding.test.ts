@@ -8,6 +8,8 @@ const RECORDS = [
   { name: "Devil’s Gap", typeId: "fault", sense: "reverse" },
   { name: "NR–7", typeId: "contact", lowerFormationId: "r", notes: "O'Neil's Straße" },
   { name: "Скала", typeId: "other", custom1: "Calcite" },
+  { name: "Wall", typeId: "fault", dipAmount: 90, dipDirection: 120, sense: "reverse" },
+  { name: "Fin", typeId: "bedding", dipAmount: 90, dipDirection: 120, wayUp: "overturned" },
 ];
 
 test.each([
@@ -22,6 +24,8 @@ test.each([
   ["schist contact", ["NR–7"]],
   ["скала calcite", ["Скала"]],
   ["joint", []],
+  ["overturned", []],
+  ["down nw", ["Wall"]],
 ])("a search for %s finds %j", (query, names) => {
   const found = RECORDS.filter(searchFor(query, BUILT_IN_TYPES, FORMATIONS));
   expect(found.map(({ name }) => name)).toEqual(names);
