@@ -176,6 +176,21 @@ test("a tap on 41 records at one point lists them, on a phone too, and a detail 
   await user.sees("41 records here");
 });
 
+test("a station beside the legend is brought out far enough for its fan", async ({ user }) => {
+  await user.createArea();
+  await user.importCsv(`type,lat,lon,dip,dipdir,unit\n${"bedding,47,8,30,90,Mancos\n".repeat(5)}`);
+  const legend = await user.legend.boundingBox();
+  const edge = legend.x + legend.width;
+  const { x, y } = await user.mapCentre();
+  await user.drag({ x, y: y - 200 }, { x: edge + 55, y: legend.y + legend.height / 2 - 200 });
+  await user.row("NR-001").click();
+  await user.press("Legend");
+  await expect
+    .poll(async () => Math.min(...pixelsOf(await user.lookAtMap(), RED).map((pixel) => pixel.x), x))
+    .toBeGreaterThan(edge + 40);
+  expect(pixelsOf(await user.lookAtMap(), RED)).not.toEqual([]);
+});
+
 test("a tapped symbol is found in a list of thousands", async ({ user, page }) => {
   const crowd = Array.from({ length: 2500 }, (_, index) => `,other,${50 + index / 1e6},10.1,,,`);
   await user.createArea();

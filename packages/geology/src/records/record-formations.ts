@@ -1,5 +1,5 @@
 import { NO_FORMATION_COLOR } from "../colors";
-import type { Formation, FormationLinks } from "../entities";
+import type { Formation, FormationLinks, FormationRole } from "../entities";
 import { formationRolesOf } from "../type-descriptions";
 
 /** Stands for "No formation" where an id is needed: in a filter, a count or a wheel. */
@@ -32,8 +32,15 @@ export function legendIdsOf(links: FormationLinks): string[] {
 
 export type ColorSource = FormationLinks & { readonly typeId: string };
 
+/** Its type's roles, and any other in which an import gave it a formation. */
+export function rolesOfRecord(record: ColorSource): FormationRole[] {
+  return (["formationId", "upperFormationId", "lowerFormationId"] as const).filter(
+    (role) => record[role] !== undefined || formationRolesOf(record.typeId).includes(role),
+  );
+}
+
 /** The formation in its type's first role. An imported contact may name only `formationId`. */
-export function colorFormationIdOf(record: ColorSource): string | undefined {
+function colorFormationIdOf(record: ColorSource): string | undefined {
   return record[formationRolesOf(record.typeId)[0]] ?? record.formationId;
 }
 

@@ -1,47 +1,43 @@
-import type { OnProgress, OutcropRecord } from "@outcrop/geology";
+import type { OutcropRecord } from "@outcrop/geology";
 import { Notice } from "@outcrop/ui/notice";
 import { Progress } from "@outcrop/ui/progress";
-import { useState } from "react";
 import { View } from "react-native";
 import { ToolButton } from "../../components/tool-button";
 import { useTask } from "../../lib/use-task";
-import { SetFormationDialog, SetTypeDialog, TurnDialog } from "./correction-dialogs";
-import { deletion, type Correction } from "./corrections";
+import { deletion, type CorrectionRequest, type OnCorrect } from "./corrections";
 
 const TOOLS = [
-  { label: "Set formation", icon: "layers", Question: SetFormationDialog },
-  { label: "Set type", icon: "tag", Question: SetTypeDialog },
-  { label: "Turn", icon: "rotate-cw", Question: TurnDialog },
+  { label: "Set formation", icon: "layers", tool: "formation" },
+  { label: "Set type", icon: "tag", tool: "type" },
+  { label: "Turn", icon: "rotate-cw", tool: "turn" },
 ] as const;
 
 interface CorrectionBarProps {
   readonly records: readonly OutcropRecord[];
-  readonly onCorrect: (correction: Correction, onProgress: OnProgress) => Promise<void>;
+  readonly onAsk: (request: CorrectionRequest) => void;
+  readonly onCorrect: OnCorrect;
 }
 
-export function CorrectionBar({ records, onCorrect }: CorrectionBarProps) {
-  const [asking, setAsking] = useState<(typeof TOOLS)[number]>();
+export function CorrectionBar({ records, onAsk, onCorrect }: CorrectionBarProps) {
   const { run, cancel, progress, error } = useTask();
   const disabled = records.length === 0;
-  const correct = (correction: Correction) =>
-    void run((stage) => onCorrect(correction, stage("Changing the records")));
 
   return (
     <View className="gap-1 px-2 py-1">
-      <Notice tone="danger" text={error && `Nothing was changed. ${error}`} />
+      <Notice tone="danger" text={error && `Nothing was deleted. ${error}`} />
       {progress ? (
         <View className="min-h-14 justify-center px-2">
           <Progress {...progress} onCancel={cancel} />
         </View>
       ) : (
         <View className="min-h-14 flex-row">
-          {TOOLS.map((tool) => (
+          {TOOLS.map(({ tool, label, icon }) => (
             <ToolButton
-              key={tool.label}
-              label={tool.label}
-              icon={tool.icon}
+              key={tool}
+              label={label}
+              icon={icon}
               disabled={disabled}
-              onPress={() => setAsking(tool)}
+              onPress={() => onAsk({ tool, records })}
             />
           ))}
           <ToolButton
@@ -49,16 +45,11 @@ export function CorrectionBar({ records, onCorrect }: CorrectionBarProps) {
             icon="trash-2"
             tone="danger"
             disabled={disabled}
-            onPress={() => correct(deletion(records))}
+            onPress={() =>
+              run((stage) => onCorrect(deletion(records), stage("Deleting the records")))
+            }
           />
         </View>
-      )}
-      {asking && (
-        <asking.Question
-          records={records}
-          onAnswer={correct}
-          onClose={() => setAsking(undefined)}
-        />
       )}
     </View>
   );

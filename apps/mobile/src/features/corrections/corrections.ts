@@ -1,14 +1,17 @@
 /* What can be done to many records at once. */
 import {
   countOf,
-  formationRolesOf,
+  DETAIL_KEYS,
+  formatAttribute,
+  rolesOfRecord,
   turnedBy,
   type FormationRole,
   type FormationsById,
+  type OnProgress,
   type OutcropRecord,
   type RecordType,
 } from "@outcrop/geology";
-import { retypedRecord } from "@outcrop/geology/retype";
+import { hasDirection, retypedRecord } from "@outcrop/geology/retype";
 import type { AreaChange } from "@outcrop/mobile/storage";
 import { shallow } from "zustand/vanilla/shallow";
 
@@ -19,6 +22,14 @@ export interface Correction {
   readonly change?: AreaChange;
   /** What to tell the user once it is made. */
   readonly summary: string;
+}
+
+export type OnCorrect = (correction: Correction, onProgress: OnProgress) => Promise<void>;
+
+/** A correction that waits for the user's answer. */
+export interface CorrectionRequest {
+  readonly tool: "formation" | "type" | "turn";
+  readonly records: Records;
 }
 
 function nameOrCountOf(records: Records): string {
@@ -50,8 +61,8 @@ export function deletion(records: Records): Correction {
 /** How many of the records have each role, the commonest first. */
 export function roleCountsOf(records: Records): [FormationRole, number][] {
   const counts = new Map<FormationRole, number>();
-  for (const { typeId } of records)
-    for (const role of formationRolesOf(typeId)) counts.set(role, (counts.get(role) ?? 0) + 1);
+  for (const record of records)
+    for (const role of rolesOfRecord(record)) counts.set(role, (counts.get(role) ?? 0) + 1);
   return [...counts].sort(([, a], [, b]) => b - a);
 }
 
@@ -62,7 +73,7 @@ export function formationChange(
   { id, name }: { readonly id: string; readonly name: string },
 ): Correction {
   const takesIt = (record: OutcropRecord) =>
-    formationRolesOf(record.typeId).includes(role) && (record[role] ?? "") !== id;
+    rolesOfRecord(record).includes(role) && (record[role] ?? "") !== id;
   return edited(
     records.filter(takesIt),
     (record) => ({ ...record, [role]: id || undefined }),
@@ -83,11 +94,35 @@ export function typeChange(
   );
 }
 
-export function turn(records: Records, clockwiseDeg: number): Correction {
+/**
+ * A declination is stored with the record, as the form stores it. So the reading as taken is kept,
+ * and no record gets one twice.
+ */
+function turnedRecord(
+  record: OutcropRecord,
+  clockwiseDeg: number,
+  isDeclination: boolean,
+): OutcropRecord {
+  if (!isDeclination) return turnedBy(record, clockwiseDeg);
+  if (record.declinationDeg || !hasDirection(record) || clockwiseDeg === 0) return record;
+  return { ...turnedBy(record, clockwiseDeg), declinationDeg: clockwiseDeg };
+}
+
+export function turn(records: Records, clockwiseDeg: number, isDeclination = false): Correction {
   const way = clockwiseDeg < 0 ? "anticlockwise" : "clockwise";
   return edited(
     records,
-    (record) => turnedBy(record, clockwiseDeg),
+    (record) => turnedRecord(record, clockwiseDeg, isDeclination),
     (subject) => `Turned ${subject} ${Math.abs(clockwiseDeg)}° ${way}`,
+  );
+}
+
+/** Whether a detail names a compass side, which turns with the plane: `down to the SE`. */
+export function namesSide(record: OutcropRecord): boolean {
+  return DETAIL_KEYS.some(
+    (key) =>
+      record[key] !== undefined &&
+      formatAttribute(key, record, "strike-dip") !==
+        formatAttribute(key, turnedBy(record, 180), "strike-dip"),
   );
 }

@@ -30,7 +30,7 @@ function framedAtSameZoom(place: LatLon, current: Camera, screen: MapWindow): Ca
 }
 
 export function moveToFocus(focus: Focus, current: Camera, screen: MapWindow): Camera | undefined {
-  if (focus.kind === "all") return frameAll(focus.places, screen);
+  if (focus.kind === "all") return frameAll(focus.places(), screen);
   const isInSight = isUncovered(focus.place, current, screen);
   if (focus.kind === "reveal")
     return isInSight ? undefined : framedAtSameZoom(focus.place, current, screen);

@@ -2,9 +2,8 @@ import {
   dayOf,
   formatDayOrToday,
   formatOrigin,
-  legendIdsOf,
+  formationIdsOf,
   NO_FORMATION_ID,
-  observedTimeOf,
   type RecordFilter,
   type RecordType,
 } from "@outcrop/geology";
@@ -17,7 +16,7 @@ export interface FilterChoice {
   readonly colorHex?: string;
 }
 
-export interface FilterGroup {
+interface FilterGroup {
   readonly key: keyof RecordFilter;
   /** In the singular. */
   readonly noun: string;
@@ -30,17 +29,17 @@ export interface FilterGroup {
 export function filterGroupsOf(
   { records, formations, filter }: Pick<AreaData, "records" | "formations" | "filter">,
   types: readonly RecordType[],
-  now: Date,
+  today: string,
 ): FilterGroup[] {
-  const today = dayOf(observedTimeOf(now));
   const days = new Set(filter.days);
   const origins = new Set([formatOrigin(undefined), ...filter.origins]);
   const formationIds = new Set([NO_FORMATION_ID, ...filter.formationIds]);
-  for (const record of records) {
+  const addFormation = (id: string) => formationIds.add(id);
+  records.forEach((record) => {
     days.add(dayOf(record));
-    origins.add(formatOrigin(record.origin));
-    for (const id of legendIdsOf(record)) formationIds.add(id);
-  }
+    if (record.origin) origins.add(formatOrigin(record.origin));
+    formationIdsOf(record).forEach(addFormation);
+  });
   const newestFirst = new Set([today, ...[...days].sort().reverse()]);
   const hasOrigins = origins.size > 1 || filter.origins.size > 0;
 
@@ -48,7 +47,7 @@ export function filterGroupsOf(
     {
       key: "days",
       noun: "day",
-      choices: [...newestFirst].map((id) => ({ id, name: formatDayOrToday(id, now) })),
+      choices: [...newestFirst].map((id) => ({ id, name: formatDayOrToday(id, today) })),
       foldedCount: 2,
     },
     { key: "typeIds", noun: "type", choices: types },

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useOpenArea } from "../../state/open-area-context";
 import { currentRecordTypes, useRecordTypes } from "../../state/record-types";
 import { newId, positions } from "../../state/services";
+import { CorrectionDialog } from "../corrections/correction-dialog";
 import { DiscardDialog } from "../record-form/components/discard-dialog";
 import { FormSessionContext, useIsPlacing } from "../record-form/use-form";
 import { createMapCovers, MapCoversContext } from "./components/map-cover";
@@ -15,18 +16,30 @@ import { createMapSession } from "./map-session";
 import { useBackGuard } from "./use-back-guard";
 import { useCameraController } from "./use-camera-controller";
 import { useMapLayout } from "./use-map-layout";
-import { MapSessionContext, useTopPanel } from "./use-map-session";
+import { MapSessionContext, useMapSession, useMapState, useTopPanel } from "./use-map-session";
 import { useWhileMapping } from "./use-while-mapping";
 
 const typeOf = (typeId: string) => currentRecordTypes().typeOf(typeId);
 
+/** Apart from the list, which a turn of the tablet mounts afresh. */
+function OpenCorrection() {
+  const { correct, setCorrecting } = useMapSession();
+  const request = useMapState("correcting");
+  if (!request) return null;
+  return (
+    <CorrectionDialog {...request} onCorrect={correct} onClose={() => setCorrecting(undefined)} />
+  );
+}
+
 function MapAndPanels() {
+  const { setSplit } = useMapSession();
   const panel = useTopPanel();
   const isPlacing = useIsPlacing();
   const layout = useMapLayout(panel);
   const isPage = layout.panel.place === "page";
   const isCovered = isPage && panel !== "list" && !isPlacing;
   const controller = useCameraController(layout.viewport, useIsFocused() && !isCovered);
+  useEffect(() => setSplit(layout.isSplit), [setSplit, layout.isSplit]);
   useWhileMapping();
   useBackGuard();
 
@@ -35,6 +48,7 @@ function MapAndPanels() {
       <MapView layout={layout} controller={controller} isCovered={isCovered} />
       <MapPanel layout={layout} view={controller.resting} isShown={!isPage || isCovered} />
       <BottomSheets layout={layout} />
+      <OpenCorrection />
       <DiscardDialog />
     </View>
   );

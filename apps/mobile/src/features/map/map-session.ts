@@ -17,7 +17,15 @@ import type { AreaData } from "../../state/area-data";
 import type { OpenArea, Undoable } from "../../state/open-area";
 import type { Correction } from "../corrections/corrections";
 import { createFormSession, type FormServices } from "../record-form/session/form-session";
-import { shownRecord, topPanelOf, withOnlyShown, type MapState } from "./map-state";
+import {
+  closingTopPanel,
+  shownRecord,
+  shownRecords,
+  steppingBack,
+  withOnlyShown,
+  withSplit,
+  type MapState,
+} from "./map-state";
 
 /** The toasts whose actions mean nothing outside the open area. */
 const AREA_TOPIC = "area";
@@ -28,6 +36,8 @@ const NOTHING_SELECTED = {
   isDetailOpen: false,
   crowd: undefined,
 } satisfies Partial<MapState>;
+
+const WHOLE_LIST = { query: "", listScroll: undefined } satisfies Partial<MapState>;
 
 export type MapSession = ReturnType<typeof createMapSession>;
 
@@ -65,7 +75,7 @@ export function createMapSession(opened: OpenArea, services: Omit<FormServices, 
       selectedId: selectedId === record.id ? selectedId : undefined,
       justSavedId: record.id,
       tickedIds: undefined,
-      query: "",
+      ...WHOLE_LIST,
       focus: { kind: "centre", place: record },
     }));
     const text = `Saved ${record.name}${isHidden ? ". The filter was cleared to show it." : ""}`;
@@ -75,35 +85,39 @@ export function createMapSession(opened: OpenArea, services: Omit<FormServices, 
 
   function followData(data: AreaData, before: AreaData): void {
     store.setState((state) => withOnlyShown(state, data));
-    if (!data.arrivals?.length || data.arrivals === before.arrivals) return;
-    store.setState({
-      ...NOTHING_SELECTED,
-      query: "",
-      focus: { kind: "all", places: data.arrivals },
-    });
+    if (data.filter !== before.filter) store.setState({ listScroll: undefined });
+    const { arrivals } = data;
+    if (!arrivals?.length || arrivals === before.arrivals) return;
+    const places = () => {
+      const now = opened.data.getState();
+      return now.records === data.records
+        ? arrivals
+        : shownRecords(
+            now,
+            arrivals.map(({ id }) => id),
+          );
+    };
+    store.setState({ ...NOTHING_SELECTED, ...WHOLE_LIST, focus: { kind: "all", places } });
   }
-
-  /** Closes the top panel, and says whether there was one over the list. */
-  function closePanel(): boolean {
-    const panel = topPanelOf(store.getState(), false);
-    if (panel === "detail") store.setState({ isDetailOpen: false });
-    if (panel === "crowd") store.setState({ crowd: undefined });
-    if (panel === "stereonet") store.setState({ isStereonetOpen: false });
-    return panel !== "list";
-  }
-
-  const closeSheet = () => store.setState({ sheet: undefined });
 
   return {
     store,
     form,
     select,
-    closePanel,
-    closeSheet,
+    closePanel: () => store.setState((state) => closingTopPanel(state) ?? state),
     openSheet: (sheet: MapState["sheet"]) => store.setState({ sheet }),
-    setQuery: (query: string) => store.setState({ query }),
+    closeSheet: () => store.setState({ sheet: undefined }),
+    setSplit: (isSplit: boolean) =>
+      store.setState((state) => withSplit(state, isSplit, form.isOpen())),
+    setQuery: (query: string) => store.setState({ query, listScroll: undefined }),
     setTicked: (tickedIds: MapState["tickedIds"]) => store.setState({ tickedIds }),
-    showPlaces: (places: readonly LatLon[]) => store.setState({ focus: { kind: "all", places } }),
+    setCorrecting: (correcting: MapState["correcting"]) => store.setState({ correcting }),
+    showPlaces: (places: readonly LatLon[]) =>
+      store.setState({ focus: { kind: "all", places: () => places } }),
+    scrollMemory: {
+      get: () => store.getState().listScroll,
+      set: (listScroll: MapState["listScroll"]) => store.setState({ listScroll }),
+    },
 
     openStereonet(): void {
       const place = shownRecord(opened.data.getState(), store.getState().selectedId);
@@ -118,11 +132,10 @@ export function createMapSession(opened: OpenArea, services: Omit<FormServices, 
 
     /** Closes whatever is on top, and says whether there was anything. */
     stepBack(): boolean {
-      const { sheet, tickedIds } = store.getState();
-      if (sheet) closeSheet();
-      else if (form.stepBack() || closePanel()) return true;
-      else if (tickedIds) store.setState({ tickedIds: undefined });
-      return Boolean(sheet ?? tickedIds);
+      if (form.stepBack()) return true;
+      const change = steppingBack(store.getState());
+      if (change) store.setState(change);
+      return change !== undefined;
     },
 
     openDetail(record: OutcropRecord, kind: "approach" | "reveal"): void {
@@ -152,7 +165,7 @@ export function createMapSession(opened: OpenArea, services: Omit<FormServices, 
     async correct({ change, summary }: Correction, onProgress?: OnProgress): Promise<void> {
       if (change) offerToUndo(summary, (await opened.applyChange(change, { onProgress })).undo);
       else showToast({ text: summary });
-      store.setState({ tickedIds: undefined });
+      store.setState({ tickedIds: undefined, correcting: undefined });
     },
 
     /** Takes deleted types out of the filter. */

@@ -1,7 +1,8 @@
-import type { LatLon } from "@outcrop/geology";
+import { stationAt, type LatLon } from "@outcrop/geology";
 import { logging } from "@outcrop/mobile/errors";
 import {
   frameAll,
+  stationLeaderDp,
   useLiveCamera,
   WHOLE_WORLD,
   type MapWindow,
@@ -13,6 +14,7 @@ import { useBaseMapCorners } from "../../state/base-maps";
 import { lastView } from "../../state/last-view";
 import { useOpenArea } from "../../state/open-area-context";
 import { positions } from "../../state/services";
+import { settingsStore } from "../../state/settings";
 import { NO_FIX_CAUSES } from "../record-form/location-advice";
 import { useFormPlace } from "../record-form/use-form";
 import { isAtUser, moveToFocus, moveToFollow, moveToPlace } from "./camera-moves";
@@ -34,7 +36,7 @@ export function useCameraController(viewport: Viewport, isInSight: boolean) {
   const [opening] = useState(() => {
     const { records } = data.getState();
     const places = savedView ? [] : records.length > 0 ? records : corners;
-    const focus: Focus = { kind: "all", places };
+    const focus: Focus = { kind: "all", places: () => places };
     return { focus, corners, view: savedView ?? frameAll(places, { viewport, covered: [] }) };
   });
   const [camera, resting] = useLiveCamera(opening.view ?? WHOLE_WORLD);
@@ -42,7 +44,9 @@ export function useCameraController(viewport: Viewport, isInSight: boolean) {
   const awaitsFix = useRef(opening.view === undefined);
 
   function goTo(focus: Focus): void {
-    const target = moveToFocus(focus, camera.live.get(), screen());
+    const fanned = focus.kind === "all" ? [] : stationAt(data.getState().stations, focus.place);
+    const leaderDp = stationLeaderDp(fanned.length, settingsStore.getState().symbolSize);
+    const target = moveToFocus(focus, camera.live.get(), { ...screen(), leaderDp });
     if (!target) return;
     // If the user has asked to look elsewhere, the next fix must not pull the map back.
     if (!isAtUser(focus, positions.tracking.getState().fix)) setIsFollowing(false);
@@ -61,7 +65,8 @@ export function useCameraController(viewport: Viewport, isInSight: boolean) {
 
   const onFix = useEffectEvent((fix: LatLon) => {
     if (awaitsFix.current) return goTo({ kind: "centre", place: fix });
-    if (!isFollowing || form.isOpen()) return;
+    // The form's own place has the map, and so do fingers that are pinching it.
+    if (!isFollowing || form.isOpen() || camera.holds.get() > 0) return;
     const target = moveToFollow(fix, camera.live.get(), screen());
     if (target) camera.moveTo(target);
   });
@@ -96,7 +101,7 @@ export function useCameraController(viewport: Viewport, isInSight: boolean) {
 
     showAllRecords(): void {
       const { shown } = data.getState();
-      if (shown.length > 0) goTo({ kind: "all", places: shown });
+      if (shown.length > 0) goTo({ kind: "all", places: () => shown });
       else showToast({ text: "There are no records to show." });
     },
 

@@ -4,7 +4,6 @@ import {
   ATTRIBUTES,
   countOf,
   customKeyOf,
-  describeType,
   detailFactsOf,
   FIELD_SLOTS,
   formatAzimuth,
@@ -16,6 +15,7 @@ import {
   formatPositionSource,
   formatUtcOffset,
   NO_FORMATION,
+  rolesOfRecord,
   slotLabelOf,
   stationNameOf,
   strikeOf,
@@ -26,7 +26,7 @@ import {
   type RecordType,
   type Timeline,
 } from "@outcrop/geology";
-import { FORMATION_ROLES, ROLE_LABELS } from "@outcrop/geology/retype";
+import { ROLE_LABELS } from "@outcrop/geology/retype";
 import type { Settings } from "../../state/settings";
 
 export interface Fact {
@@ -94,9 +94,6 @@ export function otherFacts(
 ): Fact[] {
   const fact = (label: string, value: string | undefined): Fact[] =>
     value ? [{ label, value }] : [];
-  const roles = FORMATION_ROLES.filter(
-    (role) => record[role] !== undefined || describeType(type).formationRoles.includes(role),
-  );
   const { utcOffsetMinutes, locationSource, accuracyM, origin } = record;
   const zone = utcOffsetMinutes === undefined ? "" : ` (UTC${formatUtcOffset(utcOffsetMinutes)})`;
   const [first, second] = station;
@@ -105,7 +102,7 @@ export function otherFacts(
     ...detailFactsOf(type, record, settings.notation).flatMap(({ label, text }) =>
       fact(label, text),
     ),
-    ...roles.map((role) => {
+    ...rolesOfRecord(record).map((role) => {
       const { name, colorHex } = formations.get(record[role] ?? NO_FORMATION.id) ?? NO_FORMATION;
       return { label: ROLE_LABELS[role], value: name, color: colorHex };
     }),

@@ -1,22 +1,16 @@
-import {
-  countOf,
-  formatCount,
-  searchFor,
-  type OutcropRecord,
-  type Timeline,
-} from "@outcrop/geology";
+import { countOf, formatCount, type OutcropRecord, type Timeline } from "@outcrop/geology";
 import { Button, IconButton } from "@outcrop/ui/button";
 import { EmptyState } from "@outcrop/ui/empty-state";
 import { Icon } from "@outcrop/ui/icon";
 import { Text } from "@outcrop/ui/text";
-import { useDeferredValue } from "react";
 import { TextInput, View } from "react-native";
 import { PanelHeader } from "../../components/panel-header";
 import { useAfterFrames } from "../../lib/use-after-frames";
 import { useAreaData } from "../../state/open-area-context";
-import { useRecordTypes } from "../../state/record-types";
+import type { ScrollMemory } from "./list-rows";
 import { RecordRows } from "./record-rows";
 import { toggled } from "./toggled";
+import type { Search } from "./use-search";
 
 /** The rows come a moment after the rest, so that the map shows its symbols first. */
 const MAP_FIRST_FRAMES = 3;
@@ -26,7 +20,11 @@ interface SearchProps {
   readonly onQueryChange: (query: string) => void;
 }
 
-function SearchBox({ query, onQueryChange }: SearchProps) {
+function SearchBox({
+  query,
+  onQueryChange,
+  onFocus,
+}: SearchProps & { readonly onFocus: () => void }) {
   return (
     <View className="mx-4 mb-1 flex-row items-center rounded-large bg-surface pl-3.5">
       <Icon name="search" tone="muted" size={18} />
@@ -39,6 +37,7 @@ function SearchBox({ query, onQueryChange }: SearchProps) {
         enterKeyHint="search"
         value={query}
         onChangeText={onQueryChange}
+        onFocus={onFocus}
         className="min-h-12 min-w-0 flex-1 px-2 font-plain text-[17px] text-ink web:outline-none"
       />
       {query !== "" && (
@@ -56,17 +55,20 @@ function SearchBox({ query, onQueryChange }: SearchProps) {
 interface TickingProps {
   /** The list has tick boxes for as long as this is set. */
   readonly tickedIds?: ReadonlySet<string>;
+  /** Of the rows that are listed. */
+  readonly tickedCount: number;
   readonly onTickedChange: (ids: ReadonlySet<string> | undefined) => void;
 }
 
 function TickingHeader({
   found,
   tickedIds,
+  tickedCount,
   onTickedChange,
 }: Required<TickingProps> & { readonly found: Timeline }) {
-  const areAllTicked = tickedIds.size > 0 && found.every(({ id }) => tickedIds.has(id));
+  const areAllTicked = tickedCount > 0 && tickedCount === found.length;
   return (
-    <PanelHeader title={`${formatCount(tickedIds.size)} selected`}>
+    <PanelHeader title={`${formatCount(tickedCount)} selected`}>
       <Button
         label={areAllTicked ? "Select none" : "Select all"}
         variant="link"
@@ -80,6 +82,8 @@ function TickingHeader({
 }
 
 interface RecordListProps extends SearchProps, TickingProps {
+  readonly search: Search;
+  readonly scrollMemory: ScrollMemory;
   readonly selected?: OutcropRecord;
   readonly onOpen: (record: OutcropRecord) => void;
   /** For the list as a sheet. */
@@ -87,20 +91,21 @@ interface RecordListProps extends SearchProps, TickingProps {
 }
 
 export function RecordList(props: RecordListProps) {
-  const { query, onQueryChange, tickedIds, onTickedChange, selected, onOpen, onClose } = props;
+  const { query, onQueryChange, search, tickedIds, onTickedChange, selected, onOpen, onClose } =
+    props;
   const isAreaEmpty = useAreaData("records").length === 0;
-  const shown = useAreaData("shown");
-  const formations = useAreaData("formations");
-  const { types } = useRecordTypes();
-  const settledQuery = useDeferredValue(query);
   const areRowsDue = useAfterFrames(MAP_FIRST_FRAMES);
-  const matches = searchFor(settledQuery, types, formations);
-  const found = matches ? shown.filter(matches) : shown;
+  const { found } = search;
 
   return (
     <View className={onClose ? "flex-1" : "flex-1 pt-2"}>
       {tickedIds ? (
-        <TickingHeader found={found} tickedIds={tickedIds} onTickedChange={onTickedChange} />
+        <TickingHeader
+          found={found}
+          tickedIds={tickedIds}
+          tickedCount={props.tickedCount}
+          onTickedChange={onTickedChange}
+        />
       ) : (
         <PanelHeader title="Records">
           <Text tone="muted" className="pr-2">
@@ -109,12 +114,13 @@ export function RecordList(props: RecordListProps) {
           {onClose && <IconButton label="Close" icon="x" onPress={onClose} />}
         </PanelHeader>
       )}
-      <SearchBox query={query} onQueryChange={onQueryChange} />
+      <SearchBox query={query} onQueryChange={onQueryChange} onFocus={search.prepare} />
       {areRowsDue && found.length > 0 && (
         <RecordRows
-          key={settledQuery}
+          key={search.query}
           records={found}
-          isListed={matches}
+          isListed={search.matches}
+          scrollMemory={props.scrollMemory}
           selected={selected}
           tickedIds={tickedIds}
           onPress={tickedIds ? ({ id }) => onTickedChange(toggled(tickedIds, id)) : onOpen}

@@ -1,6 +1,7 @@
 import {
   countOf,
   detailFactsOf,
+  formatDay,
   formationPhraseOf,
   formatOrigin,
   formatReading,
@@ -34,7 +35,7 @@ function Badge({ icon, label }: { readonly icon: IconName; readonly label: strin
   );
 }
 
-function RecordSummary({ record }: { readonly record: OutcropRecord }) {
+function RecordSummary({ record, showsDay }: Pick<RecordRowProps, "record" | "showsDay">) {
   const { typeOf, symbolFor } = useRecordTypes();
   const { notation } = useSettings();
   const formationsById = useAreaData("formationsById");
@@ -69,7 +70,7 @@ function RecordSummary({ record }: { readonly record: OutcropRecord }) {
             <Badge icon={ORIGIN_ICONS[record.origin.kind]} label={formatOrigin(record.origin)} />
           )}
           <Text variant="small" tone="muted">
-            {formatTimeOfDay(record)}
+            {showsDay && record.observedAt ? formatDay(record) : formatTimeOfDay(record)}
           </Text>
         </View>
         {details.length > 0 && (
@@ -89,10 +90,19 @@ interface RecordRowProps {
   readonly isTicked?: boolean;
   /** The card's own margin stands in for part of the row's, which keeps the columns straight. */
   readonly isInCard?: boolean;
+  /** For a reading that its station has brought under the heading of a later day. */
+  readonly showsDay?: boolean;
   readonly onPress: (record: OutcropRecord) => void;
 }
 
-export function RecordRow({ record, isSelected, isTicked, isInCard, onPress }: RecordRowProps) {
+export function RecordRow({
+  record,
+  isSelected,
+  isTicked,
+  isInCard,
+  showsDay,
+  onPress,
+}: RecordRowProps) {
   const padding = isInCard ? "pl-[3px] pr-[7px]" : "pl-3 pr-4";
   const wash = isSelected || isTicked ? "bg-accent-wash" : "";
   return (
@@ -112,7 +122,7 @@ export function RecordRow({ record, isSelected, isTicked, isInCard, onPress }: R
           size={24}
         />
       )}
-      <RecordSummary record={record} />
+      <RecordSummary record={record} showsDay={showsDay} />
     </Pressable>
   );
 }

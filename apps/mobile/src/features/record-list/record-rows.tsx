@@ -1,6 +1,8 @@
 import { LegendList } from "@legendapp/list/react-native";
 import {
   countOf,
+  dayOf,
+  formatCount,
   formatDayOrToday,
   passesFilter,
   stationAt,
@@ -15,17 +17,23 @@ import { useIsFocused } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { useAreaData } from "../../state/open-area-context";
-import { listRowsOf, looksSame, type ListRow } from "./list-rows";
+import { listRowsOf, looksSame, startIndexOf, type ListRow, type ScrollMemory } from "./list-rows";
 import { RecordRow, ROW_HEIGHT_DP } from "./record-row";
+import { useToday } from "./use-today";
 
 /** The list is given its records a page at a time, so that it costs the same for any number. */
 const PAGE = 50;
-const ROWS_ABOVE_SELECTED = 2;
 
 /** One row's slice of its station's card. A card drawn whole could hold thousands of rows. */
-function CardSlice({ record, station, children }: ListRow & { readonly children: ReactNode }) {
+function CardSlice({
+  record,
+  station,
+  wholeStation,
+  children,
+}: ListRow & { readonly children: ReactNode }) {
   const isCard = station.length > 1;
   const isFirst = isCard && record === station[0];
+  const listedOf = station.length < wholeStation.length ? `${formatCount(station.length)} of ` : "";
   const top = isFirst ? "mt-1 rounded-t-large border-t" : "";
   const bottom = record === station.at(-1) ? "mb-1 rounded-b-large border-b" : "";
   return (
@@ -34,10 +42,10 @@ function CardSlice({ record, station, children }: ListRow & { readonly children:
         <View className="flex-row items-center gap-2 bg-surface px-3 py-1.5">
           <Icon name="map-pin" tone="muted" size={14} />
           <Text variant="label" numberOfLines={1} className="flex-1">
-            {`Station ${stationNameOf(record.name)}`}
+            {`Station ${stationNameOf((wholeStation[0] ?? record).name)}`}
           </Text>
           <Text variant="small" tone="muted">
-            {countOf(station.length, "reading")}
+            {listedOf + countOf(wholeStation.length, "reading")}
           </Text>
         </View>
       )}
@@ -50,34 +58,41 @@ interface RecordRowsProps {
   readonly records: Timeline;
   /** Which of those that pass the filter are among `records`. Absent: all. */
   readonly isListed?: (record: OutcropRecord) => boolean;
-  /** The list opens at this record. */
+  readonly scrollMemory?: ScrollMemory;
   readonly selected?: OutcropRecord;
   /** With these, each row is a tick box. */
   readonly tickedIds?: ReadonlySet<string>;
   readonly onPress: (record: OutcropRecord) => void;
 }
 
-function Rows({ records, isListed, selected, tickedIds, onPress }: RecordRowsProps) {
+function Rows({ records, isListed, scrollMemory, selected, tickedIds, onPress }: RecordRowsProps) {
   const stations = useAreaData("stations");
   const filter = useAreaData("filter");
+  const today = useToday();
   const isIn = (record: OutcropRecord) =>
     passesFilter(record, filter) && (isListed?.(record) ?? true);
-  const stationOf = (record: OutcropRecord) => stationAt(stations, record).filter(isIn);
+  const stationOf = (record: OutcropRecord) => stationAt(stations, record);
   const [startIndex] = useState(() => {
-    if (!selected || !isIn(selected)) return 0;
-    const above = listRowsOf(records, stationOf, (record) => record === selected);
-    return Math.max(0, above.length - ROWS_ABOVE_SELECTED);
+    const left = scrollMemory?.get();
+    const selectedIndex =
+      selected && selected.id !== left?.selectedId && isIn(selected)
+        ? listRowsOf(records, stationOf, isIn, (record) => record === selected).length
+        : undefined;
+    return startIndexOf(Math.min(left?.topIndex ?? 0, records.length - 1), selectedIndex);
   });
   const [count, setCount] = useState(startIndex + PAGE);
 
   return (
     <LegendList
-      data={listRowsOf(records, stationOf, (_, index) => index === count)}
-      extraData={tickedIds ?? selected}
+      data={listRowsOf(records, stationOf, isIn, (_, index) => index === count)}
+      extraData={[tickedIds ?? selected, today]}
       keyExtractor={({ record }) => record.id}
       itemsAreEqual={looksSame}
       estimatedItemSize={ROW_HEIGHT_DP}
       initialScrollIndex={startIndex || undefined}
+      onFirstVisibleItemChanged={({ index }) =>
+        scrollMemory?.set({ topIndex: index, selectedId: selected?.id })
+      }
       maintainVisibleContentPosition={false}
       onEndReached={() => count < records.length && setCount(2 * count)}
       onEndReachedThreshold={1}
@@ -88,13 +103,14 @@ function Rows({ records, isListed, selected, tickedIds, onPress }: RecordRowsPro
         <View>
           {item.day !== undefined && (
             <SectionTitle className="px-4 pb-1 pt-3">
-              {formatDayOrToday(item.day, new Date())}
+              {formatDayOrToday(item.day, today)}
             </SectionTitle>
           )}
           <CardSlice {...item}>
             <RecordRow
               record={item.record}
               isInCard={item.station.length > 1}
+              showsDay={dayOf(item.record) !== dayOf(item.station.at(-1) ?? item.record)}
               isSelected={!tickedIds && item.record === selected}
               isTicked={tickedIds?.has(item.record.id)}
               onPress={onPress}

@@ -1,6 +1,6 @@
 import { expect, test } from "@jest/globals";
 import { BUILT_IN, NO_FORMATION } from "@outcrop/geology";
-import { formationChange, turn, typeChange } from "../corrections";
+import { formationChange, namesSide, turn, typeChange } from "../corrections";
 
 const FAULT = {
   name: "F",
@@ -25,6 +25,30 @@ test("a turn passes north either way, and leaves rake, sense and flat beds alone
   expect(summary).toBe("Turned 2 records 9.8° clockwise");
   expect(turn([LINE], -14).change.records[0].trend).toBe(348);
   expect(turn([FAULT], 360).change).toBeUndefined();
+});
+
+test("a forgotten declination is stored, and no record gets one twice", () => {
+  const afternoon = { ...FAULT, name: "A", declinationDeg: 9.7 };
+  const { records } = turn([FAULT, FLAT, afternoon, CONTACT], 9.8, true).change;
+  expect(records).toEqual([stamped({ ...FAULT, dipDirection: 4.8, declinationDeg: 9.8 })]);
+  expect(turn(records, 9.8, true).change).toBeUndefined();
+  expect(turn([afternoon], 180).change.records).toEqual([
+    stamped({ ...afternoon, dipDirection: 175 }),
+  ]);
+});
+
+test("a rake names a compass side, and so do a vertical plane's throw and top", () => {
+  const vertical = { dipAmount: 90, dipDirection: 120 };
+  const sided = [FAULT, { ...vertical, sense: "normal" }, { ...vertical, wayUp: "upright" }];
+  const others = [{ ...FAULT, rake: undefined }, { ...vertical, sense: "dextral" }, vertical];
+  expect([...sided, ...others].filter(namesSide)).toEqual(sided);
+});
+
+test("a contact that was imported with one plain formation can have it changed", () => {
+  const imported = { name: "C", typeId: "contact", formationId: "m" };
+  expect(formationChange([imported], "formationId", DAKOTA).change.records).toEqual([
+    stamped({ ...imported, formationId: "d" }),
+  ]);
 });
 
 test("a formation is set only where the type has that role", () => {

@@ -5,7 +5,8 @@ import { View } from "react-native";
 import { useAreaData, useOpenArea } from "../../../state/open-area-context";
 import { CorrectionBar } from "../../corrections/correction-bar";
 import { RecordList } from "../../record-list/record-list";
-import { useMapSession, useMapState, useShownRecord, useShownRecords } from "../use-map-session";
+import { useSearch } from "../../record-list/use-search";
+import { useMapSession, useMapState, useShownRecord } from "../use-map-session";
 
 function ListTools() {
   const { setTicked, closeSheet } = useMapSession();
@@ -32,28 +33,34 @@ function ListTools() {
   );
 }
 
-function TickedTools({ ids }: { readonly ids: ReadonlySet<string> }) {
-  return <CorrectionBar records={useShownRecords(ids)} onCorrect={useMapSession().correct} />;
-}
-
 /** With `onClose`, it is in a sheet over the map and its messages. */
 export function AreaRecords({ onClose }: { readonly onClose?: () => void }) {
-  const { setQuery, setTicked, openDetail } = useMapSession();
+  const { setQuery, setTicked, openDetail, scrollMemory, setCorrecting, correct } = useMapSession();
   const tickedIds = useMapState("tickedIds");
+  const query = useMapState("query");
+  const search = useSearch(query);
+  const ticked = tickedIds && search.found.filter(({ id }) => tickedIds.has(id));
   return (
     <>
       <RecordList
-        query={useMapState("query")}
+        query={query}
         onQueryChange={setQuery}
+        search={search}
+        scrollMemory={scrollMemory}
         selected={useShownRecord("selectedId")}
         onOpen={(record) => openDetail(record, "approach")}
         tickedIds={tickedIds}
+        tickedCount={ticked?.length ?? 0}
         onTickedChange={setTicked}
         onClose={onClose}
       />
       {onClose && <ToastOutlet isFloating />}
       <View className="border-t border-line">
-        {tickedIds ? <TickedTools ids={tickedIds} /> : <ListTools />}
+        {ticked ? (
+          <CorrectionBar records={ticked} onAsk={setCorrecting} onCorrect={correct} />
+        ) : (
+          <ListTools />
+        )}
       </View>
     </>
   );

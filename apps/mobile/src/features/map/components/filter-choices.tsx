@@ -1,4 +1,4 @@
-import { countOf, isFiltering, NO_FILTER, type RecordFilter } from "@outcrop/geology";
+import { countOf, currentDay, isFiltering, NO_FILTER, type RecordFilter } from "@outcrop/geology";
 import { Button } from "@outcrop/ui/button";
 import { SectionTitle } from "@outcrop/ui/rows";
 import { Swatch } from "@outcrop/ui/swatch";
@@ -22,7 +22,7 @@ export function FilterChoices({ onDone }: { readonly onDone: () => void }) {
   const { types } = useRecordTypes();
   const filter = useAreaData("filter");
   // Worked out once, so that a tick moves no row.
-  const [groups] = useState(() => filterGroupsOf(data.getState(), types, new Date()));
+  const [groups] = useState(() => filterGroupsOf(data.getState(), types, currentDay()));
   const [unfolded, setUnfolded] = useState(() => groups.filter(({ key }) => filter[key].size > 0));
 
   const sections = groups.map((group) => {
