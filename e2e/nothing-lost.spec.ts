@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { fileTextOf } from "../packages/mobile/src/storage/format/file-text";
 import { expect, test } from "./support/fixtures";
 import { geologistAt, photoOf } from "./support/geologist";
+import { pngOf } from "./support/pictures";
 import { changeStoredFile } from "./support/stored-files";
 
 const FIRST_RECORD = "journal/0/1.json";
@@ -80,13 +81,16 @@ test("a read that fails once is retried, and shows only in the log that Settings
   expect(await readFile(await download.path(), "utf8")).toContain(`${FIRST_RECORD}\nUnknownError`);
 });
 
-test("a deleted record comes back with its photo, which the browser keeps only while it shows", async ({
+test("a deleted record comes back with its photo, of which the browser keeps a small copy only while it shows", async ({
   user,
   page,
 }) => {
   await user.press("New record");
   await user.fill({ Name: "Ledge" });
-  await user.pressAndPick("Choose from Library", photoOf("#C83C3C"));
+  await user.pressAndPick("Choose from Library", {
+    ...photoOf("#C83C3C"),
+    buffer: pngOf(1200, 600, () => [200, 60, 60]),
+  });
   await user.save();
   await user.row("Ledge").click();
   await user.press("Delete");
@@ -98,7 +102,9 @@ test("a deleted record comes back with its photo, which the browser keeps only w
   await user.row("Ledge").click();
   await user.seesPhoto("Photo 1", "#C83C3C");
 
-  const uri = await page.locator('img[src^="blob:"]').first().getAttribute("src");
+  const thumbnail = page.locator('img[src^="blob:"]').first();
+  await expect(thumbnail).toHaveJSProperty("naturalWidth", 800);
+  const uri = await thumbnail.getAttribute("src");
   const isKept = () => page.evaluate((blob) => fetch(blob).then(Boolean, () => false), uri);
   expect(await isKept()).toBe(true);
   await user.press("Close");

@@ -3,6 +3,7 @@ import { Icon } from "@outcrop/ui/icon";
 import { Image } from "expo-image";
 import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { openThumbnail } from "../lib/thumbnail";
 import { useLoaded } from "../lib/use-loaded";
 import { useOpenArea } from "../state/open-area-context";
 
@@ -14,26 +15,27 @@ interface PhotoImageProps {
 }
 
 /** The address is released once the photo leaves the screen. */
-function usePhotoUri({ localUri }: Photo) {
+function usePhotoUri({ localUri }: Photo, isThumbnail: boolean) {
   const { photos } = useOpenArea();
   return useLoaded(
     useCallback(
       async (leaving: AbortSignal) => {
-        const { uri, release } = await photos.open({ localUri });
+        const open = () => photos.open({ localUri });
+        const { uri, release } = await (isThumbnail ? openThumbnail(open, leaving) : open());
         if (leaving.aborted) release();
         else leaving.addEventListener("abort", release);
         return uri;
       },
-      [photos, localUri],
+      [photos, localUri, isThumbnail],
     ),
   );
 }
 
 /** Fills its parent. */
 export function PhotoImage({ photo, label, size }: PhotoImageProps) {
-  const { value: uri, error } = usePhotoUri(photo);
-  const [isUnreadable, setIsUnreadable] = useState(false);
   const isThumbnail = size === "thumbnail";
+  const { value: uri, error } = usePhotoUri(photo, isThumbnail);
+  const [isUnreadable, setIsUnreadable] = useState(false);
 
   if (error !== undefined || isUnreadable) {
     return (

@@ -1,2 +1,3 @@
 export { claimStorage } from "./claim-storage";
 export { openDeviceFiles } from "./device-files";
+export { createQueue } from "./queue";

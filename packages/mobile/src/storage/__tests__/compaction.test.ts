@@ -55,6 +55,16 @@ test("a compaction keeps the order, the deleted records, the photos and what is 
   ]);
 });
 
+test("a compaction during a backup does not upset the count of what is not backed up", async () => {
+  const { restart } = await usedNotebook();
+  const store = restart();
+  const { revision } = await store.areas.snapshot("ridge");
+  for (const dip of [10, 20]) await store.applyChange("ridge", importOf(dip));
+  await store.areas.markBackedUp("ridge", revision, "2027-06-15T00:00:00.000Z");
+  await restart().records.save(record("old1", { dipAmount: 1 }));
+  expect(await restart().areas.get("ridge")).toMatchObject({ notBackedUpCount: 301 });
+});
+
 test("a checkpoint that a loss of power left empty costs nothing", async () => {
   const { files, contents, restart } = await usedNotebook();
   const store = restart();

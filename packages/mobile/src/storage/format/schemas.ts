@@ -62,7 +62,7 @@ export const formationSchema = schemaOf<Formation>({
   sortOrder: z.number(),
 });
 
-export const fieldSchema = schemaOf<FieldDef>({
+const fieldSchema = schemaOf<FieldDef>({
   id,
   typeId: id,
   slot,
