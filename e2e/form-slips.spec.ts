@@ -122,8 +122,8 @@ test("when photos and a message push inputs out of sight, the form says so", asy
   await expect(user.text(/^More (above|below)/)).toBeHidden();
   await user.pressAndPick("Choose from Library", photoOf("#AA5533"));
   await user.press(..."082");
-  await user.sees("More below");
-  await user.button("Re-acquire").scrollIntoViewIfNeeded();
+  await user.text("More below").click();
+  await expect(user.button("Re-acquire")).toBeInViewport({ ratio: 1 });
   await user.sees("More above");
   await expect(user.text("More below")).toBeHidden();
 });

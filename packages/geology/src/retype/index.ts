@@ -33,7 +33,7 @@ export interface LabelledValue {
   readonly text: string;
 }
 
-export function valueKeysOf(type: DescribedType): ValueKey[] {
+function valueKeysOf(type: DescribedType): ValueKey[] {
   const { angles = [], optionalAngles = [], details, formationRoles } = describeType(type);
   return [...angles, ...optionalAngles, ...details, ...formationRoles];
 }

@@ -102,14 +102,16 @@ function ScrollingInputs({ layout }: Pick<InputsProps, "layout">) {
   const [offsetDp, setOffsetDp] = useState(0);
   const hiddenDp = contentDp - roomDp;
   const formScrolls = hiddenDp > 1;
+  const showTop = () => scroller.current?.scrollTo({ y: 0 });
+  const showEnd = () => scroller.current?.scrollToEnd();
 
   // The name and the angles are at the top, and the notes and custom fields at the end.
   const revealProblem = useEffectEvent(() => {
     const form = store.getState();
     const problems = form ? Object.entries(inputProblems(form, type)) : [];
     const [input] = problems.find(([, problem]) => problem) ?? [];
-    if (input === "notes" || input?.startsWith("custom")) scroller.current?.scrollToEnd();
-    else if (input) scroller.current?.scrollTo({ y: 0 });
+    if (input === "notes" || input?.startsWith("custom")) showEnd();
+    else if (input) showTop();
   });
   useEffect(() => {
     if (refusals > 0) revealProblem();
@@ -125,8 +127,8 @@ function ScrollingInputs({ layout }: Pick<InputsProps, "layout">) {
           <Inputs layout={layout} formScrolls={formScrolls} />
         </View>
       </ScrollingForm>
-      {formScrolls && offsetDp > BLANK_EDGE_DP && <MoreSign side="above" />}
-      {hiddenDp - offsetDp > BLANK_EDGE_DP && <MoreSign side="below" />}
+      {formScrolls && offsetDp > BLANK_EDGE_DP && <MoreSign side="above" onPress={showTop} />}
+      {hiddenDp - offsetDp > BLANK_EDGE_DP && <MoreSign side="below" onPress={showEnd} />}
     </View>
   );
 }

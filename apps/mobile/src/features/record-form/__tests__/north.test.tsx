@@ -13,7 +13,7 @@ beforeEach(async () => {
   app.form.setClock(Date.UTC(2025, 0, 2));
 });
 
-test("North that is set while the form is open applies to its reading, and not to one in Edit", async () => {
+test("a setting of north that arrives while the form is open applies to its reading, and not to one in Edit", async () => {
   app.measure("30", "120");
   await changeSettings({ north: "magnetic" });
   await app.save();

@@ -1,7 +1,7 @@
 import type { LatLon, OutcropRecord } from "@outcrop/geology";
 import type { PositionTracker } from "@outcrop/mobile/location";
 import type { OpenArea, Undoable } from "../../../state/open-area";
-import { settingsStore, type Settings } from "../../../state/settings";
+import { settingsStore } from "../../../state/settings";
 import { isDescribed, type Draft } from "../draft";
 import { changedType } from "../draft-changes";
 import type { TypeOf } from "../draft-values";
@@ -115,10 +115,9 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
   }
 
   /** A reading that is not stored yet is off the compass that the setting describes. */
-  function followNorth(now: Settings, before: Settings): void {
+  function takeNorth(): void {
     const untouched = form.getState()?.untouched;
-    if (now.north !== before.north && untouched && !hasTypedDirection(untouched))
-      form.fillIn({ isMagnetic: readsMagnetic() });
+    if (untouched && !hasTypedDirection(untouched)) form.fillIn({ isMagnetic: readsMagnetic() });
   }
 
   return {
@@ -215,8 +214,7 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
       );
       if (!draft.editing && series.isInUse(draft.name))
         form.propose({ name: series.nameFor(draft) });
-      if (!hasTypedDirection(draft) && !hasTypedDirection(untouched))
-        form.fillIn({ isMagnetic: readsMagnetic() });
+      if (!hasTypedDirection(draft)) takeNorth();
       await photos.recover();
     },
 
@@ -228,7 +226,8 @@ export function createFormSession(opened: OpenArea, services: FormServices) {
         keeper.connect(),
         form.subscribe(saver.proceed),
         positions.tracking.subscribe(saver.proceed),
-        settingsStore.subscribe(followNorth),
+        // Settings that could not be read at first may arrive while a form is open.
+        settingsStore.subscribe((now, before) => now.north !== before.north && takeNorth()),
       ];
       return () => stops.forEach((stop) => stop());
     },
