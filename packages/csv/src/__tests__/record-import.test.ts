@@ -74,6 +74,8 @@ test.each([
   ["lat,lon,type,Trd/Strk,Plg/Dip\n1,2,joint,120,30", "angles"],
   ["lat,lon,type,strike,dip,rake\n1,2,fault,30,30,80", "right-hand rake"],
   ["lat,lon,type,attitude\n1,2,joint,120/60", "reading"],
+  ["lat,lon,type,Dip_DD\n1,2,joint,27/146", "reading"],
+  ["lat,lon,type,DIPD_TREND,DIP_PLUNGE\n1,2,joint,120,30", "angles"],
   ["lat,lon,type,strike/dip\n1,2,joint,120/60", "right-hand"],
   ["lat,lon,date\n1,2,03/06/2026\n1,2,60/05/2026", "type angles date"],
   ["x,y,type,dip,dipdir\n12,55,joint,1,2\n48,20,joint,1,2", "degrees"],
@@ -273,6 +275,16 @@ test.each([
   ["code,type,dip,dipdir", '"Joint, inclined",steep,80,9', { typeId: "joint" }],
   ["type,dip,dipdir", "Bedding-cleavage intersection,8,9", { typeId: "other" }],
   ["type,strike,dip,Rake,Rake_Dir", "fault,94,47N,58,E", { dipDirection: 4, rake: 122 }],
+  ["type,strike,dip,Dir,Rake,Direction", "fault,160,80,E,10,S", { dipDirection: 70, rake: 170 }],
+  ["dip,DD", "30,135", { dipAmount: 30, dipDirection: 135 }],
+  ["dip,strike_mag,strike_true", "30,40,52", { dipDirection: 142, notes: "strike_mag: 40" }],
+  ["type,dip,dipdir", '"Overturned bedding, top not seen",70,9', { wayUp: "overturned" }],
+  ["type,dip,dipdir", "Fault with slickenlines,70,9", { typeId: "fault", dipAmount: 70 }],
+  ["type,fault type,dip,dipdir", "fault,thrust,20,9", { typeId: "fault", sense: "reverse" }],
+  ["structure,TYPE,STRUC_TYPE,dip,dipdir", "IS,ST,L,20,9", { plunge: 20, trend: 9 }],
+  ["SCAN_DATE,MEAS_DATE", "20080615,19920908", { observedAt: "1992-09-08T00:00:00.000Z" }],
+  ["scan date,visit date", "2008-06-15,1992-09-08", { observedAt: undefined }],
+  ["unit", "?", { formationId: undefined }],
   ["type,dip,dipdir", "cross-bedding,8,9", { typeId: "other" }],
   [
     "type,dip,dipdir",
@@ -316,6 +328,25 @@ test.each([
   expect(records.map(({ wayUp }) => wayUp)).toEqual(wayUps);
 });
 
+test("magnetic polarity is no way up, and a denied overturning is none", async () => {
+  const { records, warnings } = await importAtOnePlace("type,dip,dipdir,dir_polarity", [
+    "bedding,30,180,n",
+    "bedding_not_overturned,30,180,r",
+  ]);
+  expect(records.map(({ wayUp }) => wayUp)).toEqual([undefined, undefined]);
+  expect(warnings).toEqual([]);
+});
+
+test("among rakes that name their end, a bare number is listed", async () => {
+  const { records, warnings } = await importAtOnePlace(
+    "strike,dip,rake",
+    ["80E", "70W", "60W", "90", "132"].map((rake) => `090,60S,${rake}`),
+    { typeIdForAll: "fault", isRakeFromStrike: true },
+  );
+  expect(records.map(({ rake }) => rake)).toEqual([80, 110, 120, 90, undefined]);
+  expect(warnings).toEqual([expect.stringMatching(/^Row 5 .*must name its end.*found 132/)]);
+});
+
 test("a rake is stored from the right-hand end, and a line that repeats it is not noted", async () => {
   const { records, warnings } = await importAtOnePlace(
     "strike,dip,rake,sense,trend,plunge",
@@ -342,6 +373,13 @@ test("a rake is stored from the right-hand end, and a line that repeats it is no
 
 test.each([
   ["WKT", ["POINT (8.1 46.1)"], {}, [46.1, 8.1]],
+  ["Lat (°S),Long (°W)", ["33.5,70.25"], {}, [-33.5, -70.25]],
+  ["lat,lonW", ["36.1,-111.8"], {}, [36.1, -111.8]],
+  ["lat (N/S),lon (E/W)", ["36.1,11.8"], {}, [36.1, 11.8]],
+  ["lat_s,lat_n,lon_w,lon_e", ["46.1,46.2,8.1,8.2"], {}, [46.1, 8.1]],
+  ["lat,N/S,lon,E/W", ["33.5,S,70.25,W"], {}, [-33.5, -70.25]],
+  ["lat,lon,aspect", ["33.5,70.25,W"], {}, [33.5, 70.25]],
+  ["lat_deg,lat_min,lat_sec,lon_deg,lon_min", ["-33,30,36,70,15.6"], {}, [-33.51, 70.26]],
   ["shape", ["Point Z (8.1 46.1 900)"], {}, [46.1, 8.1]],
   ["lat,lon", ["40.3,250.5", "40.2,250.4"], {}, [40.3, -109.5]],
   ["easting,northing,zone", ["456220.694,4228123.946,12 north"], {}, [38.2, -111.5]],

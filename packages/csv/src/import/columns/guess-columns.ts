@@ -80,6 +80,23 @@ function keepingTogether(
   );
 }
 
+/** `polarity` is also the word for a rock's magnetisation, whose `n` would read as north. */
+function isMagneticPolarity(table: Table, { target, column }: Candidate<RecordTarget>): boolean {
+  return (
+    target === "wayUp" &&
+    /polarity/i.test(table.header[column] ?? "") &&
+    sampleOf(table, column).some((value) => /^[nr]$/i.test(value))
+  );
+}
+
+/** Of `survey_date` and `scan_date`, neither is known to be the day in the field. */
+function withoutRivalDates(candidates: Candidates, table: Table): Candidates {
+  const isDate = ({ target }: Candidate<RecordTarget>) => target === "date";
+  const [first, second] = candidates.filter(isDate);
+  const isTied = first && second?.rank === first.rank && sampleOf(table, second.column).length > 0;
+  return isTied ? candidates.filter((each) => !isDate(each)) : candidates;
+}
+
 /** The columns named as coordinates that hold metres. */
 export function metreColumns(table: Table): number[] {
   return candidatesOf(table.header, RECORD_TARGETS)
@@ -97,6 +114,16 @@ function preferringDegrees(candidates: Candidates, table: Table): Candidates {
 function freeColumns({ header }: Table, columns: RecordColumns): number[] {
   const used = new Set(Object.values(columns));
   return header.map((_, column) => column).filter((column) => !used.has(column));
+}
+
+/** Tables put an angle's compass side in the column after it, under a header such as `Dir`. */
+function sideColumnAfter(table: Table, columns: RecordColumns, angle: "dipAmount" | "rake") {
+  const column = (columns[angle] ?? NaN) + 1;
+  const isSideColumn =
+    freeColumns(table, columns).includes(column) &&
+    /^.{0,2}$|dir|side|quad|^(?:to|towards?|from|end)$/i.test(table.header[column] ?? "") &&
+    mostOf(sampleOf(table, column), isSide);
+  return isSideColumn ? column : undefined;
 }
 
 /** A free column that holds some direction, without saying which. */
@@ -147,6 +174,8 @@ function ownColumns({ header }: Table): RecordColumns {
 export function guessRecordColumns(table: Table, types: readonly RecordType[]): RecordColumns {
   if (table.isOwnExport) return ownColumns(table);
   let candidates = preferringDegrees(likelyCandidates(table, RECORD_TARGETS), table);
+  candidates = candidates.filter((each) => !isMagneticPolarity(table, each));
+  candidates = withoutRivalDates(candidates, table);
   candidates = keepingTogether(candidates, "lat", ["lon"]);
   candidates = keepingTogether(candidates, "dipAmount", ["dipDirection", "strike"]);
   candidates = keepingTogether(candidates, "plunge", ["trend"]);
@@ -162,6 +191,10 @@ export function guessRecordColumns(table: Table, types: readonly RecordType[]): 
 
   if (!has("dipSide") && !has("strike") && holds(columns.dipDirection, isSide))
     [columns.dipSide, columns.dipDirection] = [columns.dipDirection, undefined];
+  if (has("strike") && !has("dipDirection"))
+    columns.dipSide ??= sideColumnAfter(table, columns, "dipAmount");
+  if (!has("strike") && !has("dipDirection") && holds(columns.dipAmount, splitReading))
+    [columns.reading, columns.dipAmount] = [columns.dipAmount, undefined];
   if (has("dipAmount") || !holds(columns.reading, splitReading)) delete columns.reading;
   if (!has("dipAmount")) {
     columns.reading ??= findFree(
@@ -169,7 +202,8 @@ export function guessRecordColumns(table: Table, types: readonly RecordType[]): 
     );
     if (has("plunge")) columns.trend ??= azimuthColumn(table, columns);
   } else if (!has("plunge", "trend")) columns.plunge = columns.trend = undefined;
-  if (!has("rake")) delete columns.rakeSide;
+  if (has("rake")) columns.rakeSide ??= sideColumnAfter(table, columns, "rake");
+  else delete columns.rakeSide;
 
   if (has("date") || !has("day", "month", "year"))
     columns.day = columns.month = columns.year = undefined;

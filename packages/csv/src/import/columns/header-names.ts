@@ -7,7 +7,7 @@ import { FORMATION_TARGETS, RECORD_TARGETS, type Target } from "./targets";
 
 /** They tell how a value is written, and not what it is. */
 const UNITS = new Set(
-  "deg degs degree degrees o dd decimal wgs 84 rhr angle amount m metres meters".split(" "),
+  "deg degs degree degrees o dd decimal wgs 84 rhr true angle amount m metres meters".split(" "),
 );
 /** With one of these, a column is about the value and is not the value: `dip_error`, `pole_lat`. */
 const DISQUALIFIERS = new Set(

@@ -59,22 +59,28 @@ const NAMED_TARGETS = {
   dipAmount: attribute("dipAmount", "inclination"),
   dipDirection: attribute(
     "dipDirection",
-    "dipdir* dipazimuth* dipazi* dipaz* ddir* directionofdip* azimuthofdip*",
+    "dipdir* dipazimuth* dipazi* dipaz* ddir* dipd* directionofdip* azimuthofdip* dd",
   ),
   strike: numeric("Strike", "strike* strk* strikeazimuth* strikedirection* strikerhr rhrstrike"),
   dipSide: text("Dip side", "dipside* dipquadrant* dipquad* side quadrant quad"),
   plunge: attribute("plunge", "plg*"),
   trend: attribute("trend", "trd* plungeazimuth* plungedirection* plungedir*"),
   rake: attribute("rake", "pitch*"),
-  sense: attribute("sense", "senseofslip* senseofmovement* movement* kinematics"),
+  sense: attribute(
+    "sense",
+    "senseofslip* senseofmovement* slipsense movement* kinematics faulttype* faultorsztype*",
+  ),
   formationId: text(
     "Formation",
-    "formation* formationname* rockunit* unit unitname* mapunit* geologicunit* stratigraphicunit* stratunit* unitid fm",
+    "formation* formationname* rockunit* unit unitname* mapunit* geologicunit* stratname* stratigraphicunit* stratunit* unitid fm",
   ),
   upperFormationId: text("Upper formation", "upperformation* upperunit*"),
   lowerFormationId: text("Lower formation", "lowerformation* lowerunit*"),
   notes: text("Notes", "notes* note comments* comment remarks* description"),
-  date: numeric("Date and time", "observedat datetime* dateandtime* timedate* timestamp* date*"),
+  date: numeric(
+    "Date and time",
+    "observedat datetime* dateandtime* timedate* timestamp* date* measdate* measurementdate* obsdate* observationdate*",
+  ),
   timeOfDay: numeric("Time of day", "time timeofday localtime"),
   accuracy: numeric(
     "Accuracy in metres",
@@ -86,7 +92,7 @@ const NAMED_TARGETS = {
   reading: numeric("Whole reading", "attitude orientation reading measurement"),
   point: numeric("Whole position", "wkt* wktgeom geometry geom thegeom latlon latlong"),
   utmZone: numeric("Zone column", "utmzone* zone gridzone"),
-  elevation: numeric("Elevation in metres", "elevation* altitude* elev alt"),
+  elevation: numeric("Elevation in metres", "elevation* altitude* elev alt z"),
   rakeSide: text(
     "Rake side",
     "rakeside* rakequad* rakedir* rakedirection* pitchdir* pitchdirection*",
@@ -118,7 +124,10 @@ export type RecordColumn = RecordTarget | keyof typeof RECORD_COLUMNS;
 export type RecordColumns = ColumnMap<RecordColumn>;
 
 export const FORMATION_TARGETS = {
-  name: text("Name", "name formation* formationname* unitname* rockunit unit fullname mapunit"),
+  name: text(
+    "Name",
+    "name formation* formationname* unitname* rockunit unit fullname mapunit stratname surface code",
+  ),
   color: text("Colour", "color* colour* colorhex colourhex hex* hexcode rgb* areafillrgb"),
   description: text("Description", "description* desc notes lithology"),
   order: numeric("Order", "order sortorder stratigraphicorder stratorder"),

@@ -12,7 +12,7 @@ import { cutToFit, withFound } from "../../text/words";
 import type { ImportContext } from "../import-plan";
 
 export function meansNoFormation(name: string): boolean {
-  return meansBlank(name) || name.toLowerCase() === NO_FORMATION.name.toLowerCase();
+  return meansBlank(name) || name === "?" || name.toLowerCase() === NO_FORMATION.name.toLowerCase();
 }
 
 /** Past this a cell is no name, but text that has strayed from another column. */

@@ -10,7 +10,8 @@ import {
   type RecordType,
 } from "@outcrop/geology";
 import { endToward, parseAngle, parseSide, splitSide } from "@outcrop/geology/bearings";
-import { cellAt, type Table } from "../../table/table";
+import { CSV_LIMITS } from "../../limits";
+import { cellAt, mostOf, sampleOf, type Table } from "../../table/table";
 import { memoised, quoted, wordsOf } from "../../text/words";
 import type { RecordColumns } from "../columns/targets";
 import type { PlaneReading } from "./angles";
@@ -19,14 +20,17 @@ import type { CurrentRow } from "./current-row";
 export type Values = { [Key in AttributeKey]?: string | number };
 
 const SYNONYMS: readonly (readonly [RegExp, string])[] = [
-  [/\bthrust\b/, "reverse"],
+  [/\b(?:thrust|inverse)\b/, "reverse"],
   [/\bright lateral\b/, "dextral"],
   [/\bleft lateral\b/, "sinistral"],
   [/\binverted\b|\bover turned\b|\bupside down\b/, "overturned"],
   [/\bright (?:way|side) up\b/, "upright"],
   [/\bunconformable\b/, "unconformity"],
 ];
-const DOUBT = /\b(?:not|no|non|possibl[ey]|probabl[ey]|maybe|may|perhaps|or|if)\b|\?/i;
+const DOUBT =
+  /\b(?:possibl[ey]|probabl[ey]|maybe|may|perhaps|or|if|unsure|not (?:sure|certain))\b|\?/i;
+/** A denial reaches only through its own clause: `Overturned bedding, top not seen`. */
+const DENIAL = /\b(?:not|no|non)\b/i;
 const YES = /^(?:y|yes|true|t|1|1\.0|x|overturned|inverted)$/i;
 const NO = /^(?:n|no|false|f|0|0\.0)$/i;
 const FACES_UP = /^(?:\+1?|1|1\.0|up)$/i;
@@ -40,9 +44,13 @@ const STATES_WAY_UP =
 function choiceIn(key: AttributeKey, text: string): string | undefined {
   const attribute = ATTRIBUTES[key];
   if (attribute.kind !== "choice" || DOUBT.test(text)) return undefined;
+  const clauses = text.slice(0, CSV_LIMITS.nameLength).split(/[,;(]/);
+  const affirmed = clauses
+    .map((each) => wordsOf(each).join(" "))
+    .filter((each) => !DENIAL.test(each));
   const words = SYNONYMS.reduce(
     (phrase, [pattern, choice]) => phrase.replace(pattern, choice),
-    ` ${wordsOf(text).join(" ")} `,
+    ` ${affirmed.join(" ")} `,
   );
   const named = attribute.choices.filter((choice) => words.includes(` ${choice} `));
   return named.length === 1 ? named[0] : undefined;
@@ -79,6 +87,11 @@ export function createDetailReader(
   const hasSigns =
     columns.wayUp !== undefined && table.rows.some((row) => cellAt(row, columns.wayUp) === "+");
 
+  // Among rakes such as `80E`, a bare number is by custom a trend. 0 and 90 need no end.
+  const rakesNameEnds = mostOf(sampleOf(table, columns.rake), (text) => !!splitSide(text));
+  const lacksEnd = (text: string) =>
+    rakesNameEnds && !splitSide(text) && ![0, 90].includes(parseAngle(text) ?? NaN);
+
   /** As a sign, a number, or the side that the top faces. */
   function wayUpOf(text: string, { dipDirection = NaN }: PlaneReading): string | undefined {
     if (FACES_UP.test(text)) return "upright";
@@ -107,7 +120,9 @@ export function createDetailReader(
     const text = textOf(row, key);
     if (!text) return undefined;
     const value = valueOf(key, text, plane);
-    if (value === undefined) {
+    if (key === "rake" && lacksEnd(text))
+      row.keepUnread(label, text, "Rake must name its end, as the others do");
+    else if (value === undefined) {
       const allowed =
         attribute.kind === "angle" ? `0–${attribute.maxDeg}` : attribute.choices.join(" or ");
       row.keepUnread(label, text, `${label} must be ${allowed}`);

@@ -10,14 +10,14 @@ import {
   type RecordType,
 } from "@outcrop/geology";
 import { parseAngle, parseBearing } from "@outcrop/geology/bearings";
-import type { Table } from "../../table/table";
+import { mostOf, sampleOf, type Table } from "../../table/table";
 import { headerWords } from "../columns/header-names";
 import { angleCellsOf, asLine, readingOrderOf, readPlane, type AngleCells } from "./angles";
 import type { RecordChoices } from "./choices";
 import type { CurrentRow } from "./current-row";
 import { createDetailReader, type Values } from "./details";
 import { createTypeReader } from "./row-types";
-import { marksLine } from "./type-words";
+import { marksLine, marksShape } from "./type-words";
 
 /** Whole degrees in a file put a slip line this far from the one that its rake gives. */
 const SAME_LINE_DEG = 3;
@@ -64,8 +64,10 @@ export function createMeasurementReader(
   const addDetails = createDetailReader(table, columns, looseColumns);
   const order = choices.readingOrder ?? readingOrderOf(table.header[columns.reading ?? -1]);
   const isShared = columns.plunge !== undefined && columns.plunge === columns.dipAmount;
-  const shapeColumn = looseColumns.find((at) =>
-    headerWords(table.header[at] ?? "").includes("type"),
+  const shapeColumn = looseColumns.find(
+    (at) =>
+      headerWords(table.header[at] ?? "").includes("type") &&
+      mostOf(sampleOf(table, at), marksShape),
   );
   const found = { needsRightHandRule: false, hasRakes: false };
 

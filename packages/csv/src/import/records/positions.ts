@@ -1,9 +1,7 @@
 import {
   latLonOfUtm,
-  parseCoordinate,
   parseUtmZone,
   parseWrittenNumber,
-  withPlainDigits,
   type Axis,
   type LatLon,
   type UtmZone,
@@ -13,10 +11,10 @@ import { memoised, withFound } from "../../text/words";
 import type { RecordColumns } from "../columns/targets";
 import type { RecordChoices } from "./choices";
 import type { CurrentRow } from "./current-row";
+import { createDegreesReader, LONGEST_POSITION, parseDegrees } from "./degrees";
 
 /** No slip of the finger makes degrees this large. */
 const LEAST_METRES = 1000;
-const LONGEST_POSITION = 120;
 const WKT_POINT = /^(?:srid=\d+;)?(?:multi)?point ?(?:zm?|m)? ?\(+ ?([^ ,]+) ([^ ,)]+)[^,)]*\)+$/i;
 const LAT_THEN_LON = /^\(?([^,;]+)[,;] ?([^,;)]+)\)?$/;
 const ZONE = /^(?:utm ?)?(?:zone ?)?(\d{1,2})(?:\.0)? ?([a-z]|north|south)?$/i;
@@ -66,12 +64,6 @@ export function needsTypedZone(table: Table, columns: RecordColumns): boolean {
   return isProjected(table, columns) && !mostOf(sampleOf(table, columns.utmZone), isWhole);
 }
 
-function parseDegrees(text: string, axis: Axis): number {
-  const decimal = parseWrittenNumber(text) ?? NaN;
-  if (!Number.isNaN(decimal) || text.length > LONGEST_POSITION) return decimal;
-  return parseCoordinate(withPlainDigits(text), axis) ?? NaN;
-}
-
 /** Several longitudes past 180 and none below 0. A lone one is more likely a slip. */
 function runsTo360({ rows }: Table, { lon, point }: RecordColumns): boolean {
   const longitudes = rows.map((row) =>
@@ -86,6 +78,9 @@ export function createPositionReader(table: Table, { columns, utmZone = "" }: Re
   const isInMetres = isProjected(table, columns);
   const typedZone = parseUtmZone(utmZone);
   const zoneNamed = memoised((text) => zoneOf(text, typedZone));
+  const degreesReader = (axis: Axis) =>
+    createDegreesReader(table, columns.point === undefined ? columns[axis] : undefined, axis);
+  const [readLat, readLon] = [degreesReader("lat"), degreesReader("lon")];
   let isTo360: boolean | undefined;
 
   function fromMetres(row: CurrentRow, northing: string, easting: string): LatLon {
@@ -113,8 +108,8 @@ export function createPositionReader(table: Table, { columns, utmZone = "" }: Re
     const lonText = point?.lon ?? row.text("lon");
     if (isInMetres) return fromMetres(row, latText, lonText);
 
-    const lat = parseDegrees(latText, "lat");
-    const lon = parseDegrees(lonText, "lon");
+    const lat = readLat(latText, row.cells);
+    const lon = readLon(lonText, row.cells);
     if (lat === 0 && lon === 0 && !table.isOwnExport)
       row.problems.push("The position is 0, 0, which programs write when they have none");
     const isWest = lon > 180 && lon <= 360 && (isTo360 ??= runsTo360(table, columns));

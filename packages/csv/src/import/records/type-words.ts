@@ -12,15 +12,19 @@ import { memoised, wordsOf } from "../../text/words";
 /** The structures that no built-in type is, by the words for them. Lines come first. */
 const STRUCTURES: readonly (readonly [CustomSymbol, RegExp])[] = [
   ["hinge", /\b(?:hinge|axis|axes)\b/],
-  ["lineation", /\b(?:lineation|linear|slicken(?:line|fib)|stria|groove)|^(?:line|l\b)/],
+  [
+    "lineation",
+    /\b(?:lineation|linear|slicken(?:line|fib)|stria|groove|mullion|rodding|pala?eocurrent)|^(?:line|l\b)/,
+  ],
   ["cleavage", /\bcleavage/],
-  ["foliation", /\b(?:foliation|schistosity|gneissosity|banding)/],
+  ["foliation", /\b(?:foliation|schistosity|gneissosity|banding)|^s [1-9]$/],
   ["vein", /\b(?:vein|dyke|dike)/],
   ["sample", /\b(?:sample|specimen)/],
   ["lettered", /\b(?:axial|foreset)|\bcross bed/],
 ];
 const DOUBT = /\b(?:not|no|non|without|near|possibl[ey])\b/;
 const LINE_WORDS = /^(?:l|lines?|linear|lineation)$/i;
+const PLANE_WORDS = /^(?:pl?|planes?|planar)$/i;
 
 /** With a space at each end, in the singular, and with `beds` as `bedding`. */
 function phraseOf(text: string): string {
@@ -43,6 +47,10 @@ export function marksLine(text: string): boolean {
   return LINE_WORDS.test(text);
 }
 
+export function marksShape(text: string): boolean {
+  return marksLine(text) || PLANE_WORDS.test(text);
+}
+
 /** The symbol for a new type of that name, whose rows have that shape. */
 export function fittingSymbol(word: string, shape: "plane" | "line" | "point"): CustomSymbol {
   const named = structureIn(word);
@@ -53,7 +61,7 @@ export function fittingSymbol(word: string, shape: "plane" | "line" | "point"): 
     : "lettered";
 }
 
-export interface FoundType {
+interface FoundType {
   readonly type: RecordType;
   /** The cell says no more than the type's name. */
   readonly isExact: boolean;
@@ -86,7 +94,8 @@ export function createTypeFinder(types: readonly RecordType[]) {
     const named = phrases.find(({ phrase }) => whole.includes(phrase));
     if (!named) return undefined;
     const rest = whole.replace(named.phrase, " ");
-    const structure = structureIn(text);
+    // A fault with slickenlines is a fault.
+    const structure = structureIn(text.split(/\bwith\b/i, 1)[0] ?? "");
     const isRivalled =
       phrases.some(({ phrase }) => phrase !== named.phrase && rest.includes(phrase)) ||
       (structure !== undefined && structure !== structureIn(named.type.name)) ||
