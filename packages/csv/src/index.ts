@@ -11,10 +11,11 @@ export {
   RECORD_TARGETS,
   withColumn,
   type ColumnMap,
+  type FormationTarget,
   type RecordTarget,
   type Target,
 } from "./import/columns/targets";
-export { formationsLeftOut, planFormationImport } from "./import/formations/formation-import";
+export { planFormationImport } from "./import/formations/formation-import";
 export type { ImportContext, ImportPlan, ImportReport } from "./import/import-plan";
 export { READING_ORDERS, type ReadingOrder } from "./import/records/angles";
 export { OVERTURNED_BEDDING_ID, type RecordChoices } from "./import/records/choices";
@@ -30,6 +31,12 @@ export { previewOf, questionsAbout, type Question } from "./import/records/quest
 export { readRecords, type ReadRecords } from "./import/records/read-records";
 export type { RecordsFile } from "./import/records/record-reader";
 export type { UnknownType } from "./import/records/row-types";
+export {
+  leftOutSentence,
+  spareColumnsOf,
+  type ColumnChoices,
+  type SpareColumn,
+} from "./import/spare-columns";
 export { CSV_LIMITS, refusePastLimit } from "./limits";
 export { HEADER_WITHIN_ROWS } from "./table/find-header";
 export { readTable } from "./table/read-table";

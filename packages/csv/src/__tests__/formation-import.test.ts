@@ -38,11 +38,32 @@ test("two long names that begin alike stay two formations, also when imported ag
 });
 
 test("a colour that is unreadable or missing is pointed out", async () => {
-  const { warnings } = await importFormations("name,colour\nMancos,greenish\nTotal,");
+  const { warnings } = await importFormations("name,colour\nMancos,greenish\nDakota,");
   expect(warnings).toEqual([
     expect.stringMatching(/^Row 1 \(line 2\): Colour must be .* found greenish/),
-    expect.stringContaining("found nothing. Total is #"),
+    expect.stringContaining("found nothing. Dakota is #"),
   ]);
+});
+
+test("a row of totals is listed, and makes no formation", async () => {
+  expect(await importFormations("name,colour,km2\nMancos,#112233,4\nTOTAL,,4")).toMatchObject({
+    formations: [{ name: "Mancos" }],
+    errors: ["Row 2 (line 3): It is a total, and not a formation"],
+  });
+});
+
+test("columns with no place are added to the description once, or named as left out", async () => {
+  const text = "name,code,Age\nMancos,Km,Cretaceous";
+  const mine = { id: "m", name: "Mancos", colorHex: "#111111", description: "Shale", sortOrder: 0 };
+  const { formations } = await importFormations(text, { formations: [mine] });
+  expect(formations[0].description).toBe("Shale\ncode: Km\nAge: Cretaceous");
+  expect((await importFormations(text, { formations })).formations).toEqual(formations);
+  expect(await importFormations(text, { formations: [mine] }, new Map([[1, false]]))).toMatchObject(
+    {
+      formations: [{ description: "Shale\nAge: Cretaceous" }],
+      remarks: ["Left out: code"],
+    },
+  );
 });
 
 test.each([

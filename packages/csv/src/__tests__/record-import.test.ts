@@ -211,7 +211,7 @@ test("columns with no place go into the notes, and what is left out is named", a
       { name: "F1", lat: -30, declinationDeg: undefined, notes: "declination: 2.1\nWeather: wet" },
     ],
   });
-  expect(await importRecords(text, { inNotes: new Map([[10, false]]) })).toMatchObject({
+  expect(await importRecords(text, { keptColumns: new Map([[10, false]]) })).toMatchObject({
     records: [{ notes: "declination: 2.1" }],
     remarks: ["Left out: EASTING, NORTHING, zone, Weather; the text above the header (Day one)"],
   });

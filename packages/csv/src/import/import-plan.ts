@@ -36,8 +36,3 @@ export interface ImportPlan {
 export function aboutRow(index: number, line: number, message: string): string {
   return `Row ${index + 1} (line ${line}): ${message}`;
 }
-
-export function leftOutSentence(parts: readonly string[]): string | undefined {
-  const named = parts.filter(Boolean);
-  return named.length > 0 ? `Left out: ${named.join("; ")}` : undefined;
-}

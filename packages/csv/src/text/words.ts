@@ -29,6 +29,16 @@ export function listOf(names: readonly string[]): string {
   return rest > 0 ? `${listed} and ${formatCount(rest)} more` : listed;
 }
 
+/** Adds those lines of `more` that the text does not have yet. */
+export function withNewLines(
+  text: string | undefined,
+  more: string | undefined,
+): string | undefined {
+  if (!text || !more) return more || text;
+  const known = new Set(text.split("\n"));
+  return [text, ...more.split("\n").filter((line) => !known.has(line))].join("\n");
+}
+
 /** `dipAzimuth_2 (°)` has the words `dip`, `azimuth` and `2`. */
 export function wordsOf(text: string): string[] {
   const spaced = text

@@ -1,14 +1,18 @@
 import {
   FORMATION_TARGETS,
-  formationsLeftOut,
   guessFormationColumns,
+  leftOutSentence,
   looksLikeRecords,
   planFormationImport,
+  spareColumnsOf,
+  type ColumnChoices,
+  type FormationTarget,
 } from "@outcrop/csv";
 import { useMemo, useState } from "react";
 import { ColumnMapping } from "./components/column-mapping";
 import { Confirmation } from "./components/confirmation";
 import { ImportFrame } from "./components/import-frame";
+import { SpareColumns } from "./components/spare-columns";
 import type { StepProps } from "./use-import-controller";
 
 const IS_IT_RECORDS =
@@ -18,16 +22,19 @@ const WHICH_NAMES = "Choose the column that holds the formations' names.";
 export function FormationsStep({ controller, file }: StepProps) {
   const { task, contextNow, commit } = controller;
   const { table } = file;
-  const [columns, setColumns] = useState(() => guessFormationColumns(table));
+  const [choices, setChoices] = useState<ColumnChoices<FormationTarget>>(() => ({
+    columns: guessFormationColumns(table),
+  }));
+  const { columns } = choices;
   const [isDoubtful] = useState(() => looksLikeRecords(table));
   const [isConfirmed, setIsConfirmed] = useState(!isDoubtful);
-  const leftOut = useMemo(() => formationsLeftOut(table, columns), [table, columns]);
+  const spare = useMemo(() => spareColumnsOf(table, choices), [table, choices]);
   const columnQuestion = columns.name === undefined ? WHICH_NAMES : undefined;
 
   const start = () =>
     task.run(async (stage) => {
       const onProgress = stage("Checking the rows");
-      const plan = await planFormationImport(table, columns, contextNow(), onProgress);
+      const plan = await planFormationImport(table, choices, contextNow(), onProgress);
       await commit(file, plan, stage("Saving"));
     });
 
@@ -35,7 +42,7 @@ export function FormationsStep({ controller, file }: StepProps) {
     <ImportFrame
       controller={controller}
       question={isConfirmed ? columnQuestion : IS_IT_RECORDS}
-      leftOut={leftOut}
+      leftOut={leftOutSentence(table, spare)}
       actionLabel="Import formations"
       onAction={start}
       questions={
@@ -54,7 +61,13 @@ export function FormationsStep({ controller, file }: StepProps) {
         targets={FORMATION_TARGETS}
         rareTargets={["red", "green", "blue"]}
         columns={columns}
-        onChange={setColumns}
+        onChange={(columns) => setChoices({ ...choices, columns })}
+      />
+      <SpareColumns
+        spare={spare}
+        keptIn="description"
+        keptColumns={choices.keptColumns}
+        onChange={(keptColumns) => setChoices({ ...choices, keptColumns })}
       />
     </ImportFrame>
   );

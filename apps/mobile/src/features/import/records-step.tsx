@@ -64,7 +64,14 @@ export function RecordsStep({ controller, file }: StepProps) {
         columns={choices.columns}
         onChange={(columns) => choose({ columns })}
       />
-      {control && <SpareColumns {...control} />}
+      {shown && (
+        <SpareColumns
+          spare={shown.read.spareColumns}
+          keptIn="notes"
+          keptColumns={choices.keptColumns}
+          onChange={(keptColumns) => choose({ keptColumns })}
+        />
+      )}
       {control && <FormationMatching {...control} />}
       {shown && comparison && (
         <DuplicatesDialog

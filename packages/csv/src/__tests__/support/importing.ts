@@ -52,8 +52,9 @@ export function importAtOnePlace(header, rows, answers) {
   });
 }
 
-export async function importFormations(text, into) {
+export async function importFormations(text, into, keptColumns) {
   const table = await tableFrom(text);
-  const plan = await planFormationImport(table, guessFormationColumns(table), contextWith(into));
+  const choices = { columns: guessFormationColumns(table), keptColumns };
+  const plan = await planFormationImport(table, choices, contextWith(into));
   return { ...plan, ...plan.report };
 }

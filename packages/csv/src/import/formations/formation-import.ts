@@ -9,11 +9,12 @@ import {
   type OnProgress,
 } from "@outcrop/geology";
 import { createRowChecker } from "../../table/row-shapes";
-import { columnName, otherColumns, titleRowsLeftOut, type Table } from "../../table/table";
+import type { Table } from "../../table/table";
 import { meansBlank, readTextCell } from "../../text/cell-text";
-import { listOf, withFound } from "../../text/words";
+import { withFound, withNewLines } from "../../text/words";
 import type { ColumnMap, FormationTarget } from "../columns/targets";
-import { aboutRow, leftOutSentence, type ImportContext, type ImportPlan } from "../import-plan";
+import { aboutRow, type ImportContext, type ImportPlan } from "../import-plan";
+import { leftOutSentence, spareColumnsOf, type ColumnChoices } from "../spare-columns";
 import {
   createFormationFinder,
   describedAs,
@@ -26,6 +27,7 @@ type Columns = ColumnMap<FormationTarget>;
 
 const RGB =
   /^(?:rgba?)?[([]?(\d{1,3})[ ,;/-]{1,3}(\d{1,3})[ ,;/-]{1,3}(\d{1,3})(?:, ?255)?[)\]]?$/i;
+const TOTAL = /^(?:grand |sub-?)?totals?:?$/i;
 const CHANNELS = ["red", "green", "blue"] as const;
 
 /** `#E2B854`, or `226;184;084` as geological surveys write it. */
@@ -45,21 +47,18 @@ function valuesOf(cells: readonly string[], columns: Columns) {
   };
 }
 
-export function formationsLeftOut(table: Table, columns: Columns): string | undefined {
-  const names = otherColumns(table, Object.values(columns)).map((at) => columnName(table, at));
-  return leftOutSentence([listOf(names), ...titleRowsLeftOut(table)]);
-}
-
 /**
  * Formations that the area already has take the file's colour, description and order, so that a
  * team ends up with one map. New ones that the file does not place go last, in the file's order.
  */
 export async function planFormationImport(
   table: Table,
-  columns: Columns,
+  choices: ColumnChoices<FormationTarget>,
   context: ImportContext,
   onProgress?: OnProgress,
 ): Promise<ImportPlan> {
+  const { columns } = choices;
+  const spare = spareColumnsOf(table, choices);
   const colorsInFile: string[] = [];
   await forEachWithProgress(table.rows, onProgress && (() => onProgress(0)), ({ cells }) => {
     const colorHex = parseColor(valuesOf(cells, columns).color);
@@ -72,18 +71,30 @@ export async function planFormationImport(
   const errors: string[] = [];
   const warnings: string[] = [];
 
-  function problemWith(name: string, description: string): string | undefined {
+  function keptLines(cells: readonly string[]): string {
+    const lines = spare.flatMap(({ column, name, isKept }) => {
+      const text = isKept && readTextCell(cells[column]);
+      return text ? `${name}: ${text}` : [];
+    });
+    return lines.join("\n");
+  }
+
+  function problemWith(name: string, description: string, kept: string): string | undefined {
     const existing = finder.find(name);
-    if (existing || table.isOwnExport ? name === "" : meansNoFormation(name))
-      return "Name is required";
-    return notesProblem(description, existing?.description, "Description")?.message;
+    const isAsWritten = existing ?? table.isOwnExport;
+    if (isAsWritten ? name === "" : meansNoFormation(name)) return "Name is required";
+    if (!isAsWritten && TOTAL.test(name)) return "It is a total, and not a formation";
+    const whole = withNewLines(description || existing?.description, kept) ?? "";
+    return notesProblem(whole, existing?.description, "Description")?.message;
   }
 
   await forEachWithProgress(table.rows, onProgress, (row, index) => {
     const warn = (message: string) => void warnings.push(aboutRow(index, row.line, message));
     const checked = check(row);
     const { name, color, description, order } = valuesOf(checked.cells, columns);
-    const problem = checked.problem ?? longNameProblem(name) ?? problemWith(name, description);
+    const kept = keptLines(checked.cells);
+    const problem =
+      checked.problem ?? longNameProblem(name) ?? problemWith(name, description, kept);
     if (problem) return void errors.push(aboutRow(index, row.line, problem));
     const found = finder.findOrCreate(name);
     if (listed.has(found.id))
@@ -101,7 +112,7 @@ export async function planFormationImport(
     listed.set(found.id, {
       ...found,
       colorHex: colorHex ?? found.colorHex,
-      description: describedAs(found, description),
+      description: withNewLines(describedAs(found, description), kept),
     });
   });
 
@@ -109,7 +120,7 @@ export async function planFormationImport(
   const remarks = [
     finder.created.length > 0 &&
       `${countOf(finder.created.length, "formation")} added to this area.`,
-    formationsLeftOut(table, columns),
+    leftOutSentence(table, spare),
   ];
   return {
     formations: reordered(all, orders),

@@ -1,5 +1,6 @@
 import type { RecordType } from "@outcrop/geology";
-import type { RecordColumns } from "../columns/targets";
+import type { RecordColumn } from "../columns/targets";
+import type { ColumnChoices } from "../spare-columns";
 import type { ReadingOrder } from "./angles";
 import type { DateOrder } from "./dates";
 
@@ -7,10 +8,7 @@ import type { DateOrder } from "./dates";
 export const OVERTURNED_BEDDING_ID = "overturned bedding";
 
 /** What the user has settled in the preview. */
-export interface RecordChoices {
-  readonly columns: RecordColumns;
-  /** Whether a column with no place goes into the notes, where the user has said. */
-  readonly inNotes?: ReadonlyMap<number, boolean>;
+export interface RecordChoices extends ColumnChoices<RecordColumn> {
   /** For a file with no type column. */
   readonly typeIdForAll?: string;
   /** Keyed by the `nameKey` of the file's word or name. */

@@ -9,6 +9,7 @@ import {
   type OutcropRecord,
 } from "@outcrop/geology";
 import { VALUE_KEYS, type PartialSource, type ValueKey } from "@outcrop/geology/merge";
+import { withNewLines } from "../../text/words";
 import type { RecordColumn } from "../columns/targets";
 import type { ReadRecords } from "./read-records";
 
@@ -26,12 +27,6 @@ const VALUES_OF: { readonly [column in RecordColumn]?: readonly ValueKey[] } = {
   dipAmount: PLANE_ANGLES,
   reading: [...PLANE_ANGLES, ...LINE_ANGLES],
 };
-
-function withNewLines(notes: string | undefined, more: string | undefined): string | undefined {
-  if (!notes || !more) return notes ?? more;
-  const known = new Set(notes.split("\n"));
-  return [notes, ...more.split("\n").filter((line) => !known.has(line))].join("\n");
-}
 
 /** Overwriting changes only what the file has columns for. */
 export function partialSourceOf(read: ReadRecords): PartialSource {

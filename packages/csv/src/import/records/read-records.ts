@@ -2,14 +2,14 @@ import { forEachWithProgress, type OnProgress, type OutcropRecord } from "@outcr
 import type { ValueKey } from "@outcrop/geology/merge";
 import { CSV_LIMITS } from "../../limits";
 import { createRowChecker, DITTO } from "../../table/row-shapes";
-import { cellAt, titleRowsLeftOut, type Table } from "../../table/table";
+import { cellAt, type Table } from "../../table/table";
 import { meansBlank } from "../../text/cell-text";
-import { listOf } from "../../text/words";
-import { aboutRow, leftOutSentence, type ImportContext } from "../import-plan";
+import { aboutRow, type ImportContext } from "../import-plan";
+import { leftOutSentence, spareColumnsOf } from "../spare-columns";
 import type { RecordChoices } from "./choices";
 import { CurrentRow } from "./current-row";
 import { createRecordReader, type RecordsFile } from "./record-reader";
-import { spareColumnsOf } from "./spare-columns";
+import { createRepeatCheck } from "./repeated-columns";
 import { extentOf } from "./summary";
 import { surveyDates } from "./times";
 
@@ -53,7 +53,8 @@ export async function readRecords(
     whileSurveying,
   );
   const stations = await repeatedIds(table, columns.id, whileSurveying);
-  const spareColumns = spareColumnsOf(table, choices, context.area);
+  const isRepeat = createRepeatCheck(table, columns, context.area.name);
+  const spareColumns = spareColumnsOf(table, choices, isRepeat);
   const reader = createRecordReader(file, { ...choices, dateOrder }, context, spareColumns);
   const check = createRowChecker(
     table,
@@ -84,7 +85,6 @@ export async function readRecords(
   });
 
   const { photosLeftOut, places, ...findings } = reader.findings();
-  const unticked = spareColumns.flatMap(({ name, isInNotes }) => (isInNotes ? [] : name));
   return {
     ...findings,
     table,
@@ -99,6 +99,6 @@ export async function readRecords(
     spareColumns,
     // Where the rows lie can be shown before their angles are settled.
     extent: extentOf(records.length > 0 ? records : places),
-    leftOut: leftOutSentence([listOf(unticked), ...titleRowsLeftOut(table), ...photosLeftOut]),
+    leftOut: leftOutSentence(table, spareColumns, photosLeftOut),
   };
 }

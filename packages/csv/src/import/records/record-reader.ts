@@ -27,13 +27,13 @@ import {
   meansNoFormation,
 } from "../formations/formation-finder";
 import type { ImportContext } from "../import-plan";
+import type { SpareColumn } from "../spare-columns";
 import { readAmount } from "./amounts";
 import type { RecordChoices } from "./choices";
 import type { CurrentRow } from "./current-row";
 import { createMeasurementReader, type MeasuredRow } from "./measurements";
 import { createPhotoReader, type PickedPhotos } from "./photos";
 import { createPositionReader } from "./positions";
-import type { SpareColumn } from "./spare-columns";
 import { readTime } from "./times";
 
 /** A file of records, as it was picked. */
@@ -64,7 +64,7 @@ export function createRecordReader(
   const customSlots = FIELD_SLOTS.filter((slot) => columns[customKeyOf(slot)] !== undefined).map(
     (slot) => ({ slot, key: customKeyOf(slot) }),
   );
-  const forNotes = spare.filter(({ isInNotes }) => isInNotes);
+  const forNotes = spare.filter(({ isKept }) => isKept);
   const ownIds = new Set(context.formations.map(({ id }) => id));
   const places: LatLon[] = [];
   const unknownFormations = new Map<string, string>();

@@ -1,29 +1,36 @@
-import { quoted } from "@outcrop/csv";
+import { quoted, type SpareColumn } from "@outcrop/csv";
 import { Section } from "@outcrop/ui/rows";
 import { Text } from "@outcrop/ui/text";
 import { Checkbox } from "@outcrop/ui/toggles";
 import { View } from "react-native";
 import { Paged } from "../../../components/paged";
-import type { ChoiceControlProps } from "../use-records-controller";
 
-export function SpareColumns({ read, choices, onChoose }: ChoiceControlProps) {
-  if (read.spareColumns.length === 0) return null;
+type KeptColumns = ReadonlyMap<number, boolean>;
+
+interface SpareColumnsProps {
+  readonly spare: readonly SpareColumn[];
+  readonly keptIn: "notes" | "description";
+  /** The user's ticks, which show at once while the rows are read again. */
+  readonly keptColumns: KeptColumns | undefined;
+  readonly onChange: (keptColumns: KeptColumns) => void;
+}
+
+export function SpareColumns({ spare, keptIn, keptColumns, onChange }: SpareColumnsProps) {
+  if (spare.length === 0) return null;
   return (
     <Section title="Other columns">
       <Text variant="small" tone="muted">
-        Those that are ticked go into the notes, as “Header: value”.
+        Those that are ticked go into the {keptIn}, as “Header: value”.
       </Text>
-      <Paged items={read.spareColumns} noun="columns">
+      <Paged items={spare} noun="columns">
         {(page) => (
           <View className="flex-row flex-wrap rounded-large bg-surface">
-            {page.map(({ column, name, isInNotes }) => (
+            {page.map(({ column, name, isKept }) => (
               <View key={column} className="w-64 max-w-full">
                 <Checkbox
                   label={quoted(name)}
-                  isOn={choices.inNotes?.get(column) ?? isInNotes}
-                  onChange={(isOn) =>
-                    onChoose({ inNotes: new Map(choices.inNotes).set(column, isOn) })
-                  }
+                  isOn={keptColumns?.get(column) ?? isKept}
+                  onChange={(isOn) => onChange(new Map(keptColumns).set(column, isOn))}
                 />
               </View>
             ))}
