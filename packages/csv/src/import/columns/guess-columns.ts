@@ -28,6 +28,7 @@ type Guess<Key extends string> = { [key in Key]?: number };
 type Candidates = readonly Candidate<RecordTarget>[];
 
 const AZIMUTH_WORDS = new Set(["azimuth", "azi", "azm", "az", "bearing", "direction", "dir"]);
+const SIDE_HEADER = /^(?:(?:strike)?dir(?:ection)?|side|quad(?:rant)?|to|towards?|from|end)?\d*$/;
 const hasDigit = (value: string) => /[\d０-９]/.test(value);
 const isSide = (value: string) => parseSide(value) !== undefined;
 
@@ -117,13 +118,11 @@ function freeColumns({ header }: Table, columns: RecordColumns): number[] {
 }
 
 /** Tables put an angle's compass side in the column after it, under a header such as `Dir`. */
-function sideColumnAfter(table: Table, columns: RecordColumns, angle: "dipAmount" | "rake") {
-  const column = (columns[angle] ?? NaN) + 1;
-  const isSideColumn =
-    freeColumns(table, columns).includes(column) &&
-    /^.{0,2}$|dir|side|quad|^(?:to|towards?|from|end)$/i.test(table.header[column] ?? "") &&
-    mostOf(sampleOf(table, column), isSide);
-  return isSideColumn ? column : undefined;
+function sideColumnAfter(table: Table, angleColumn = NaN): number | undefined {
+  const column = angleColumn + 1;
+  const header = table.header[column];
+  const isNamedSo = header !== undefined && SIDE_HEADER.test(headerKey(header));
+  return isNamedSo && mostOf(sampleOf(table, column), isSide) ? column : undefined;
 }
 
 /** A free column that holds some direction, without saying which. */
@@ -185,14 +184,19 @@ export function guessRecordColumns(table: Table, types: readonly RecordType[]): 
     mostOf(sampleOf(table, column), (value) => Boolean(test(value)));
   const findFree = (test: (column: number) => boolean) => freeColumns(table, columns).find(test);
 
-  if (has("lat", "lon") || !holds(columns.point, splitPoint)) delete columns.point;
+  // Two bare numbers could be either way round, unless their header starts with the latitude.
+  const isPoint = /^lat/i.test(table.header[columns.point ?? -1] ?? "") ? splitPoint : isWktPoint;
+  if (has("lat", "lon") || !holds(columns.point, isPoint)) delete columns.point;
   if (!has("lat", "lon")) columns.point ??= findFree((column) => holds(column, isWktPoint));
   if (!isProjected(table, columns) || !holds(columns.utmZone, isZoneLike)) delete columns.utmZone;
 
   if (!has("dipSide") && !has("strike") && holds(columns.dipDirection, isSide))
     [columns.dipSide, columns.dipDirection] = [columns.dipDirection, undefined];
+  if (has("rake")) columns.rakeSide ??= sideColumnAfter(table, columns.rake);
+  else delete columns.rakeSide;
+  if (columns.dipSide === columns.rakeSide) delete columns.dipSide;
   if (has("strike") && !has("dipDirection"))
-    columns.dipSide ??= sideColumnAfter(table, columns, "dipAmount");
+    columns.dipSide ??= sideColumnAfter(table, columns.dipAmount);
   if (!has("strike") && !has("dipDirection") && holds(columns.dipAmount, splitReading))
     [columns.reading, columns.dipAmount] = [columns.dipAmount, undefined];
   if (has("dipAmount") || !holds(columns.reading, splitReading)) delete columns.reading;
@@ -202,8 +206,6 @@ export function guessRecordColumns(table: Table, types: readonly RecordType[]): 
     );
     if (has("plunge")) columns.trend ??= azimuthColumn(table, columns);
   } else if (!has("plunge", "trend")) columns.plunge = columns.trend = undefined;
-  if (has("rake")) columns.rakeSide ??= sideColumnAfter(table, columns, "rake");
-  else delete columns.rakeSide;
 
   if (has("date") || !has("day", "month", "year"))
     columns.day = columns.month = columns.year = undefined;

@@ -2,6 +2,7 @@ import {
   latLonOfUtm,
   parseUtmZone,
   parseWrittenNumber,
+  splitLatLon,
   type Axis,
   type LatLon,
   type UtmZone,
@@ -16,7 +17,6 @@ import { createDegreesReader, LONGEST_POSITION, parseDegrees } from "./degrees";
 /** No slip of the finger makes degrees this large. */
 const LEAST_METRES = 1000;
 const WKT_POINT = /^(?:srid=\d+;)?(?:multi)?point ?(?:zm?|m)? ?\(+ ?([^ ,]+) ([^ ,)]+)[^,)]*\)+$/i;
-const LAT_THEN_LON = /^\(?([^,;]+)[,;] ?([^,;)]+)\)?$/;
 const ZONE = /^(?:utm ?)?(?:zone ?)?(\d{1,2})(?:\.0)? ?([a-z]|north|south)?$/i;
 const NOWHERE: LatLon = { lat: NaN, lon: NaN };
 
@@ -29,9 +29,7 @@ export function splitPoint(text: string): Record<Axis, string> | undefined {
   if (text.length > LONGEST_POSITION) return undefined;
   const plain = text.replace(/\s+/g, " ");
   const [, x, y] = WKT_POINT.exec(plain) ?? [];
-  if (x && y) return { lat: y, lon: x };
-  const [, lat, lon] = (plain.includes(".") && LAT_THEN_LON.exec(plain)) || [];
-  return lat && lon && !/[a-z]{2}/i.test(plain) ? { lat, lon } : undefined;
+  return x && y ? { lat: y, lon: x } : splitLatLon(plain);
 }
 
 export function holdsMetres(table: Table, column: number | undefined): boolean {
