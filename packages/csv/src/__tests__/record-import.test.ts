@@ -70,6 +70,8 @@ test.each([
   ["X,Y,azimuth,dip,source\n535257.6,7499029.6,360,40,contact_points", "zone type azimuth columns"],
   ["lat,lon,type,Azimuth,Dip,Dip_Direction\n1,2,fault,129,88,N", "azimuth columns"],
   ['type,geometry\njoint,"(8.1, 46.1)"', "columns"],
+  ["lat,lon,type,Azimuth (deg),Dip\n1,2,fault,129,88", "azimuth columns"],
+  ["lat,lon,type,Direction,Dip\n1,2,fault,129,88", "azimuth columns"],
   ["name,dip,strike\nA,1,2", "columns"],
   ["lat,lon,type,dip,dipdir\n0,0,joint,1,2\n0.0,,joint,1,2", "columns"],
   ["lat,lon,type,Trd/Strk,Plg/Dip\n1,2,joint,120,30", "angles"],

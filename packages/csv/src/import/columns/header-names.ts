@@ -80,6 +80,11 @@ interface Hit<Key> extends Name<Key> {
   readonly end: number;
 }
 
+/** `dipdirect` is `dipdirection` cut short, but `azimuth` is a word, and no cut `azimuthofdip`. */
+function isCutFrom(run: string, name: string): boolean {
+  return name.startsWith(run) && !KNOWN_NAMES.has(name.slice(run.length).replace(/^of/, ""));
+}
+
 /** The known names in a header, from left to right, each as long as it can be. */
 function hitsIn<Key>(header: string, names: readonly Name<Key>[]): Hit<Key>[] {
   const words = headerWords(header);
@@ -92,7 +97,7 @@ function hitsIn<Key>(header: string, names: readonly Name<Key>[]): Hit<Key>[] {
       run.length >= SHORTEST_CUT_NAME;
     return (
       allowed.find(({ name }) => name === run) ??
-      allowed.find(({ name }) => mayBeCut && name.startsWith(run))
+      allowed.find(({ name }) => mayBeCut && isCutFrom(run, name))
     );
   }
   const hits: Hit<Key>[] = [];
