@@ -106,6 +106,26 @@ test("a word becomes a type, and the import can be undone from its report later"
   await expect(user.row("NR-001")).toHaveCount(0);
 });
 
+test("a report opens again after a restart, with nothing left to undo", async ({ user }) => {
+  await user.createArea();
+  await user.chooseCsv("name,colour,code,age\nMancos,#112233,Km,Cretaceous\nTotal,,,");
+  await user.checkbox("code").click();
+  await user.press("Import formations", "Done");
+  await user.restart();
+  await user.openTool("Import");
+  await user.press("Open report");
+  await user.sees("Left out: code");
+  await user.sees("Row 2 (line 3): It is a total, and not a formation");
+  await expect(user.button("Undo import")).toHaveCount(0);
+});
+
+test("a file whose positions are all 0, 0 cannot be imported", async ({ user }) => {
+  await user.createArea();
+  await user.chooseCsv(`${PLAIN}\njoint,0,0,70,130\njoint,0.0,0.0,60,120`);
+  await user.sees(/^This file has no positions/);
+  await expect(user.button("Import records")).toBeDisabled();
+});
+
 test("a bad file and a cancelled import change nothing", async ({ user, page }) => {
   await user.createArea();
   await user.chooseCsv('lat,lon,notes\n1,2,"open\n3,4,lost');
