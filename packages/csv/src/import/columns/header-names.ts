@@ -9,9 +9,9 @@ import { FORMATION_TARGETS, RECORD_TARGETS, type Target } from "./targets";
 const UNITS = new Set(
   "deg degs degree degrees o dd decimal wgs 84 rhr true angle amount m metres meters".split(" "),
 );
-/** With one of these, a column is about the value and is not the value: `dip_error`, `pole_lat`. */
+/** With one of these, a column is not the value as we take it: `dip_error`, `pole_lat`, `dip_rad`. */
 const DISQUALIFIERS = new Set(
-  "error err uncertainty sigma sd std precision accuracy quality confidence source method corr corrected min max range count apparent slip rate pole vgp paleo ft feet modified updated edited created entered".split(
+  "error err uncertainty sigma sd std precision accuracy quality confidence source method corr corrected min max range count apparent slip rate pole vgp paleo ft feet km rad radians gon grads percent not modified updated edited created entered".split(
     " ",
   ),
 );
@@ -23,13 +23,15 @@ const MOST_WORDS = 12;
 /** Words that get run together with no capital to part them: `beddip`, `latdd`. */
 const PREFIX = /^(?:bed(?:ding)?(?=dip|strike)|decimal)/i;
 const SUFFIX = /(?:deg(?:rees)?|dd|wgs84|angle|amount)$/i;
+const YES_OR_NO = /\(?\b(?:y|yes) ?\/ ?(?:n|no)\)?$/i;
 
 export function headerWords(header: string): string[] {
   const parted = header
     .slice(0, CSV_LIMITS.nameLength)
+    .replace(YES_OR_NO, "")
     .replace(PREFIX, "$& ")
     .replace(SUFFIX, " $&");
-  const words = wordsOf(parted.replace("±", " error "));
+  const words = wordsOf(parted.replace("±", " error ").replace("%", " percent "));
   const telling = words.filter((word) => !UNITS.has(word));
   return (telling.length > 0 ? telling : words).slice(0, MOST_WORDS);
 }
@@ -138,7 +140,8 @@ export function candidatesOf<Key extends string>(
     if (exact) return { ...exact, column, isExact: true, qualifier: "" };
 
     const words = headerWords(text);
-    if (words.some((word) => DISQUALIFIERS.has(word))) return [];
+    // `21/06/03` would be read with its year last.
+    if (words.some((word) => DISQUALIFIERS.has(word)) || /[^y]yy\W?mm/i.test(text)) return [];
     // `Station latitude` is a latitude and `Field notes` are notes, but `Formation age` is neither.
     const hits = hitsIn(text, names);
     const numeric = hits.filter(({ target }) => targets[target].isNumeric);
@@ -146,7 +149,9 @@ export function candidatesOf<Key extends string>(
       numeric.length > 0 ? numeric : hits.filter(({ end }) => end === words.length);
     if (!hit || others.some(({ target }) => target !== hit.target)) return [];
     const rest = [...words.slice(0, hit.start), ...words.slice(hit.end)];
-    const rank = 100 * (rest.length + 1) + hit.rank;
+    // Of several structures side by side, the bed is the one that a map needs.
+    const isOfBed = rest.some((word) => word === "bed" || word === "bedding");
+    const rank = 100 * (isOfBed ? rest.length : rest.length + 1) + hit.rank;
     return { target: hit.target, column, rank, isExact: false, qualifier: rest.join(" ") };
   });
   return candidates.sort((a, b) => a.rank - b.rank || a.column - b.column);

@@ -88,7 +88,10 @@ const NAMED_TARGETS = {
   ),
   id: text("Id", "id recordid dataid uuid guid"),
   overturned: text("Overturned", "overturned* isoverturned inverted"),
-  wayUp: attribute("wayUp", "younging* polarity* facing* youngingdirection* facingdirection*"),
+  wayUp: attribute(
+    "wayUp",
+    "younging* polarity* facing* youngingdirection* facingdirection* upright rightwayup",
+  ),
   reading: numeric("Whole reading", "attitude orientation reading measurement"),
   point: numeric("Whole position", "wkt* wktgeom geometry geom thegeom latlon latlong"),
   utmZone: numeric("Zone column", "utmzone* zone gridzone"),

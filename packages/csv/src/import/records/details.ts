@@ -11,11 +11,12 @@ import {
 } from "@outcrop/geology";
 import { endToward, parseAngle, parseSide, splitSide } from "@outcrop/geology/bearings";
 import { CSV_LIMITS } from "../../limits";
-import { cellAt, mostOf, sampleOf, type Table } from "../../table/table";
+import { mostOf, sampleOf, type Table } from "../../table/table";
 import { memoised, quoted, wordsOf } from "../../text/words";
 import type { RecordColumns } from "../columns/targets";
 import type { PlaneReading } from "./angles";
 import type { CurrentRow } from "./current-row";
+import { createWayUpCodes, NO, YES } from "./way-up-codes";
 
 export type Values = { [Key in AttributeKey]?: string | number };
 
@@ -31,14 +32,12 @@ const DOUBT =
   /\b(?:possibl[ey]|probabl[ey]|maybe|may|perhaps|or|if|unsure|not (?:sure|certain))\b|\?/i;
 /** A denial reaches only through its own clause: `Overturned bedding, top not seen`. */
 const DENIAL = /\b(?:not|no|non)\b/i;
-const YES = /^(?:y|yes|true|t|1|1\.0|x|overturned|inverted)$/i;
-const NO = /^(?:n|no|false|f|0|0\.0)$/i;
-const FACES_UP = /^(?:\+1?|1|1\.0|up)$/i;
-const FACES_DOWN = /^(?:[-−]1|0|-1\.0|0\.0|down)$/i;
 const MENTIONS_WAY_UP = /overturned|inverted|upright|way.up/i;
 /** A phrase that says nothing else: not `overturned fold nearby`. */
 const STATES_WAY_UP =
   /(?:^|[,;.(])\s?(?:(?:beds?|bedding|strata)(?: is| are)?[ _-])?(overturned|inverted|upright|right.way.up)(?:[ _-](?:beds?|bedding|strata))?\s?(?:$|[,;.)])/i;
+
+const flagsOverturned = (text: string) => YES.test(text) || /^(?:overturned|inverted)$/i.test(text);
 
 /** The one choice that a text names, unless it doubts or denies it. */
 function choiceIn(key: AttributeKey, text: string): string | undefined {
@@ -83,35 +82,26 @@ export function createDetailReader(
   const keys = DETAIL_KEYS.filter((key) => columns[key] !== undefined);
   const choiceReaders = new Map(keys.map((key) => [key, memoised((text) => choiceIn(key, text))]));
   const hasOtherSources = columns.overturned !== undefined || looseColumns.length > 0;
-  // A dash is a minus, and not a blank, only in a column that has a plus.
-  const hasSigns =
-    columns.wayUp !== undefined && table.rows.some((row) => cellAt(row, columns.wayUp) === "+");
-
+  const { wayUpOf, isMinus } = createWayUpCodes(table, columns.wayUp);
   // Among rakes such as `80E`, a bare number is by custom a trend. 0 and 90 need no end.
   const rakesNameEnds = mostOf(sampleOf(table, columns.rake), (text) => !!splitSide(text));
   const lacksEnd = (text: string) =>
     rakesNameEnds && !splitSide(text) && ![0, 90].includes(parseAngle(text) ?? NaN);
 
-  /** As a sign, a number, or the side that the top faces. */
-  function wayUpOf(text: string, { dipDirection = NaN }: PlaneReading): string | undefined {
-    if (FACES_UP.test(text)) return "upright";
-    if (FACES_DOWN.test(text) || text === "-") return "overturned";
-    const faces = endToward(dipDirection, parseSide(text) ?? NaN);
-    if (faces === undefined) return undefined;
-    return angleBetween(faces, dipDirection) < 90 ? "upright" : "overturned";
-  }
-
   function valueOf(key: AttributeKey, text: string, plane: PlaneReading) {
     const attribute = ATTRIBUTES[key];
     if (attribute.kind === "choice")
-      return choiceReaders.get(key)?.(text) ?? (key === "wayUp" ? wayUpOf(text, plane) : undefined);
+      return (
+        choiceReaders.get(key)?.(text) ??
+        (key === "wayUp" ? wayUpOf(text, plane.dipDirection) : undefined)
+      );
     const angle = key === "rake" ? rakeOf(text, plane) : parseAngle(text);
     return isWithin(angle, 0, attribute.maxDeg) ? angle : undefined;
   }
 
   function textOf(row: CurrentRow, key: AttributeKey): string {
     if (key === "rake") return `${row.value(key)} ${row.value("rakeSide")}`.trim();
-    return key === "wayUp" && hasSigns && row.text(key) === "-" ? "-" : row.value(key);
+    return key === "wayUp" && isMinus(row.text(key)) ? "-" : row.value(key);
   }
 
   function readColumn(row: CurrentRow, key: AttributeKey, type: RecordType, plane: PlaneReading) {
@@ -138,7 +128,7 @@ export function createDetailReader(
 
   function wayUpElsewhere(row: CurrentRow, isTaken: boolean): string | undefined {
     const flag = row.value("overturned");
-    const flagged = YES.test(flag) ? "overturned" : /^upright$/i.test(flag) && "upright";
+    const flagged = flagsOverturned(flag) ? "overturned" : /^upright$/i.test(flag) && "upright";
     if (flagged && isTaken) return flagged;
     if (flagged) row.keep("Overturned", flag);
     else if (flag && !NO.test(flag)) row.keepUnread("Overturned", flag);
@@ -166,7 +156,7 @@ export function createDetailReader(
     }
     if (!hasOtherSources) return;
     const isTaken = takesDetail(type, "wayUp", plane);
-    if (values.wayUp === "upright" && YES.test(row.value("overturned")))
+    if (values.wayUp === "upright" && flagsOverturned(row.value("overturned")))
       row.keepUnread("Overturned", row.value("overturned"), "Way up says upright");
     values.wayUp ??= wayUpElsewhere(row, isTaken);
   };
