@@ -35,7 +35,7 @@ function fileOf(header: readonly string[], lines: readonly string[]): string {
   return [`\uFEFF${header.join(",")}`].concat(lines, "").join("\r\n");
 }
 
-export interface ExportSource {
+interface ExportSource {
   readonly area: Pick<MappingArea, "name">;
   readonly formations: readonly Formation[];
   readonly types: readonly RecordType[];

@@ -1,4 +1,5 @@
-import { columnName, otherColumns, titleRowsLeftOut, type Table } from "../table/table";
+import { columnName, rowText, type Table } from "../table/table";
+import { isFilled } from "../text/cell-text";
 import { listOf } from "../text/words";
 import type { ColumnMap } from "./columns/targets";
 
@@ -22,7 +23,10 @@ export function spareColumnsOf(
   { columns, keptColumns }: ColumnChoices<string>,
   isRepeat?: (column: number) => boolean,
 ): SpareColumn[] {
-  return otherColumns(table, Object.values(columns)).map((column) => ({
+  const used = new Set(Object.values(columns));
+  const isSpare = (column: number) =>
+    !used.has(column) && table.rows.some(({ cells }) => cells[column] && isFilled(cells[column]));
+  return [...table.header.keys()].filter(isSpare).map((column) => ({
     column,
     name: columnName(table, column),
     isKept: keptColumns?.get(column) ?? !isRepeat?.(column),
@@ -35,6 +39,11 @@ export function leftOutSentence(
   others: readonly string[] = [],
 ): string | undefined {
   const unticked = spare.flatMap(({ name, isKept }) => (isKept ? [] : name));
-  const named = [listOf(unticked), ...titleRowsLeftOut(table), ...others].filter(Boolean);
+  const titles = listOf(table.fileRows.slice(0, table.headerIndex).map(rowText));
+  const named = [
+    listOf(unticked),
+    titles && `the text above the header (${titles})`,
+    ...others,
+  ].filter(Boolean);
   return named.length > 0 ? `Left out: ${named.join("; ")}` : undefined;
 }

@@ -5,7 +5,7 @@ import { listOf } from "../text/words";
 import { columnName, type Table } from "./table";
 
 /** A row as it is to be read. One with a problem cannot be trusted. */
-export interface CheckedRow {
+interface CheckedRow {
   readonly cells: readonly string[];
   readonly problem?: string;
   readonly warning?: string;

@@ -45,26 +45,8 @@ export function mostOf(values: readonly string[], test: (value: string) => boole
   return values.filter(test).length * 2 > values.length;
 }
 
-/** The columns that hold something and are not among `used`. */
-export function otherColumns(table: Table, used: Iterable<number | undefined>): number[] {
-  const taken = new Set(used);
-  return table.header
-    .map((_, column) => column)
-    .filter(
-      (column) =>
-        !taken.has(column) &&
-        table.rows.some(({ cells }) => cells[column] && isFilled(cells[column])),
-    );
-}
-
 export function rowText({ cells }: Row): string {
   return listOf(cells.filter(isFilled).map((cell) => cell.trim()));
-}
-
-/** Names the rows above the header, which are not imported. */
-export function titleRowsLeftOut({ fileRows, headerIndex }: Table): string[] {
-  const titles = fileRows.slice(0, headerIndex).map(rowText);
-  return titles.length > 0 ? [`the text above the header (${listOf(titles)})`] : [];
 }
 
 function namesOf(row: Row | undefined): string[] {

@@ -8,7 +8,7 @@ import {
 
 export type DateOrder = "day-first" | "month-first";
 
-export interface DateReading extends ObservedTime {
+interface DateReading extends ObservedTime {
   /** Some or all of the time could not be read. The date stands. */
   readonly hasOddTime?: boolean;
 }

@@ -30,7 +30,7 @@ interface WordTally {
 }
 
 /** What a type cell makes of its rows. */
-export interface TypeMeaning {
+interface TypeMeaning {
   readonly type: RecordType;
   readonly details: readonly (readonly [AttributeKey, string])[];
   readonly isLine: boolean;

@@ -11,7 +11,7 @@ import {
   type RecordType,
 } from "@outcrop/geology";
 
-export interface Extent {
+interface Extent {
   readonly centre: LatLon;
   /** The longer side. */
   readonly acrossM: number;

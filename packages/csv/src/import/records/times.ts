@@ -4,7 +4,7 @@ import type { RecordColumns } from "../columns/targets";
 import type { CurrentRow } from "./current-row";
 import { dateOrderOf, readDate, type DateOrder } from "./dates";
 
-export interface DateSurvey {
+interface DateSurvey {
   /** Set when the dates themselves settle it. */
   readonly dateOrder?: DateOrder;
   /** Set when they do not: one of the dates that could be read both ways. */
