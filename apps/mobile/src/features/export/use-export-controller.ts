@@ -5,7 +5,7 @@ import {
   photoFileNames,
   recordsCsv,
 } from "@outcrop/csv";
-import { countOf, dayOf, observedTimeOf } from "@outcrop/geology";
+import { countOf, currentDay } from "@outcrop/geology";
 import { exportFiles, type ExportOutcome } from "@outcrop/mobile/sharing";
 import { useMemo, useState } from "react";
 import { useTask } from "../../lib/use-task";
@@ -50,7 +50,7 @@ export function useExportController() {
   const start = () =>
     task.run(async (stage) => {
       setOutcome(undefined);
-      const stem = exportStem(area.name, dayOf(observedTimeOf(new Date())));
+      const stem = exportStem(area.name, currentDay());
       // Part of an area must never replace, or pass for, the same day's whole export.
       const recordsStem = choices.scope === "all" ? stem : `${stem}_filtered`;
       const files = [];
