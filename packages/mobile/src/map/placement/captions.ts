@@ -12,6 +12,7 @@ import {
   type Footprint,
 } from "./outline";
 import { remembered } from "./remembered";
+import { isSameFootprint, isSameList, type Revision } from "./revision";
 import type { Specks } from "./specks";
 
 export interface SetCaption extends Caption, Footprint {}
@@ -54,11 +55,10 @@ function chooser<Owner extends Figure>(
 }
 
 export function createCaptions(ground: Ground, fanOf: (hub: Cell) => Fan | null, specks: Specks) {
-  const { focused } = ground;
   const specksNear = (figure: Figure, distance: number) =>
     ground.near(figure, distance, specks.specksIn);
   const hubsNear = (figure: Figure, distance: number) =>
-    ground.symbolsNear(figure, distance).concat(focused?.hub ?? []);
+    ground.symbolsNear(figure, distance).concat(ground.focused?.hub ?? []);
   /** No part of a figure's caption lies further from it than this. */
   const reachOf = (figure: Figure, { outline }: Caption) =>
     figure.outline.radius + 2 * outline.radius + 1;
@@ -137,5 +137,18 @@ export function createCaptions(ground: Ground, fanOf: (hub: Cell) => Fan | null,
     reachOf(figure, nameCaption(figure.pin.record?.name ?? "")),
   );
 
-  return { countOf: (cell: Cell) => (hasCount(cell) ? countOf(cell) : null), nameOf };
+  function revise({ isNear, add }: Revision): void {
+    const countAcross = 2 * COUNT_REACH_DP + 1;
+    const seenDp = Math.max(countAcross + FROM_OTHERS_DP, ROUND_ABOUT_DP);
+    countChoicesOf
+      .forget((cell) => isNear(cell, cell.outline.radius + seenDp))
+      .forEach((before, cell) => {
+        if (!cell.isGone && !isSameList(before, countChoicesOf(cell), isSameFootprint)) add(cell);
+      });
+    countOf.forget((cell) => isNear(cell, cell.outline.radius + 2 * countAcross));
+    // A name's rivals reach across most of a view, so none is kept.
+    for (const names of [nameChoicesOf, nameReachOf, nameOf]) names.forget(() => true);
+  }
+
+  return { countOf: (cell: Cell) => (hasCount(cell) ? countOf(cell) : null), nameOf, revise };
 }

@@ -5,7 +5,7 @@ import { FAN_REACH_DP, focusOutcrop, outcropDpAt } from "./outcrops";
 import { discOutline } from "./outline";
 import { isAtOwnPlace } from "./own-place";
 import { pinAt, type Pin, type PinIndex } from "./pins";
-import type { Plan } from "./plan";
+import type { Plan, UnfocusedPlan } from "./plan";
 import { squareAt } from "./quadtree";
 
 /** The selected or just-saved record, or the one in the form. */
@@ -26,7 +26,7 @@ export function pinOfFocus({ root, leftOut }: PinIndex, focus: MapFocus): Pin | 
   return squareAt(root, pin, 0)?.items?.findLast(({ record }) => record?.id === focus.recordId);
 }
 
-function cellOf({ ground }: Plan, pin: Pin, cameraX: number): Cell {
+function cellOf({ ground }: Pick<Plan, "ground">, pin: Pin, cameraX: number): Cell {
   const x = (pin.x + Math.round(cameraX - pin.x)) * ground.scale;
   return newCell(pin, x, pin.y * ground.scale, ground.index.lookOf(pin));
 }
@@ -45,7 +45,7 @@ export function hubHolding(plan: Plan, pin: Pin, cameraX: number): Pin | undefin
  * `last` is the outcrop that was in focus until now.
  */
 export function openOutcrop(
-  plan: Plan,
+  plan: UnfocusedPlan,
   pin: Pin,
   cameraX: number,
   keptHub?: Pin,

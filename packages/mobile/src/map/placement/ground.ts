@@ -4,10 +4,18 @@
  */
 import { eastOf, type Point } from "../camera";
 import type { Fan, Figure } from "./fan";
-import { discOutline, firstTouching, SPECK_REACH_DP, touches, type Footprint } from "./outline";
-import { cellBitsAt, isAtOwnPlace } from "./own-place";
+import {
+  boxOutline,
+  discOutline,
+  firstTouching,
+  SPECK_REACH_DP,
+  touches,
+  type Footprint,
+} from "./outline";
+import { cellBitsAt, dependsWithin, isAtOwnPlace } from "./own-place";
 import type { Look, Pin, PinIndex } from "./pins";
-import { cutInto, share, squareAt, WORLD_BITS, type Square } from "./quadtree";
+import { cutInto, gapTo, share, squareAt, WORLD_BITS, type Square, type Unit } from "./quadtree";
+import { isSameList, type Revision } from "./revision";
 
 const BLOCK_CELL_BITS = 4;
 const CELLS_ACROSS = 2 ** BLOCK_CELL_BITS;
@@ -21,15 +29,16 @@ export interface Cell extends Figure {
   /** The hub of the outcrop in focus has neither: it stands for itself alone. */
   readonly square: Square<Pin> | undefined;
   readonly block: Block | undefined;
-  /** The symbol that hides it, by its own ink or its fan's. */
-  cover: Cell | undefined;
+  /** A higher symbol of its own block, under which it lies. */
+  hider: Cell | undefined;
+  /** The symbol that hides it, by its own ink or its fan's. Null once there is known to be none. */
+  cover: Cell | null | undefined;
   /** The symbol or speck that its hidden records are counted under. */
   owner: Cell | undefined;
-  /** How many of its records are drawn in fans. */
-  fannedCount: number;
-  /** How many records it hides. That is not yet all of them until it `isCounted`. */
-  hiddenCount: number;
-  isCounted: boolean;
+  /** How many records it hides, once they have been counted. */
+  hiddenCount: number | undefined;
+  /** A revision has taken it off the ground. */
+  isGone: boolean;
 }
 
 export function newCell(
@@ -51,25 +60,37 @@ export function newCell(
     isSymbol,
     square,
     block,
+    hider: undefined,
     cover: undefined,
     owner: undefined,
-    fannedCount: 0,
-    hiddenCount: 0,
-    isCounted: false,
+    hiddenCount: undefined,
+    isGone: false,
   };
+}
+
+function isSameCell(a: Cell, b: Cell): boolean {
+  return (
+    a.pin === b.pin && a.square === b.square && a.isSymbol === b.isSymbol && a.hider === b.hider
+  );
 }
 
 /** Its point is its middle. */
 export interface Block extends Point {
   readonly column: number;
   readonly row: number;
+  readonly corner: Unit;
+  /** East of the 180° meridian the columns count on, over the same records, in a further lap. */
+  readonly lap: number;
   /** From the highest down. */
-  readonly cells: Cell[];
+  cells: Cell[];
   /** The same, row by row, with gaps. */
-  readonly grid: (Cell | undefined)[];
-  readonly symbols: Cell[];
-  readonly count: number;
-  readonly isDense: boolean;
+  grid: (Cell | undefined)[];
+  symbols: Cell[];
+  /** The same, with those that give way to the outcrop in focus. */
+  unfocusedSymbols: Cell[];
+  isDense: boolean;
+  /** No record further from it than this, in the world, had any part in it. */
+  dependsWithin: number;
 }
 
 /** The outcrop of the selected or just-saved record, which gets its room before anything else. */
@@ -89,64 +110,126 @@ export function isWithinDp(a: Point, b: Point, distance: number): boolean {
   return right * right + down * down <= distance * distance;
 }
 
-export function createGround(index: PinIndex, scale: number, focused?: FocusedOutcrop) {
+/** Another lap of the world shows the same records, but not in focus. */
+export function isInFocus({ focused, scale }: Ground, pin: Pin, near: Point): boolean {
+  return !!focused && focused.pins.has(pin) && isWithinDp(focused.hub, near, scale / 2);
+}
+
+export function createGround(index: PinIndex, scale: number) {
   const cellBits = cellBitsAt(scale);
   const blockBits = cellBits + BLOCK_CELL_BITS;
   const blocksAround = 2 ** (WORLD_BITS - blockBits);
   const blockDp = scale / blocksAround;
-  const blocksByRow = new Map<number, Map<number, Block | null>>();
+  const blockOutline = boxOutline(blockDp, blockDp);
+  const blocksByRow = new Map<number, Map<number, Block>>();
+  const knownBlocks: Block[] = [];
+  let followedChanges = index.changes.length;
 
   const gridIndexOf = ({ column, row }: Pin) =>
     ((column >>> cellBits) % CELLS_ACROSS) + CELLS_ACROSS * ((row >>> cellBits) % CELLS_ACROSS);
+  const footprintOf = ({ x, y }: Block): Footprint => ({ x, y, outline: blockOutline });
+
+  const givesWay = (symbol: Cell): boolean =>
+    !!ground.focused &&
+    (isInFocus(ground, symbol.pin, symbol) || touches(symbol, ground.focused.clearing));
 
   /** The block's higher symbols are known by now, and most records lie under or against one. */
-  function cellOf(square: Square<Pin>, block: Block, lap: number): Cell {
+  function cellOf(square: Square<Pin>, block: Block): Cell {
     const pin = square.top;
-    const speck = newCell(pin, (pin.x + lap) * scale, pin.y * scale, SPECK_LOOK, square, block);
-    speck.cover = firstTouching(speck, block.symbols);
-    if (speck.cover || !isAtOwnPlace(index, pin, scale, block.symbols)) return speck;
+    const speck = newCell(
+      pin,
+      (pin.x + block.lap) * scale,
+      pin.y * scale,
+      SPECK_LOOK,
+      square,
+      block,
+    );
+    speck.hider = firstTouching(speck, block.symbols);
+    if (speck.hider || !hasRoom(pin, block)) return speck;
     const symbol = newCell(pin, speck.x, speck.y, index.lookOf(pin), square, block);
-    const givesWay = focused && (focused.pins.has(pin) || touches(symbol, focused.clearing));
-    return givesWay ? speck : symbol;
+    block.unfocusedSymbols.push(symbol);
+    return givesWay(symbol) ? speck : symbol;
   }
 
-  function newBlock(column: number, row: number): Block | null {
-    // East of the 180° meridian the columns count on, over the same records.
-    const lap = Math.floor(column / blocksAround);
-    const corner = {
-      column: (column - lap * blocksAround) << blockBits,
-      row: (row + blocksAround) << blockBits,
-    };
-    const isOnEarth = row >= -blocksAround && row < 2 * blocksAround;
-    const whole = isOnEarth && squareAt(index.root, corner, blockBits);
-    if (!whole) return null;
+  function hasRoom(pin: Pin, block: Block): boolean {
+    const isShown = isAtOwnPlace(index, pin, scale, block.unfocusedSymbols);
+    block.dependsWithin = Math.max(block.dependsWithin, dependsWithin(pin, scale));
+    return isShown;
+  }
 
-    const squares = cutInto(whole, cellBits).sort((a, b) => b.top.priority - a.top.priority);
+  /** Works out a block's cells. Any that comes out as it was is kept, with all that is known of it. */
+  function fill(block: Block): void {
+    const isOnEarth = block.row >= -blocksAround && block.row < 2 * blocksAround;
+    const whole = isOnEarth && squareAt(index.root, block.corner, blockBits);
+    const squares = whole ? cutInto(whole, cellBits) : [];
+    const before = block.grid;
+    block.grid = whole ? new Array(CELLS_ACROSS ** 2) : [];
+    block.symbols = [];
+    block.unfocusedSymbols = [];
+    block.isDense = squares.length >= DENSE_FROM_CELLS;
+    block.cells = squares
+      .sort((a, b) => b.top.priority - a.top.priority)
+      .map((square) => {
+        const at = gridIndexOf(square.top);
+        const made = cellOf(square, block);
+        const cell = before[at] && isSameCell(before[at], made) ? before[at] : made;
+        if (cell.isSymbol) block.symbols.push(cell);
+        return (block.grid[at] = cell);
+      });
+  }
+
+  function refill(block: Block, revision: Revision): void {
+    const { cells, grid, isDense } = block;
+    fill(block);
+    const gone = cells.filter((cell) => block.grid[gridIndexOf(cell.pin)] !== cell);
+    const come = block.cells.filter((cell) => grid[gridIndexOf(cell.pin)] !== cell);
+    for (const cell of gone) cell.isGone = true;
+    revision.newCells.push(...come);
+    [...gone, ...come].forEach(revision.add);
+    if (block.isDense !== isDense) revision.add(footprintOf(block));
+  }
+
+  /** Whether changes outside a block have given one of its records room, or taken it away. */
+  function isUpsetBy(changes: readonly Pin[], block: Block): boolean {
+    const inWorld = {
+      x: block.x / scale - block.lap,
+      y: block.y / scale,
+      half: 0.5 / blocksAround,
+    };
+    if (changes.every((pin) => gapTo(inWorld, pin) > block.dependsWithin)) return false;
+    const hadRoom = new Set(block.unfocusedSymbols.map(({ pin }) => pin));
+    return block.cells.some(({ pin, hider }) => !hider && hasRoom(pin, block) !== hadRoom.has(pin));
+  }
+
+  function newBlock(column: number, row: number): Block {
+    const lap = Math.floor(column / blocksAround);
     const block: Block = {
       x: (column + 0.5) * blockDp,
       y: (row + 0.5) * blockDp,
       column,
       row,
+      corner: {
+        column: (column - lap * blocksAround) << blockBits,
+        row: (row + blocksAround) << blockBits,
+      },
+      lap,
       cells: [],
-      grid: new Array(CELLS_ACROSS ** 2),
+      grid: [],
       symbols: [],
-      count: whole.count,
-      isDense: squares.length >= DENSE_FROM_CELLS,
+      unfocusedSymbols: [],
+      isDense: false,
+      dependsWithin: 0,
     };
-    squares.forEach((square) => {
-      const cell = cellOf(square, block, lap);
-      block.cells.push(cell);
-      block.grid[gridIndexOf(cell.pin)] = cell;
-      if (cell.isSymbol) block.symbols.push(cell);
-    });
+    fill(block);
+    knownBlocks.push(block);
     return block;
   }
 
-  function blockAt(column: number, row: number): Block | null {
+  function blockAt(column: number, row: number): Block {
     let known = blocksByRow.get(row);
     if (!known) blocksByRow.set(row, (known = new Map()));
     let block = known.get(column);
-    if (block === undefined) known.set(column, (block = newBlock(column, row)));
+    if (!block) known.set(column, (block = newBlock(column, row)));
     return block;
   }
 
@@ -157,7 +240,7 @@ export function createGround(index: PinIndex, scale: number, focused?: FocusedOu
     for (let row = Math.floor((y - down) / blockDp); row * blockDp <= y + down; row++) {
       for (let column = first; column * blockDp <= x + across; column++) {
         const block = blockAt(column, row);
-        if (block) found.push(block);
+        if (block.cells.length > 0) found.push(block);
       }
     }
     return found;
@@ -188,10 +271,12 @@ export function createGround(index: PinIndex, scale: number, focused?: FocusedOu
 
   const symbolsOf = (block: Block) => block.symbols;
 
-  return {
+  const ground = {
     index,
     scale,
-    focused,
+    focused: undefined as FocusedOutcrop | undefined,
+    knownBlocks: knownBlocks as readonly Block[],
+    footprintOf,
     blockDp,
     cellDp: blockDp / CELLS_ACROSS,
     blocksNear,
@@ -203,7 +288,7 @@ export function createGround(index: PinIndex, scale: number, focused?: FocusedOu
       const blockRow = row >> BLOCK_CELL_BITS;
       const isLikely = blockColumn === likely.column && blockRow === likely.row;
       const block = isLikely ? likely : blockAt(blockColumn, blockRow);
-      return block?.grid[(column & (CELLS_ACROSS - 1)) + CELLS_ACROSS * (row & (CELLS_ACROSS - 1))];
+      return block.grid[(column & (CELLS_ACROSS - 1)) + CELLS_ACROSS * (row & (CELLS_ACROSS - 1))];
     },
     cellHolding(pin: Pin, { grid }: Block): Cell | undefined {
       const cell = grid[gridIndexOf(pin)];
@@ -214,5 +299,28 @@ export function createGround(index: PinIndex, scale: number, focused?: FocusedOu
       x: x + eastOf(pin.x, worldX) * scale,
       y: pin.y * scale,
     }),
+
+    /** Catches up with the records that have come and gone. */
+    followIndex(revision: Revision): void {
+      const changes = index.changes.slice(followedChanges);
+      followedChanges = index.changes.length;
+      if (changes.length === 0) return;
+      for (const block of knownBlocks) {
+        const inside = changes.filter((pin) => share(pin, block.corner, blockBits));
+        for (const { x, y } of inside)
+          revision.add({ x: (x + block.lap) * scale, y: y * scale, ...SPECK_LOOK });
+        if (inside.length > 0 || isUpsetBy(changes, block)) refill(block, revision);
+      }
+    },
+
+    focusOn(outcrop: FocusedOutcrop | undefined, revision: Revision): void {
+      if (ground.focused) ground.focused.hub.isGone = true;
+      ground.focused = outcrop;
+      for (const block of knownBlocks) {
+        const staying = block.unfocusedSymbols.filter((symbol) => !givesWay(symbol));
+        if (!isSameList(staying, block.symbols, (a, b) => a.pin === b.pin)) refill(block, revision);
+      }
+    },
   };
+  return ground;
 }

@@ -27,6 +27,8 @@ export interface MapContents {
 const TAP_SLACK_DP = 22;
 /** The longest name reaches this far from its symbol. */
 const TAP_SEARCH = { width: 440, height: 120 };
+/** A plan grows as the map is panned. Past this, a new one is quicker than looking through it. */
+const MOST_BLOCKS_REVISED = 2000;
 
 function placementOf(plan: Plan, camera: Camera, viewport: Viewport, isZoomingOut: boolean) {
   const { index, scale, focused } = plan.ground;
@@ -97,24 +99,26 @@ function pinsTapped(plan: Plan, point: Point, slackDp: number): Pin[] {
   return [figure.pin, ...group.fanned.map(({ pin }) => pin)].concat(hidden);
 }
 
+/** The plan last placed, and what it was made for. */
+interface Shown {
+  readonly plan: Plan;
+  readonly optionsKey: string;
+  readonly focusKey: string;
+  readonly changeCount: number;
+}
+
 export type SymbolLayout = ReturnType<typeof createSymbolLayout>;
 
 /** Places a map's records again and again, and keeps from each time whatever still holds. */
 export function createSymbolLayout() {
   let indexed: { readonly types: MapContents["types"]; readonly index: PinIndex } | undefined;
-  let bare: { readonly key: string; readonly plan: Plan } | undefined;
-  let shown: { readonly key: string; readonly plan: Plan } | undefined;
+  let shown: Shown | undefined;
   let selected: { readonly pin?: Pin; readonly hub?: Pin } = {};
 
   function indexOf({ records, types, focus }: MapContents): PinIndex {
-    const before = indexed?.index.changes.length;
-    const follows = indexed?.types === types && indexed.index.follow(records);
-    if (!indexed || !follows) indexed = { types, index: createPinIndex(records, types) };
+    if (indexed?.types !== types || !indexed.index.follow(records))
+      indexed = { types, index: createPinIndex(records, types) };
     indexed.index.leaveOut(focus?.isDraft ? focus.recordId : undefined);
-    if (!follows || indexed.index.changes.length !== before) {
-      bare = shown = undefined;
-      selected = {};
-    }
     return indexed.index;
   }
 
@@ -125,19 +129,27 @@ export function createSymbolLayout() {
       hasFans: !isZoomingOut,
       hasNames: !isZoomingOut && contents.showsNames,
     };
-    const bareKey = JSON.stringify(options);
-    if (bare?.key !== bareKey) bare = { key: bareKey, plan: createPlan(index, options) };
-
     const pin = contents.focus && pinOfFocus(index, contents.focus);
-    if (pin !== selected.pin)
-      selected = { pin, hub: pin?.record && shown && hubHolding(shown.plan, pin, camera.x) };
-    const key = JSON.stringify([options, contents.focus, pin && Math.round(camera.x - pin.x)]);
-    if (shown?.key !== key) {
-      const outcrop =
-        pin && openOutcrop(bare.plan, pin, camera.x, selected.hub, shown?.plan.ground.focused);
-      shown = { key, plan: outcrop ? createPlan(index, options, outcrop) : bare.plan };
-    }
-    return shown.plan;
+    const optionsKey = JSON.stringify(options);
+    const focusKey = JSON.stringify([contents.focus, pin && Math.round(camera.x - pin.x)]);
+    const changeCount = index.changes.length;
+
+    const last = shown?.plan.ground.index === index ? shown : undefined;
+    const ofSameRecords = last?.changeCount === changeCount ? last.plan : undefined;
+    const ofSameScale = last?.optionsKey === optionsKey ? last.plan : undefined;
+    if (ofSameRecords && ofSameScale && last?.focusKey === focusKey) return ofSameScale;
+
+    if (!ofSameRecords || pin !== selected.pin)
+      selected = {
+        pin,
+        hub: pin?.record && ofSameRecords && hubHolding(ofSameRecords, pin, camera.x),
+      };
+    const open = ofSameRecords?.ground.focused;
+    const isKept = ofSameScale && ofSameScale.ground.knownBlocks.length <= MOST_BLOCKS_REVISED;
+    const plan = isKept ? ofSameScale : createPlan(index, options);
+    plan.revise((unfocused) => pin && openOutcrop(unfocused, pin, camera.x, selected.hub, open));
+    shown = { plan, optionsKey, focusKey, changeCount };
+    return plan;
   }
 
   return {

@@ -12,14 +12,15 @@ import {
   type Fan,
   type FanRequest,
 } from "./fan";
-import { isWithinDp, type Cell, type FocusedOutcrop, type Ground } from "./ground";
+import { isInFocus, isWithinDp, type Cell, type FocusedOutcrop, type Ground } from "./ground";
 import {
-  boxOutline,
   directionOf,
   DIRECTIONS,
+  discOutline,
   DOWN,
   firstTouching,
   RIGHT,
+  SPECK_REACH_DP,
   SYMBOL_REACH_DP,
   touches,
   type Footprint,
@@ -28,17 +29,22 @@ import { isAtOwnPlace } from "./own-place";
 import type { Pin } from "./pins";
 import { highestNear } from "./quadtree";
 import { remembered } from "./remembered";
+import { isSameFootprint, isSameList, type Revision } from "./revision";
 
 const OUTCROP_M = 10;
 /** Zoomed far in, a record further off than this is not hidden by the hub, but by something else. */
 const OUTCROP_DP = 44;
+const OUTCROP_OUTLINE = discOutline(OUTCROP_DP);
+const FROM_OBSTACLES_DP = 3;
 /** No fan is tried among more neighbours than this, unless they leave 135° open. */
 const MOST_NEIGHBOURS = 3;
 const OPEN_SIDE_STEPS = 9;
 /** Records this close to a symbol seem to lie at its place. */
 const SAME_SPOT_DP = 8;
 
-export const FAN_REACH_DP = longestLeaderOf(MOST_FANNED) + SYMBOL_REACH_DP;
+const fanReachOf = (memberCount: number) => longestLeaderOf(memberCount) + SYMBOL_REACH_DP;
+
+export const FAN_REACH_DP = fanReachOf(MOST_FANNED);
 
 /** How far from a hub its fan's members may lie, in dp. */
 export function outcropDpAt({ y }: Pin, scale: number): number {
@@ -55,13 +61,31 @@ function highestRound(
   return highestNear(index.root, hub, withinDp / scale, most, (pin) => pin !== hub && accepts(pin));
 }
 
-function requestOf(ground: Ground, hub: Cell, members: readonly Pin[]): Omit<FanRequest, "isFree"> {
-  const blocks = ground.blocksNear(hub, FAN_REACH_DP + SYMBOL_REACH_DP);
+/** The room for the count is enough for every record that a fan of this reach could hide. */
+function requestOf(
+  ground: Ground,
+  hub: Cell,
+  members: readonly Pin[],
+  reachDp: number,
+): Omit<FanRequest, "isFree"> {
+  const cells = ground.near(hub, reachDp + SPECK_REACH_DP, (block) => block.cells, true);
   return {
     hub,
     members: members.map((pin) => ({ pin, ...ground.index.lookOf(pin) })),
-    countOutline: countCaption(blocks.reduce((sum, { count }) => sum + count, 0)).outline,
+    countOutline: countCaption(cells.reduce((sum, { square }) => sum + square!.count, 0)).outline,
   };
+}
+
+/** The ground that a fan covers, and that from which it takes its members. */
+export function groundOfFan({ x, y }: Cell, fan: Fan | null | undefined): Footprint[] {
+  return fan ? [{ x, y, outline: OUTCROP_OUTLINE }, ...fan.footprints] : [];
+}
+
+function isSameFan(a: Fan, b: Fan): boolean {
+  return (
+    isSameList(a.footprints, b.footprints, isSameFootprint) &&
+    isSameList(a.figures, b.figures, (one, other) => one.pin === other.pin)
+  );
 }
 
 /**
@@ -80,16 +104,13 @@ function staysOnOwnSide(hub: Cell, rival: Cell, share: number): (part: Footprint
     (x - hub.x) * towardX + (y - hub.y) * towardY + outline.reach[step]! <= limit;
 }
 
-/** Gives each symbol's fan. */
-export function createFans(ground: Ground): (hub: Cell) => Fan | null {
-  const { index, scale, focused, symbolsNear, pointOf } = ground;
-  const blockOutline = boxOutline(ground.blockDp, ground.blockDp);
-  const reserved = focused ? [focused.clearing, ...(focused.fan?.footprints ?? [])] : [];
+export function createFans(ground: Ground) {
+  const { index, scale, symbolsNear, pointOf } = ground;
 
   /** A hidden record belongs to the nearest symbol. */
   function isMember(pin: Pin, hub: Cell, others: readonly Cell[]): boolean {
     const isAtHub = pin.column === hub.pin.column && pin.row === hub.pin.row;
-    if (focused?.pins.has(pin) || (!isAtHub && isAtOwnPlace(index, pin, scale))) return false;
+    if (isInFocus(ground, pin, hub) || (!isAtHub && isAtOwnPlace(index, pin, scale))) return false;
     const point = pointOf(pin, hub);
     const distance = Math.hypot(point.x - hub.x, point.y - hub.y);
     return !others.some((other) => isWithinDp(other, point, distance + 0.01));
@@ -122,10 +143,12 @@ export function createFans(ground: Ground): (hub: Cell) => Fan | null {
     return isOneOutcrop && !isCrowded(hub, found.length) ? found.slice(0, MOST_FANNED) : [];
   });
 
-  return remembered((hub: Cell): Fan | null => {
+  const reachOf = (hub: Cell) => fanReachOf(membersOf(hub).length);
+
+  const fanOf = remembered((hub: Cell): Fan | null => {
     const members = membersOf(hub);
     if (members.length === 0) return null;
-    const reachOf = (cell: Cell) => longestLeaderOf(membersOf(cell).length) + SYMBOL_REACH_DP;
+    const { focused } = ground;
     const sizeOf = (cell: Cell) => leaderLengthOf(membersOf(cell).length);
     const distanceTo = ({ x, y }: Cell) => Math.hypot(x - hub.x, y - hub.y);
     const reach = reachOf(hub);
@@ -137,16 +160,39 @@ export function createFans(ground: Ground): (hub: Cell) => Fan | null {
       .sort((a, b) => distanceTo(a) - distanceTo(b))
       .map((rival) => staysOnOwnSide(hub, rival, sizeOf(hub) / (sizeOf(hub) + sizeOf(rival))));
     const obstacles = [
-      ...reserved,
+      ...(focused ? [focused.clearing, ...(focused.fan?.footprints ?? [])] : []),
       ...others.filter((other) => isWithinDp(other, hub, reach + other.outline.radius)),
       ...ground
         .blocksNear(hub, reach)
-        .flatMap(({ x, y, isDense }) => (isDense ? { x, y, outline: blockOutline } : [])),
+        .filter(({ isDense }) => isDense)
+        .map(ground.footprintOf),
     ];
     const isFree = (part: Footprint) =>
-      borders.every((allows) => allows(part)) && !firstTouching(part, obstacles, 3);
-    return layOutFan({ ...requestOf(ground, hub, members), isFree }) ?? null;
+      borders.every((allows) => allows(part)) && !firstTouching(part, obstacles, FROM_OBSTACLES_DP);
+    return layOutFan({ ...requestOf(ground, hub, members, reach), isFree }) ?? null;
   });
+
+  function revise({ newCells, isNear, add }: Revision): void {
+    const newSymbols = newCells.filter(({ isSymbol }) => isSymbol);
+    const hadMembers = membersOf.forget((hub) => isNear(hub, fanRadiusOf(MOST_FANNED)));
+    const regrouped = [...hadMembers.keys(), ...newSymbols].filter(
+      (hub) => !isSameList(hadMembers.get(hub) ?? [], hub.isGone ? [] : membersOf(hub)),
+    );
+    const hasOtherRoom = (hub: Cell) =>
+      isNear(hub, reachOf(hub) + FROM_OBSTACLES_DP + ground.cellDp) ||
+      regrouped.some((rival) => isWithinDp(rival, hub, reachOf(hub) + FAN_REACH_DP));
+    const hadFans = fanOf.forget(
+      (hub) =>
+        hub.isGone || regrouped.includes(hub) || (membersOf(hub).length > 0 && hasOtherRoom(hub)),
+    );
+    for (const hub of [...hadFans.keys(), ...newSymbols]) {
+      const [before, now] = [hadFans.get(hub), hub.isGone ? null : fanOf(hub)];
+      if (!before || !now || !isSameFan(before, now))
+        [...groundOfFan(hub, before), ...groundOfFan(hub, now)].forEach(add);
+    }
+  }
+
+  return { fanOf, revise };
 }
 
 /**
@@ -173,12 +219,13 @@ export function focusOutcrop(
     if (members.length === 0) return undefined;
     const isWhole = open && focus === hub.pin && open.figures.length >= members.length;
     if (open && (isWhole || pinsOf(open).includes(focus))) return open;
+    const reach = fanReachOf(members.length) + MOST_PUSHED_OUT_DP;
     const neighbours = ground
-      .symbolsNear(hub, longestLeaderOf(members.length) + MOST_PUSHED_OUT_DP + 2 * SYMBOL_REACH_DP)
+      .symbolsNear(hub, reach + SYMBOL_REACH_DP)
       .filter((other) => !members.includes(other.pin) && !touches(other, clearing));
     const isFree = (part: Footprint) => !firstTouching(part, neighbours);
     const fanOf = (pins: readonly Pin[]) =>
-      layOutFan({ ...requestOf(ground, hub, pins), isFree, insists: true });
+      layOutFan({ ...requestOf(ground, hub, pins, reach), isFree, insists: true });
     const fan = fanOf(members);
     return isAmong(pinsOf(fan)) ? fan : fanOf([focus, ...members.filter((pin) => pin !== focus)]);
   }

@@ -30,6 +30,7 @@ export interface Footprint extends Point {
 
 export const DIRECTIONS = 24;
 const HALF_TURN = DIRECTIONS / 2;
+export const [NORTH, EAST, SOUTH, WEST] = [0, 0.5 * HALF_TURN, HALF_TURN, 1.5 * HALF_TURN];
 const STEP_DEG = 360 / DIRECTIONS;
 const ANGLES = Array.from(
   { length: DIRECTIONS },

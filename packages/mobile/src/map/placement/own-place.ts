@@ -21,6 +21,7 @@ import { gapTo, partsOf, squareAt, WORLD_BITS, WORLD_UNITS, type Square } from "
  * can be a symbol or a speck. So the size of the view sets the work, and not the record count.
  */
 const SMALLEST_CELL_DP = 7;
+const CELL_DIAGONAL_DP = 2 * SMALLEST_CELL_DP * Math.SQRT2;
 
 /** A cell's side is 2^bits units. */
 export function cellBitsAt(scale: number): number {
@@ -37,15 +38,29 @@ const MOST_CHANGES_CHECKED = 32;
 /** What is known about a pin, less whatever a change near it may have made untrue. */
 function standingOf({ changes }: PinIndex, pin: Pin): Standing {
   const kept = pin.standing;
-  if (kept && changes.length - kept.checkedChanges <= MOST_CHANGES_CHECKED) {
-    for (; kept.checkedChanges < changes.length; kept.checkedChanges++) {
-      const { x, y } = changes[kept.checkedChanges]!;
-      if (Math.hypot(eastOf(x, pin.x), y - pin.y) <= kept.dependsWithin) break;
-    }
-    if (kept.checkedChanges === changes.length) return kept;
+  if (!kept || changes.length - kept.checkedChanges > MOST_CHANGES_CHECKED) {
+    return (pin.standing = {
+      hiddenBelow: 0,
+      shownFrom: Infinity,
+      hiddenDependsWithin: 0,
+      shownDependsWithin: 0,
+      checkedChanges: changes.length,
+    });
   }
-  const checkedChanges = changes.length;
-  return (pin.standing = { hiddenBelow: 0, shownFrom: Infinity, dependsWithin: 0, checkedChanges });
+  for (; kept.checkedChanges < changes.length; kept.checkedChanges++) {
+    const { x, y } = changes[kept.checkedChanges]!;
+    const distance = Math.hypot(eastOf(x, pin.x), y - pin.y);
+    if (distance <= kept.hiddenDependsWithin) kept.hiddenBelow = 0;
+    if (distance <= kept.shownDependsWithin) kept.shownFrom = Infinity;
+  }
+  return kept;
+}
+
+/** No record further from a pin than this had any part in what `isAtOwnPlace` has just said of it. */
+export function dependsWithin({ standing }: Pin, scale: number): number {
+  return scale >= standing!.shownFrom
+    ? standing!.shownDependsWithin
+    : standing!.hiddenDependsWithin;
 }
 
 /**
@@ -61,7 +76,6 @@ function slackOf({ column, row }: Pin): number {
 interface Contest {
   readonly index: PinIndex;
   readonly pin: Pin;
-  readonly own: Standing;
   readonly outline: Outline;
   readonly slack: number;
   /** No symbol further off than this can touch it. */
@@ -69,10 +83,18 @@ interface Contest {
   /** The search ends once the pin is found to be hidden above this scale. */
   readonly enough: number;
   hiddenBelow: number;
+  hiddenDependsWithin: number;
+  shownDependsWithin: number;
+}
+
+function hideBelow(contest: Contest, scale: number, within: number): void {
+  if (scale <= contest.hiddenBelow) return;
+  contest.hiddenBelow = scale;
+  contest.hiddenDependsWithin = within;
 }
 
 function meet(contest: Contest, rival: Pin): void {
-  const { index, pin, own, outline, slack, hiddenBelow } = contest;
+  const { index, pin, outline, slack, hiddenBelow } = contest;
   const east = eastOf(rival.x, pin.x);
   const south = rival.y - pin.y;
   const distance = Math.sqrt(east * east + south * south);
@@ -81,8 +103,10 @@ function meet(contest: Contest, rival: Pin): void {
   if (distance * hiddenBelow >= (outline.radius + rivals.radius) * slack) return;
   const parting = partingScale(outline, rivals, east, south) * slack;
   if (parting <= hiddenBelow) return;
-  if (parting === Infinity || isAtOwnPlace(index, rival, parting)) contest.hiddenBelow = parting;
-  own.dependsWithin = Math.max(own.dependsWithin, distance + (rival.standing?.dependsWithin ?? 0));
+  const isHidden = parting === Infinity || isAtOwnPlace(index, rival, parting);
+  const within = parting === Infinity ? 0 : distance + dependsWithin(rival, parting);
+  if (isHidden) hideBelow(contest, parting, within);
+  else if (within > contest.shownDependsWithin) contest.shownDependsWithin = within;
 }
 
 /** Meets the higher records of a square but its top, and but those of a part already searched. */
@@ -108,7 +132,7 @@ function searchRound(contest: Contest): void {
   let square = pin.square?.top === pin ? pin.square : squareAt(index.root, pin, 0);
   for (; square && contest.hiddenBelow <= enough; searched = square, square = square.outer) {
     if (square.top !== pin) {
-      contest.hiddenBelow = Math.max(contest.hiddenBelow, CUT_FROM[square.bits]!);
+      hideBelow(contest, CUT_FROM[square.bits]!, 2 * Math.SQRT2 * square.half);
       if (contest.hiddenBelow <= enough && square.top !== searched?.top) meet(contest, square.top);
       if (contest.hiddenBelow <= enough) searchIn(contest, square, searched);
     }
@@ -124,23 +148,41 @@ function settle(index: PinIndex, pin: Pin, scale: number, enough: number, likely
   const { outline } = index.lookOf(pin);
   const slack = slackOf(pin);
   const reachDp = (outline.radius + SYMBOL_REACH_DP) * slack;
-  const contest = { index, pin, own, outline, slack, reachDp, enough, hiddenBelow: scale };
-  own.dependsWithin = Math.max(own.dependsWithin, reachDp / scale);
+  const contest: Contest = {
+    index,
+    pin,
+    outline,
+    slack,
+    reachDp,
+    enough,
+    hiddenBelow: scale,
+    hiddenDependsWithin: 0,
+    shownDependsWithin: 0,
+  };
 
   const near = (1.5 * outline.radius) / scale;
   for (let at = 0; likely && at < likely.length && contest.hiddenBelow <= enough; at++) {
     const rival = likely[at]!.pin;
     const east = rival.x - pin.x;
     const south = rival.y - pin.y;
-    if (east * east + south * south < near * near) meet(contest, rival);
+    if (east * east + south * south < near * near && rival.priority > pin.priority)
+      meet(contest, rival);
   }
   if (contest.hiddenBelow <= enough) searchRound(contest);
 
-  if (contest.hiddenBelow > scale) own.hiddenBelow = contest.hiddenBelow;
-  if (contest.hiddenBelow <= enough) own.shownFrom = contest.hiddenBelow;
+  if (contest.hiddenBelow > scale) {
+    own.hiddenBelow = contest.hiddenBelow;
+    own.hiddenDependsWithin = contest.hiddenDependsWithin;
+  }
+  if (contest.hiddenBelow <= enough) {
+    own.shownFrom = contest.hiddenBelow;
+    // A rival that was passed over, as not the highest of its cell, depends on all of that cell.
+    const searched = (reachDp + CELL_DIAGONAL_DP) / contest.hiddenBelow;
+    own.shownDependsWithin = Math.max(contest.shownDependsWithin, searched);
+  }
 }
 
-/** `likely` are higher symbols that are worth trying first. They never change the answer. */
+/** `likely` are symbols that are worth trying first. They never change the answer. */
 export function isAtOwnPlace(index: PinIndex, pin: Pin, scale: number, likely?: Rivals): boolean {
   const own = standingOf(index, pin);
   if (scale >= own.hiddenBelow && scale < own.shownFrom) settle(index, pin, scale, scale, likely);

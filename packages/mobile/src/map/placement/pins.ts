@@ -23,8 +23,9 @@ export interface Look {
 export interface Standing {
   hiddenBelow: number;
   shownFrom: number;
-  /** No record further off than this, in the world, had any part in it. */
-  dependsWithin: number;
+  /** For each of the two, no record further off than this, in the world, had any part in it. */
+  hiddenDependsWithin: number;
+  shownDependsWithin: number;
   /** How many of the index's changes it has been checked against. */
   checkedChanges: number;
 }
@@ -83,8 +84,8 @@ export function createPinIndex(initial: Timeline, types: readonly RecordType[]) 
 
   const index = {
     root: (pins.length > 0 ? squareOf(pins.slice()) : undefined) as Square<Pin> | undefined,
-    /** Where a record came or went, oldest first. */
-    changes: [] as Point[],
+    /** The pins that came or went, oldest first. */
+    changes: [] as Pin[],
     leftOut: undefined as Pin | undefined,
 
     lookOf(pin: Pin): Look {

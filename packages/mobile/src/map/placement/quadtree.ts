@@ -87,7 +87,7 @@ export function squareOf<Item extends Ranked>(items: Item[]): Square<Item> {
   return square;
 }
 
-type Unit = Pick<Ranked, "column" | "row">;
+export type Unit = Pick<Ranked, "column" | "row">;
 
 /** Whether two units lie in one square of 2^bits. */
 export function share(a: Unit, b: Unit, bits: number): boolean {
