@@ -49,6 +49,8 @@ const LEAST_REACH = ANGLES.map(() => SPECK_REACH_DP);
 
 /** No symbol's outline, its labels included, has a greater radius. */
 export const SYMBOL_REACH_DP = 61;
+/** The same, of a bed alone. */
+export const BED_REACH_DP = 36;
 
 /** The nearest of the directions to a vector. */
 export function directionOf(right: number, down: number): number {
@@ -108,10 +110,11 @@ const UPRIGHT = DOWN.map(Math.abs);
 
 function takeInLabel(reach: number[], { xDp, yDp, widthDp, heightDp }: SymbolLabel): void {
   const rim = LABEL_STYLE.haloDp + ROUNDING_DP;
-  for (let step = 0; step < DIRECTIONS; step++) {
-    const corner = (ACROSS[step]! * widthDp + UPRIGHT[step]! * heightDp) / 2;
-    const own = xDp * RIGHT[step]! + yDp * DOWN[step]! + corner + rim;
-    if (own > reach[step]!) reach[step] = own;
+  for (let step = 0, back = HALF_TURN; step < HALF_TURN; step++, back++) {
+    const corner = (ACROSS[step]! * widthDp + UPRIGHT[step]! * heightDp) / 2 + rim;
+    const middle = xDp * RIGHT[step]! + yDp * DOWN[step]!;
+    if (corner + middle > reach[step]!) reach[step] = corner + middle;
+    if (corner - middle > reach[back]!) reach[back] = corner - middle;
   }
 }
 

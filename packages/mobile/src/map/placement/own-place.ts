@@ -12,9 +12,9 @@
  * Only what a view asks about is worked out, and an answer is kept until a record near it changes.
  */
 import { eastOf } from "../camera";
-import { partingScale, SYMBOL_REACH_DP, type Outline } from "./outline";
-import type { Pin, PinIndex, Standing } from "./pins";
-import { gapTo, partsOf, squareAt, WORLD_BITS, WORLD_UNITS, type Square } from "./quadtree";
+import { EAST, NORTH, partingScale, SOUTH, WEST, type Outline } from "./outline";
+import { rivalReachOf, type Pin, type PinIndex, type Standing } from "./pins";
+import { partsOf, squareAt, WORLD_BITS, WORLD_UNITS, type Square } from "./quadtree";
 
 /**
  * The map is cut into cells from this wide to twice as wide, and only the highest record of a cell
@@ -78,8 +78,12 @@ interface Contest {
   readonly pin: Pin;
   readonly outline: Outline;
   readonly slack: number;
-  /** No symbol further off than this can touch it. */
+  /** No symbol further off than this can touch it, nor one further to each side than these. */
   readonly reachDp: number;
+  readonly northDp: number;
+  readonly eastDp: number;
+  readonly southDp: number;
+  readonly westDp: number;
   /** The search ends once the pin is found to be hidden above this scale. */
   readonly enough: number;
   hiddenBelow: number;
@@ -109,25 +113,51 @@ function meet(contest: Contest, rival: Pin): void {
   else if (within > contest.shownDependsWithin) contest.shownDependsWithin = within;
 }
 
+/** The scale from which the whole of a square is out of the pin's reach. */
+function outOfReachFrom(contest: Contest, { x, y, half }: Square<Pin>): number {
+  let east = x - contest.pin.x;
+  if (east > 0.5 || east < -0.5) east = eastOf(x, contest.pin.x);
+  const south = y - contest.pin.y;
+  const across = east > 0 ? (east - half) / contest.eastDp : (-east - half) / contest.westDp;
+  const down = south > 0 ? (south - half) / contest.southDp : (-south - half) / contest.northDp;
+  const most = across > down ? across : down;
+  return most > 0 ? 1 / most : Infinity;
+}
+
+function holdsAllInReach(contest: Contest, { x, y, half }: Square<Pin>): boolean {
+  const { pin, hiddenBelow } = contest;
+  return (
+    (x + half - pin.x) * hiddenBelow >= contest.eastDp &&
+    (pin.x - x + half) * hiddenBelow >= contest.westDp &&
+    (y + half - pin.y) * hiddenBelow >= contest.southDp &&
+    (pin.y - y + half) * hiddenBelow >= contest.northDp
+  );
+}
+
 /** Meets the higher records of a square but its top, and but those of a part already searched. */
 function searchIn(contest: Contest, square: Square<Pin>, searched?: Square<Pin>): void {
-  const { pin, reachDp, enough } = contest;
+  const { enough } = contest;
+  const { priority } = contest.pin;
   const parts = partsOf(square);
   for (let at = 0; at < parts.length && contest.hiddenBelow <= enough; at++) {
     const part = parts[at]!;
-    if (part.top.priority <= pin.priority || part === searched) continue;
-    const gap = gapTo(part, pin);
-    if (gap * contest.hiddenBelow >= reachDp) continue;
+    if (part.top.priority <= priority || part === searched) continue;
+    const outOfReach = outOfReachFrom(contest, part);
+    if (contest.hiddenBelow >= outOfReach) continue;
     if (part.top !== square.top) meet(contest, part.top);
     // Nothing but its top is drawn until it is cut, and by then it may be out of reach.
-    if (gap * CUT_FROM[part.bits]! < reachDp && contest.hiddenBelow <= enough)
+    if (
+      part.runnerUp > priority &&
+      CUT_FROM[part.bits]! < outOfReach &&
+      contest.hiddenBelow <= enough
+    )
       searchIn(contest, part);
   }
 }
 
 /** Searches outward from the pin, square by larger square, until one holds all that is in reach. */
 function searchRound(contest: Contest): void {
-  const { index, pin, reachDp, enough } = contest;
+  const { index, pin, enough } = contest;
   let searched: Square<Pin> | undefined;
   let square = pin.square?.top === pin ? pin.square : squareAt(index.root, pin, 0);
   for (; square && contest.hiddenBelow <= enough; searched = square, square = square.outer) {
@@ -136,7 +166,7 @@ function searchRound(contest: Contest): void {
       if (contest.hiddenBelow <= enough && square.top !== searched?.top) meet(contest, square.top);
       if (contest.hiddenBelow <= enough) searchIn(contest, square, searched);
     }
-    if (-gapTo(square, pin) * contest.hiddenBelow >= reachDp) return;
+    if (holdsAllInReach(contest, square)) return;
   }
 }
 
@@ -147,13 +177,18 @@ function settle(index: PinIndex, pin: Pin, scale: number, enough: number, likely
   const own = pin.standing!;
   const { outline } = index.lookOf(pin);
   const slack = slackOf(pin);
-  const reachDp = (outline.radius + SYMBOL_REACH_DP) * slack;
+  const rivalDp = rivalReachOf(pin);
+  const reachDp = (outline.radius + rivalDp) * slack;
   const contest: Contest = {
     index,
     pin,
     outline,
     slack,
     reachDp,
+    northDp: (outline.reach[NORTH]! + rivalDp) * slack,
+    eastDp: (outline.reach[EAST]! + rivalDp) * slack,
+    southDp: (outline.reach[SOUTH]! + rivalDp) * slack,
+    westDp: (outline.reach[WEST]! + rivalDp) * slack,
     enough,
     hiddenBelow: scale,
     hiddenDependsWithin: 0,

@@ -10,7 +10,7 @@ import {
   type Timeline,
 } from "@outcrop/geology";
 import { worldPointOf, type Point } from "../camera";
-import { symbolOutline, type Outline } from "./outline";
+import { BED_REACH_DP, SYMBOL_REACH_DP, symbolOutline, type Outline } from "./outline";
 import { columnOf, insert, remove, rowOf, squareOf, type Ranked, type Square } from "./quadtree";
 
 /** What is drawn for a record, and the room that it takes. A draft has only the room. */
@@ -58,6 +58,11 @@ const ORDERS_PER_RANK = 2 ** 26;
 /** A record put between two others takes the order halfway, while a double can hold it. */
 const FINEST_ORDER = 2 ** -20;
 const MOST_CHANGED_IN_PLACE = 16;
+
+/** No symbol that outranks a pin has a greater radius. Only a bed outranks a bed. */
+export function rivalReachOf({ record }: Pin): number {
+  return record?.typeId === "bedding" ? BED_REACH_DP : SYMBOL_REACH_DP;
+}
 
 export type PinIndex = ReturnType<typeof createPinIndex>;
 

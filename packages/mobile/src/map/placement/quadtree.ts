@@ -38,6 +38,8 @@ export interface Square<Item extends Ranked> {
   readonly y: number;
   readonly half: number;
   top: Item;
+  /** No item but the top has a priority above this. */
+  runnerUp: number;
   count: number;
   /** Until it is split. A single unit never is. */
   items: Item[] | undefined;
@@ -47,6 +49,7 @@ export interface Square<Item extends Ranked> {
 
 function squareAround<Item extends Ranked>(
   top: Item,
+  runnerUp: number,
   differingBits: number,
   count: number,
 ): Square<Item> {
@@ -63,6 +66,7 @@ function squareAround<Item extends Ranked>(
     y,
     half: side / 2,
     top,
+    runnerUp,
     count,
     items: undefined,
     parts: [],
@@ -76,12 +80,16 @@ export function squareOf<Item extends Ranked>(items: Item[]): Square<Item> {
   const { column, row } = top;
   let differingBits = 0;
   let highest = -Infinity;
+  let runnerUp = -Infinity;
   for (let index = items.length - 1; index >= 0; index--) {
     const item = items[index]!;
     differingBits |= (item.column ^ column) | (item.row ^ row);
-    if (item.priority > highest) highest = (top = item).priority;
+    const { priority } = item;
+    if (priority < runnerUp) continue;
+    runnerUp = priority < highest ? priority : highest;
+    if (priority > highest) highest = (top = item).priority;
   }
-  const square = squareAround(top, differingBits, items.length);
+  const square = squareAround(top, runnerUp, differingBits, items.length);
   square.items = items;
   top.square = square;
   return square;
@@ -103,10 +111,13 @@ function join<Item extends Ranked>(
 ): Square<Item> {
   if (!square) return added;
   const top = higher(square.top, added.top);
+  const beaten = top === square.top ? added.top : square.top;
+  const runnerUp = Math.max(square.runnerUp, added.runnerUp, beaten.priority);
   const count = square.count + added.count;
   if (!share(square, added, square.bits)) {
     const outer = squareAround(
       top,
+      runnerUp,
       (square.column ^ added.column) | (square.row ^ added.row),
       count,
     );
@@ -114,6 +125,7 @@ function join<Item extends Ranked>(
     return (square.outer = added.outer = outer);
   }
   square.top = top;
+  square.runnerUp = runnerUp;
   square.count = count;
   if (!square.items) joinToQuarter(square, added);
   else {
