@@ -1,5 +1,5 @@
 import { exportStem } from "@outcrop/csv";
-import { dayOf, observedTimeOf } from "@outcrop/geology";
+import { currentDay } from "@outcrop/geology";
 import { mapSheetSvg, scaleToFit, sheetFrameOf, type Paper } from "@outcrop/mobile/map-sheet";
 import { exportFiles } from "@outcrop/mobile/sharing";
 import { tilesAtHand, withoutWebp } from "@outcrop/mobile/tiles";
@@ -40,7 +40,7 @@ export function useMapSheetController() {
       const found = await tilesAtHand(baseMap, camera, shownDp, stage("Gathering the base map"));
       const tiles = await withoutWebp(found, stage("Drawing the map sheet"));
       const { records, shown, formations } = data.getState();
-      const day = dayOf(observedTimeOf(new Date()));
+      const day = currentDay();
       const text = mapSheetSvg(frame, {
         title: area.name,
         day,
