@@ -54,6 +54,16 @@ function chooser<Owner extends Figure>(
   });
 }
 
+function isInCrowdOf(specks: readonly Cell[], { x, y }: Cell): boolean {
+  let found = 0;
+  for (let at = 0; at < specks.length && found < SPECKS_OF_A_CROWD; at++) {
+    const right = specks[at]!.x - x;
+    const down = specks[at]!.y - y;
+    if (right * right + down * down <= ROUND_ABOUT_DP * ROUND_ABOUT_DP) found++;
+  }
+  return found === SPECKS_OF_A_CROWD;
+}
+
 export function createCaptions(ground: Ground, fanOf: (hub: Cell) => Fan | null, specks: Specks) {
   const specksNear = (figure: Figure, distance: number) =>
     ground.near(figure, distance, specks.specksIn);
@@ -87,10 +97,7 @@ export function createCaptions(ground: Ground, fanOf: (hub: Cell) => Fan | null,
 
   /** Whether the specks all round a cell already say that so many records crowd there. */
   function isAmongSpecks(cell: Cell, count: number): boolean {
-    let found = 0;
-    const makesCrowd = (speck: Cell) =>
-      isWithinDp(speck, cell, ROUND_ABOUT_DP) && ++found >= SPECKS_OF_A_CROWD;
-    if (cell.block?.isDense && specks.specksIn(cell.block).some(makesCrowd)) return true;
+    if (cell.block?.isDense && isInCrowdOf(specks.specksIn(cell.block), cell)) return true;
     const around = specksNear(cell, ROUND_ABOUT_DP);
     if (around.length >= SPECKS_OF_A_CROWD) return true;
     const quarters = new Set(around.map(({ x, y }) => Number(x > cell.x) + 2 * Number(y > cell.y)));

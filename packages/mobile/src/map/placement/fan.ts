@@ -21,6 +21,7 @@ import {
   type Outline,
 } from "./outline";
 import type { Look, Pin } from "./pins";
+import { remembered } from "./remembered";
 
 export const MOST_FANNED = 12;
 
@@ -131,8 +132,16 @@ function leaderFrom({ x, y }: Footprint, { right, down, leaders }: Bearing, leng
   return { x: x + right * half, y: y + down * half, outline };
 }
 
-/** The ends that leaders can have, as nearly behind the hub as possible first. */
-function slotsRound(hub: Figure, memberCount: number, pushedOutDp: number) {
+/** The end of a leader. */
+interface Slot {
+  readonly bearing: Bearing;
+  readonly length: number;
+  /** Whether the fan's neighbours leave it room. Each try at the fan would find the same. */
+  isOpen?: boolean;
+}
+
+/** As nearly behind the hub as possible first. */
+function slotsRound(hub: Figure, memberCount: number, pushedOutDp: number): Slot[] {
   const back = 2 * backOf(hub) + BEARINGS;
   const isOneRow = memberCount <= MOST_IN_ONE_ROW && pushedOutDp === 0;
   const bearings = TURNS.map((turn) => BEARING_VECTORS[(back + turn) % BEARINGS]!).filter(
@@ -148,7 +157,7 @@ function slotsRound(hub: Figure, memberCount: number, pushedOutDp: number) {
 function fill(
   { hub, members, isFree, insists }: FanRequest,
   countSpot: Footprint | undefined,
-  pushedOutDp: number,
+  slots: readonly Slot[],
 ): Fan {
   const mostRefusals = insists ? Infinity : 3;
   const waiting = [...members];
@@ -157,20 +166,20 @@ function fill(
   const leaders: Footprint[] = [];
   const blocked = new Set<Bearing>();
 
-  for (const { bearing, length } of slotsRound(hub, members.length, pushedOutDp)) {
+  for (const slot of slots) {
+    const { bearing, length } = slot;
     if (waiting.length === 0) break;
-    if (blocked.has(bearing)) continue;
+    if (slot.isOpen === false || blocked.has(bearing)) continue;
     const { right, down } = bearing;
     const leader = leaderFrom(hub, bearing, length);
-    if (firstTouching(leader, solids) || !isFree(leader)) {
-      blocked.add(bearing);
-      continue;
-    }
     const x = hub.x + right * length;
     const y = hub.y + down * length;
     // Most slots that fail do so for every member, and this finds that out at once.
     const core = { x, y, outline: CORE_OUTLINE };
-    if (firstTouching(core, solids) || !isFree(core)) continue;
+    if (firstTouching(leader, solids)) blocked.add(bearing);
+    if (blocked.has(bearing) || firstTouching(core, solids)) continue;
+    slot.isOpen ??= isFree(core) && isFree(leader);
+    if (!slot.isOpen) continue;
     let refusals = 0;
     const fitting = waiting.findIndex((member) => {
       if (refusals === mostRefusals || !canLeave(member, -right, -down)) return false;
@@ -197,7 +206,8 @@ export function layOutFan(request: FanRequest): Fan | undefined {
     .map((direction) => beside(hub, countOutline, direction))
     .find(isFree);
 
-  let best = fill(request, countSpot, 0);
+  const slotsAt = remembered((pushedOutDp: number) => slotsRound(hub, members.length, pushedOutDp));
+  let best = fill(request, countSpot, slotsAt(0));
   if (!request.insists && best.figures.length < members.length * LEAST_SHARE) return undefined;
   let last = best;
   const others = members.slice(1);
@@ -206,7 +216,7 @@ export function layOutFan(request: FanRequest): Fan | undefined {
     // Those that were left out go to the front, behind the one that leads.
     const placed = new Set(last.figures.map(({ pin }) => pin));
     others.sort((a, b) => Number(placed.has(a.pin)) - Number(placed.has(b.pin)));
-    last = fill({ ...request, members: [members[0]!, ...others] }, countSpot, pushedOutDp);
+    last = fill({ ...request, members: [members[0]!, ...others] }, countSpot, slotsAt(pushedOutDp));
     if (last.figures.length > best.figures.length) best = last;
   }
   return best;

@@ -27,8 +27,8 @@ export interface MapContents {
 const TAP_SLACK_DP = 22;
 /** The longest name reaches this far from its symbol. */
 const TAP_SEARCH = { width: 440, height: 120 };
-/** A plan grows as the map is panned. Past this, a new one is quicker than looking through it. */
-const MOST_BLOCKS_REVISED = 2000;
+/** A plan grows as the map is panned. This limits its memory, and what a save looks through. */
+const MOST_BLOCKS_KEPT = 2000;
 
 function placementOf(plan: Plan, camera: Camera, viewport: Viewport, isZoomingOut: boolean) {
   const { index, scale, focused } = plan.ground;
@@ -136,8 +136,9 @@ export function createSymbolLayout() {
 
     const last = shown?.plan.ground.index === index ? shown : undefined;
     const ofSameRecords = last?.changeCount === changeCount ? last.plan : undefined;
-    const ofSameScale = last?.optionsKey === optionsKey ? last.plan : undefined;
-    if (ofSameRecords && ofSameScale && last?.focusKey === focusKey) return ofSameScale;
+    const isKept =
+      last?.optionsKey === optionsKey && last.plan.ground.knownBlocks.length <= MOST_BLOCKS_KEPT;
+    if (isKept && ofSameRecords && last.focusKey === focusKey) return last.plan;
 
     if (!ofSameRecords || pin !== selected.pin)
       selected = {
@@ -145,8 +146,7 @@ export function createSymbolLayout() {
         hub: pin?.record && ofSameRecords && hubHolding(ofSameRecords, pin, camera.x),
       };
     const open = ofSameRecords?.ground.focused;
-    const isKept = ofSameScale && ofSameScale.ground.knownBlocks.length <= MOST_BLOCKS_REVISED;
-    const plan = isKept ? ofSameScale : createPlan(index, options);
+    const plan = isKept ? last.plan : createPlan(index, options);
     plan.revise((unfocused) => pin && openOutcrop(unfocused, pin, camera.x, selected.hub, open));
     shown = { plan, optionsKey, focusKey, changeCount };
     return plan;

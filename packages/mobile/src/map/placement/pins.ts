@@ -1,4 +1,5 @@
 import {
+  BUILT_IN,
   describeType,
   symbolOf,
   timelineChange,
@@ -61,7 +62,7 @@ const MOST_CHANGED_IN_PLACE = 16;
 
 /** No symbol that outranks a pin has a greater radius. Only a bed outranks a bed. */
 export function rivalReachOf({ record }: Pin): number {
-  return record?.typeId === "bedding" ? BED_REACH_DP : SYMBOL_REACH_DP;
+  return record?.typeId === BUILT_IN.bedding.id ? BED_REACH_DP : SYMBOL_REACH_DP;
 }
 
 export type PinIndex = ReturnType<typeof createPinIndex>;
