@@ -1,7 +1,8 @@
 /* Counts and names take what room the symbols, fans and specks have left, counts first. */
 import { countCaption, nameCaption, type Caption } from "./caption-sizes";
+import type { Cell } from "./cell";
 import { backOf, type Fan, type Figure } from "./fan";
-import { isWithinDp, type Cell, type Ground } from "./ground";
+import { isWithinDp, type Ground } from "./ground";
 import { FAN_REACH_DP } from "./outcrops";
 import {
   beside,

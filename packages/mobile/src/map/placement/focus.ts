@@ -1,6 +1,7 @@
 import type { LatLon } from "@outcrop/geology";
 import { eastOf, worldPointOf } from "../camera";
-import { newCell, type Cell, type FocusedOutcrop } from "./ground";
+import { newCell, type Cell } from "./cell";
+import type { FocusedOutcrop } from "./ground";
 import { FAN_REACH_DP, focusOutcrop, outcropDpAt } from "./outcrops";
 import { discOutline } from "./outline";
 import { isAtOwnPlace } from "./own-place";

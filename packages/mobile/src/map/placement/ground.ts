@@ -3,95 +3,18 @@
  * Points here are in dp from the world's corner, as if symbols were of medium size.
  */
 import { eastOf, type Point } from "../camera";
+import { isSameCell, newCell, SPECK_LOOK, type Block, type Cell } from "./cell";
 import type { Fan, Figure } from "./fan";
-import {
-  boxOutline,
-  discOutline,
-  firstTouching,
-  SPECK_REACH_DP,
-  touches,
-  type Footprint,
-} from "./outline";
+import { boxOutline, firstTouching, touches, type Footprint } from "./outline";
 import { cellBitsAt, dependsWithin, isAtOwnPlace } from "./own-place";
-import type { Look, Pin, PinIndex } from "./pins";
-import { cutInto, gapTo, share, squareAt, WORLD_BITS, type Square, type Unit } from "./quadtree";
+import type { Pin, PinIndex } from "./pins";
+import { cutInto, gapTo, share, squareAt, WORLD_BITS, type Square } from "./quadtree";
 import { isSameList, type Revision } from "./revision";
 
 const BLOCK_CELL_BITS = 4;
 const CELLS_ACROSS = 2 ** BLOCK_CELL_BITS;
 /** With this many of its cells in use, a block has no room for a fan. */
 const DENSE_FROM_CELLS = 32;
-const SPECK_LOOK = { outline: discOutline(SPECK_REACH_DP) };
-
-/** The records of one cell, at the place of the highest. Its outline is a symbol's or a speck's. */
-export interface Cell extends Figure {
-  readonly isSymbol: boolean;
-  /** The hub of the outcrop in focus has neither: it stands for itself alone. */
-  readonly square: Square<Pin> | undefined;
-  readonly block: Block | undefined;
-  /** A higher symbol of its own block, under which it lies. */
-  hider: Cell | undefined;
-  /** The symbol that hides it, by its own ink or its fan's. Null once there is known to be none. */
-  cover: Cell | null | undefined;
-  /** The symbol or speck that its hidden records are counted under. */
-  owner: Cell | undefined;
-  /** How many records it hides, once they have been counted. */
-  hiddenCount: number | undefined;
-  /** A revision has taken it off the ground. */
-  isGone: boolean;
-}
-
-export function newCell(
-  pin: Pin,
-  x: number,
-  y: number,
-  look: Look,
-  square?: Square<Pin>,
-  block?: Block,
-): Cell {
-  const { geometry, outline } = look;
-  const isSymbol = look !== SPECK_LOOK;
-  return {
-    x,
-    y,
-    outline,
-    pin,
-    geometry,
-    isSymbol,
-    square,
-    block,
-    hider: undefined,
-    cover: undefined,
-    owner: undefined,
-    hiddenCount: undefined,
-    isGone: false,
-  };
-}
-
-function isSameCell(a: Cell, b: Cell): boolean {
-  return (
-    a.pin === b.pin && a.square === b.square && a.isSymbol === b.isSymbol && a.hider === b.hider
-  );
-}
-
-/** Its point is its middle. */
-export interface Block extends Point {
-  readonly column: number;
-  readonly row: number;
-  readonly corner: Unit;
-  /** East of the 180° meridian the columns count on, over the same records, in a further lap. */
-  readonly lap: number;
-  /** From the highest down. */
-  cells: Cell[];
-  /** The same, row by row, with gaps. */
-  grid: (Cell | undefined)[];
-  symbols: Cell[];
-  /** The same, with those that give way to the outcrop in focus. */
-  unfocusedSymbols: Cell[];
-  isDense: boolean;
-  /** No record further from it than this, in the world, had any part in it. */
-  dependsWithin: number;
-}
 
 /** The outcrop of the selected or just-saved record, which gets its room before anything else. */
 export interface FocusedOutcrop {

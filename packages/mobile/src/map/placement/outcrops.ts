@@ -1,6 +1,7 @@
 /* Which hidden records fan out, and from which symbol. */
 import { metresPerDp, worldSizeDp } from "../camera";
 import { countCaption } from "./caption-sizes";
+import type { Cell } from "./cell";
 import {
   clearingOf,
   fanRadiusOf,
@@ -12,7 +13,7 @@ import {
   type Fan,
   type FanRequest,
 } from "./fan";
-import { isInFocus, isWithinDp, type Cell, type FocusedOutcrop, type Ground } from "./ground";
+import { isInFocus, isWithinDp, type FocusedOutcrop, type Ground } from "./ground";
 import {
   directionOf,
   DIRECTIONS,

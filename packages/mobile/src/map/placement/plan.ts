@@ -1,7 +1,8 @@
 import type { Point, Viewport } from "../camera";
 import { createCaptions, type SetCaption } from "./captions";
+import type { Cell } from "./cell";
 import type { Fan, Figure } from "./fan";
-import { createGround, type Cell, type FocusedOutcrop, type Ground } from "./ground";
+import { createGround, type FocusedOutcrop, type Ground } from "./ground";
 import { createFans, FAN_REACH_DP, groundOfFan } from "./outcrops";
 import { SYMBOL_REACH_DP } from "./outline";
 import type { PinIndex } from "./pins";

@@ -1,5 +1,5 @@
 import type { Point } from "../camera";
-import type { Cell } from "./ground";
+import type { Cell } from "./cell";
 import { EAST, NORTH, SOUTH, WEST, type Footprint } from "./outline";
 
 /** A change this close to a box of others widens that box. */

@@ -1,6 +1,7 @@
 /* What becomes of the records with no symbol: each is a speck, or lies under something drawn. */
+import type { Block, Cell } from "./cell";
 import type { Fan } from "./fan";
-import { isInFocus, type Block, type Cell, type Ground } from "./ground";
+import { isInFocus, type Ground } from "./ground";
 import { FAN_REACH_DP } from "./outcrops";
 import { firstTouching, SPECK_REACH_DP, SYMBOL_REACH_DP, type Footprint } from "./outline";
 import type { Pin } from "./pins";
