@@ -6,6 +6,7 @@ import { isWithinDp, type Ground } from "./ground";
 import { FAN_REACH_DP } from "./outcrops";
 import {
   beside,
+  discOutline,
   firstTouching,
   SPECK_REACH_DP,
   SYMBOL_REACH_DP,
@@ -27,9 +28,9 @@ const FROM_OTHERS_DP = 3;
 const ROUND_ABOUT_DP = 60;
 /** So many specks show a crowd wherever they lie round a symbol. */
 const SPECKS_OF_A_CROWD = 14;
-/** The radius of the widest count, and of the widest name. */
-const COUNT_REACH_DP = 28;
-const NAME_REACH_DP = 108;
+/** How far beyond its symbol the widest count reaches, and the widest name. */
+const COUNT_REACH_DP = 57;
+const NAME_REACH_DP = 217;
 
 /**
  * Each figure lists the spots that it could use, best first. Where two spots touch, the one that
@@ -118,8 +119,8 @@ export function createCaptions(ground: Ground, fanOf: (hub: Cell) => Fan | null,
   /** The symbols and specks whose counts could come within a distance of a figure. */
   const countedNear = (figure: Figure, distance: number) =>
     [
-      ...hubsNear(figure, distance + SYMBOL_REACH_DP + 2 * COUNT_REACH_DP),
-      ...specksNear(figure, distance + 4 + 2 * COUNT_REACH_DP),
+      ...hubsNear(figure, distance + SYMBOL_REACH_DP + COUNT_REACH_DP),
+      ...specksNear(figure, distance + 4 + COUNT_REACH_DP),
     ].filter(hasCount);
   const countOf = chooser(countChoicesOf, (cell, caption) =>
     countedNear(cell, reachOf(cell, caption)),
@@ -136,27 +137,58 @@ export function createCaptions(ground: Ground, fanOf: (hub: Cell) => Fan | null,
     );
   });
   const nameOf = chooser(nameChoicesOf, (figure, caption) => {
-    const reach = reachOf(figure, caption) + SYMBOL_REACH_DP + 2 * NAME_REACH_DP;
-    return hubsNear(figure, reach + FAN_REACH_DP)
-      .flatMap((hub): Figure[] => [hub, ...(fanOf(hub)?.figures ?? [])])
-      .filter((other) => isWithinDp(other, figure, reachOf(figure, caption) + nameReachOf(other)));
+    const reach = reachOf(figure, caption);
+    const furthest = reach + SYMBOL_REACH_DP + NAME_REACH_DP;
+    const rivals: Figure[] = [];
+    const note = (other: Figure) =>
+      isWithinDp(other, figure, furthest) &&
+      isWithinDp(other, figure, reach + nameReachOf(other)) &&
+      rivals.push(other);
+    hubsNear(figure, furthest + FAN_REACH_DP - SYMBOL_REACH_DP).forEach((hub) => {
+      note(hub);
+      fanOf(hub)?.figures.forEach(note);
+    });
+    return rivals;
   });
   const nameReachOf = remembered((figure: Figure) =>
     reachOf(figure, nameCaption(figure.pin.record?.name ?? "")),
   );
 
-  function revise({ isNear, add }: Revision): void {
-    const countAcross = 2 * COUNT_REACH_DP + 1;
-    const seenDp = Math.max(countAcross + FROM_OTHERS_DP, ROUND_ABOUT_DP);
+  const shownCountOf = (cell: Cell) => (hasCount(cell) ? countOf(cell) : null);
+
+  function reviseCounts({ isNear, add }: Revision): void {
+    const seenDp = Math.max(COUNT_REACH_DP + FROM_OTHERS_DP, ROUND_ABOUT_DP);
     countChoicesOf
       .forget((cell) => isNear(cell, cell.outline.radius + seenDp))
       .forEach((before, cell) => {
         if (!cell.isGone && !isSameList(before, countChoicesOf(cell), isSameFootprint)) add(cell);
       });
-    countOf.forget((cell) => isNear(cell, cell.outline.radius + 2 * countAcross));
-    // A name's rivals reach across most of a view, so none is kept.
-    for (const names of [nameChoicesOf, nameReachOf, nameOf]) names.forget(() => true);
+    countOf
+      .forget((cell) => isNear(cell, cell.outline.radius + 2 * COUNT_REACH_DP))
+      .forEach((before, cell) => {
+        const now = cell.isGone ? null : shownCountOf(cell);
+        if (before?.x !== now?.x || before?.y !== now?.y) add(cell);
+      });
   }
 
-  return { countOf: (cell: Cell) => (hasCount(cell) ? countOf(cell) : null), nameOf, revise };
+  function reviseNames({ isNear, add }: Revision): void {
+    const isWithin = (beyondDp: number) => (figure: Figure) =>
+      isNear(figure, nameReachOf(figure) + beyondDp);
+    // A name may lose its spot to that of a new symbol, or to one that has other spots now.
+    nameOf.forget(isWithin(NAME_REACH_DP));
+    const unsettled = nameChoicesOf.forget(isWithin(COUNT_REACH_DP));
+    for (const figure of unsettled.keys())
+      add({ x: figure.x, y: figure.y, outline: discOutline(nameReachOf(figure)) });
+    nameOf.forget(isWithin(0));
+    nameReachOf.forget((figure) => unsettled.has(figure));
+  }
+
+  return {
+    countOf: shownCountOf,
+    nameOf,
+    revise(revision: Revision): void {
+      reviseCounts(revision);
+      reviseNames(revision);
+    },
+  };
 }
