@@ -21,7 +21,7 @@ export interface Viewport {
 }
 
 const MIN_ZOOM = 1;
-export const MAX_ZOOM = 22;
+const MAX_ZOOM = 22;
 /** Tiles end at 85°, but there are outcrops beyond, so the world runs on past its square. */
 const POLAR_LIMIT_DEG = 89.9;
 const POLAR_OVERHANG = 0.63;
