@@ -3,7 +3,7 @@ import {
   frameAll,
   framePlace,
   isUncovered,
-  isWithin,
+  isInBounds,
   latLonOf,
   metresPerDp,
   scaleBarOf,
@@ -121,6 +121,8 @@ test("a view across the 180° meridian holds both sides of it, and not Greenwich
   // At zoom 10, 400 dp is 0.55°.
   const bounds = visibleBounds({ x: 1, y: 0.5, zoom: 10 }, SCREEN);
   const longitudes = [179.4, 179.5, -179.5, -179.4, 0];
-  expect(longitudes.filter((lon) => isWithin({ lat: 0.5, lon }, bounds))).toEqual([179.5, -179.5]);
-  expect(isWithin({ lat: 0.6, lon: 180 }, bounds)).toBe(false);
+  expect(longitudes.filter((lon) => isInBounds({ lat: 0.5, lon }, bounds))).toEqual([
+    179.5, -179.5,
+  ]);
+  expect(isInBounds({ lat: 0.6, lon: 180 }, bounds)).toBe(false);
 });

@@ -21,7 +21,7 @@ export function visibleBounds(camera: Camera, viewport: Viewport): Bounds {
   };
 }
 
-export function isWithin({ lat, lon }: LatLon, { south, west, north, east }: Bounds): boolean {
+export function isInBounds({ lat, lon }: LatLon, { south, west, north, east }: Bounds): boolean {
   if (lat < south || lat > north) return false;
   return west <= east ? lon >= west && lon <= east : lon >= west || lon <= east;
 }

@@ -1,5 +1,5 @@
 import { countOf, type LatLon } from "@outcrop/geology";
-import { isWithin, visibleBounds, type Camera } from "@outcrop/mobile/map";
+import { isInBounds, visibleBounds, type Camera } from "@outcrop/mobile/map";
 import { IconButton } from "@outcrop/ui/button";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -53,7 +53,7 @@ function AreaStereonet({ layout, view }: PanelContentProps) {
   const bounds = visibleBounds(view, layout.viewport);
   return (
     <StereonetPanel
-      isInView={(place: LatLon) => isWithin(place, bounds)}
+      isInView={(place: LatLon) => isInBounds(place, bounds)}
       selected={useShownRecord("selectedId")}
       onSelect={select}
       onOpen={(record) => openDetail(record, "reveal")}
