@@ -1,9 +1,9 @@
 /* Counts and names take what room the symbols, fans and specks have left, counts first. */
 import { countCaption, nameCaption, type Caption } from "./caption-sizes";
 import type { Cell } from "./cell";
-import { backOf, type Fan, type Figure } from "./fan";
+import { backOf, type Figure } from "./fan";
 import { isWithinDp, type Ground } from "./ground";
-import { FAN_REACH_DP } from "./outcrops";
+import type { Hubs } from "./outcrops";
 import {
   beside,
   discOutline,
@@ -66,11 +66,8 @@ function isInCrowdOf(specks: readonly Cell[], { x, y }: Cell): boolean {
   return found === SPECKS_OF_A_CROWD;
 }
 
-export function createCaptions(ground: Ground, fanOf: (hub: Cell) => Fan | null, specks: Specks) {
-  const specksNear = (figure: Figure, distance: number) =>
-    ground.near(figure, distance, specks.specksIn);
-  const hubsNear = (figure: Figure, distance: number) =>
-    ground.symbolsNear(figure, distance).concat(ground.focused?.hub ?? []);
+export function createCaptions(ground: Ground, { fanOf, reaching }: Hubs, specks: Specks) {
+  const { specksNear, countUnder } = specks;
   /** No part of a figure's caption lies further from it than this. */
   const reachOf = (figure: Figure, { outline }: Caption) =>
     figure.outline.radius + 2 * outline.radius + 1;
@@ -83,7 +80,7 @@ export function createCaptions(ground: Ground, fanOf: (hub: Cell) => Fan | null,
       ink !== figure &&
       isWithinDp(ink, figure, reach + FROM_OTHERS_DP + ink.outline.radius) &&
       inks.push(ink);
-    hubsNear(figure, reach + FAN_REACH_DP).forEach((hub) => {
+    reaching(figure, reach + FROM_OTHERS_DP).forEach((hub) => {
       note(hub);
       fanOf(hub)?.footprints.forEach(note);
     });
@@ -99,18 +96,23 @@ export function createCaptions(ground: Ground, fanOf: (hub: Cell) => Fan | null,
 
   /** Whether the specks all round a cell already say that so many records crowd there. */
   function isAmongSpecks(cell: Cell, count: number): boolean {
-    if (cell.block?.isDense && isInCrowdOf(specks.specksIn(cell.block), cell)) return true;
-    const around = specksNear(cell, ROUND_ABOUT_DP);
+    if (cell.block?.isDense && isInCrowdOf(specks.specksBeside(cell), cell)) return true;
+    const around = specksNear(cell, ROUND_ABOUT_DP).filter((speck) =>
+      isWithinDp(speck, cell, ROUND_ABOUT_DP),
+    );
     if (around.length >= SPECKS_OF_A_CROWD) return true;
     const quarters = new Set(around.map(({ x, y }) => Number(x > cell.x) + 2 * Number(y > cell.y)));
     return quarters.size >= 3 && around.length >= count;
   }
 
-  const hasCount = (cell: Cell) =>
-    specks.countUnder(cell) >= (cell.isSymbol ? 1 : FEWEST_COUNTED_UNDER_SPECK);
+  function hasCount(cell: Cell): boolean {
+    const least = cell.isSymbol ? 1 : FEWEST_COUNTED_UNDER_SPECK;
+    return countUnder(cell, least) >= least;
+  }
 
   const countChoicesOf = remembered((cell: Cell): readonly SetCaption[] => {
-    const count = specks.countUnder(cell);
+    if (!hasCount(cell)) return [];
+    const count = countUnder(cell);
     const kept = cell.isSymbol && fanOf(cell)?.countSpot;
     if (kept) return [{ ...countCaption(count), x: kept.x, y: kept.y }];
     return isAmongSpecks(cell, count) ? [] : freeSpots(cell, countCaption(count));
@@ -119,7 +121,8 @@ export function createCaptions(ground: Ground, fanOf: (hub: Cell) => Fan | null,
   /** The symbols and specks whose counts could come within a distance of a figure. */
   const countedNear = (figure: Figure, distance: number) =>
     [
-      ...hubsNear(figure, distance + SYMBOL_REACH_DP + COUNT_REACH_DP),
+      ...ground.symbolsNear(figure, distance + SYMBOL_REACH_DP + COUNT_REACH_DP),
+      ...(ground.focused ? [ground.focused.hub] : []),
       ...specksNear(figure, distance + 4 + COUNT_REACH_DP),
     ].filter(hasCount);
   const countOf = chooser(countChoicesOf, (cell, caption) =>
@@ -144,7 +147,7 @@ export function createCaptions(ground: Ground, fanOf: (hub: Cell) => Fan | null,
       isWithinDp(other, figure, furthest) &&
       isWithinDp(other, figure, reach + nameReachOf(other)) &&
       rivals.push(other);
-    hubsNear(figure, furthest + FAN_REACH_DP - SYMBOL_REACH_DP).forEach((hub) => {
+    reaching(figure, furthest - SYMBOL_REACH_DP).forEach((hub) => {
       note(hub);
       fanOf(hub)?.figures.forEach(note);
     });

@@ -1,60 +1,55 @@
+import type { SymbolGeometry } from "@outcrop/geology";
 import type { Point } from "../camera";
 import type { Figure } from "./fan";
-import { discOutline, SPECK_REACH_DP } from "./outline";
+import { discOutline, SPECK_REACH_DP, type Outline } from "./outline";
 import type { Look, Pin } from "./pins";
 import type { Square, Unit } from "./quadtree";
 
-export const SPECK_LOOK = { outline: discOutline(SPECK_REACH_DP) };
+export const SPECK_OUTLINE = discOutline(SPECK_REACH_DP);
 
-/** The records of one cell, at the place of the highest. Its outline is a symbol's or a speck's. */
+/**
+ * The records of one cell, at the place of the highest. What becomes of them is filled in when it
+ * is first asked for. Until it is found to be a symbol, its outline is a speck's.
+ */
 export interface Cell extends Figure {
-  readonly isSymbol: boolean;
-  /** The hub of the outcrop in focus has neither: it stands for itself alone. */
-  readonly square: Square<Pin> | undefined;
+  outline: Outline;
+  geometry: SymbolGeometry | undefined;
+  isSymbol: boolean | undefined;
+  count: number;
+  /** The hub of the outcrop in focus has none, and counts no records: it stands for itself alone. */
   readonly block: Block | undefined;
-  /** A higher symbol of its own block, under which it lies. */
-  hider: Cell | undefined;
-  /** The symbol that hides it, by its own ink or its fan's. Null once there is known to be none. */
-  cover: Cell | null | undefined;
-  /** The symbol or speck that its hidden records are counted under. */
+  /** The symbol or speck that its records are counted under. It is its own if it is drawn. */
   owner: Cell | undefined;
-  /** How many records it hides, once they have been counted. */
+  /** How many of its records are not drawn. It is known once the owner is. */
+  undrawnCount: number;
+  /** How many records it hides, its own and those of other cells. */
   hiddenCount: number | undefined;
   /** A revision has taken it off the ground. */
   isGone: boolean;
 }
 
-export function newCell(
-  pin: Pin,
-  x: number,
-  y: number,
-  look: Look,
-  square?: Square<Pin>,
-  block?: Block,
-): Cell {
-  const { geometry, outline } = look;
-  const isSymbol = look !== SPECK_LOOK;
+export function newCell(pin: Pin, x: number, y: number, count = 0, block?: Block): Cell {
   return {
     x,
     y,
-    outline,
+    outline: SPECK_OUTLINE,
     pin,
-    geometry,
-    isSymbol,
-    square,
+    geometry: undefined,
+    isSymbol: undefined,
+    count,
     block,
-    hider: undefined,
-    cover: undefined,
     owner: undefined,
+    undrawnCount: 0,
     hiddenCount: undefined,
     isGone: false,
   };
 }
 
-export function isSameCell(a: Cell, b: Cell): boolean {
-  return (
-    a.pin === b.pin && a.square === b.square && a.isSymbol === b.isSymbol && a.hider === b.hider
-  );
+export function makeSymbol(cell: Cell, { geometry, outline }: Look): Cell {
+  cell.isSymbol = true;
+  cell.geometry = geometry;
+  cell.outline = outline;
+  return cell;
 }
 
 /** Its point is its middle. */
@@ -64,14 +59,20 @@ export interface Block extends Point {
   readonly corner: Unit;
   /** East of the 180° meridian the columns count on, over the same records, in a further lap. */
   readonly lap: number;
-  /** From the highest down. */
-  cells: Cell[];
-  /** The same, row by row, with gaps. */
-  grid: (Cell | undefined)[];
+  /** Its records, if it has any. */
+  square: Square<Pin> | undefined;
+  /** It has no room for a fan. */
+  isDense: boolean;
+  /** From the highest down, once they have been asked for. */
+  cells: Cell[] | undefined;
+  /** The same, row by row, with gaps. Only a dense block has one. */
+  grid: (Cell | undefined)[] | undefined;
+  /** The cells not yet known to be symbols or not, if any are known. */
+  undecided: Cell[] | undefined;
+  /** Those known so far, from the highest down. */
   symbols: Cell[];
   /** The same, with those that give way to the outcrop in focus. */
   unfocusedSymbols: Cell[];
-  isDense: boolean;
   /** No record further from it than this, in the world, had any part in it. */
   dependsWithin: number;
 }

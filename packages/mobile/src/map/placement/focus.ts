@@ -1,6 +1,6 @@
 import type { LatLon } from "@outcrop/geology";
 import { eastOf, worldPointOf } from "../camera";
-import { newCell, type Cell } from "./cell";
+import { makeSymbol, newCell, type Cell } from "./cell";
 import type { FocusedOutcrop } from "./ground";
 import { FAN_REACH_DP, focusOutcrop, outcropDpAt } from "./outcrops";
 import { discOutline } from "./outline";
@@ -29,13 +29,13 @@ export function pinOfFocus({ root, leftOut }: PinIndex, focus: MapFocus): Pin | 
 
 function cellOf({ ground }: Pick<Plan, "ground">, pin: Pin, cameraX: number): Cell {
   const x = (pin.x + Math.round(cameraX - pin.x)) * ground.scale;
-  return newCell(pin, x, pin.y * ground.scale, ground.index.lookOf(pin));
+  return makeSymbol(newCell(pin, x, pin.y * ground.scale), ground.index.lookOf(pin));
 }
 
 /** The hub on whose leader a plan draws a pin. */
 export function hubHolding(plan: Plan, pin: Pin, cameraX: number): Pin | undefined {
-  const { focused, symbolsNear } = plan.ground;
-  return symbolsNear(cellOf(plan, pin, cameraX), FAN_REACH_DP)
+  const { focused, hubsNear } = plan.ground;
+  return hubsNear(cellOf(plan, pin, cameraX), FAN_REACH_DP)
     .concat(focused?.hub ?? [])
     .find((hub) => plan.fanOf(hub)?.figures.some((figure) => figure.pin === pin))?.pin;
 }

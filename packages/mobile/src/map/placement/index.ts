@@ -3,3 +3,4 @@ export { stationLeaderDp } from "./fan";
 export { DRAFT_RADIUS_DP, type MapFocus } from "./focus";
 export { createSymbolLayout, placeRecords, type MapContents, type SymbolLayout } from "./layout";
 export type { PlacedSpeck, PlacedSymbol, PlacedText, Placement } from "./placement";
+export { runSteps, type Steps } from "./steps";

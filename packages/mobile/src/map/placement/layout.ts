@@ -14,6 +14,7 @@ import { ownPlaceFrom } from "./own-place";
 import { createPinIndex, type Pin, type PinIndex } from "./pins";
 import type { PlacedSpeck, PlacedSymbol, PlacedText, Placement } from "./placement";
 import { createPlan, type Group, type Plan } from "./plan";
+import { runSteps, type Steps } from "./steps";
 
 export interface MapContents {
   readonly records: Timeline;
@@ -30,7 +31,12 @@ const TAP_SEARCH = { width: 440, height: 120 };
 /** A plan grows as the map is panned. This limits its memory, and what a save looks through. */
 const MOST_BLOCKS_KEPT = 2000;
 
-function placementOf(plan: Plan, camera: Camera, viewport: Viewport, isZoomingOut: boolean) {
+function* placementOf(
+  plan: Plan,
+  camera: Camera,
+  viewport: Viewport,
+  isZoomingOut: boolean,
+): Steps<Placement> {
   const { index, scale, focused } = plan.ground;
   const symbolScale = worldSizeDp(camera.zoom) / scale;
   const middle = { x: camera.x * scale, y: camera.y * scale };
@@ -42,12 +48,8 @@ function placementOf(plan: Plan, camera: Camera, viewport: Viewport, isZoomingOu
   const names: PlacedText[] = [];
   let draft: Placement["draft"];
 
-  function textOf(
-    { text, x, y, widthDp, heightDp }: SetCaption,
-    anchor: Point,
-    fromZoom: number,
-  ): PlacedText {
-    return { text, x: screenX(x), y: screenY(y), widthDp, heightDp, anchor, fromZoom };
+  function textOf({ text, x, y, widthDp, heightDp }: SetCaption, anchor: Point): PlacedText {
+    return { text, x: screenX(x), y: screenY(y), widthDp, heightDp, anchor };
   }
 
   function addFigure(figure: Figure, fromZoom: number, leaderFrom?: Point): void {
@@ -58,7 +60,7 @@ function placementOf(plan: Plan, camera: Camera, viewport: Viewport, isZoomingOu
       symbols.push({ record: pin.record, geometry, x, y, fromZoom, leaderFrom });
     else draft = { x, y, leaderFrom };
     const name = plan.nameOf(figure);
-    if (name) names.push(textOf(name, leaderFrom ?? { x, y }, fromZoom));
+    if (name) names.push(textOf(name, leaderFrom ?? { x, y }));
   }
 
   function addGroup({ cell, fanned, count }: Group): void {
@@ -71,17 +73,20 @@ function placementOf(plan: Plan, camera: Camera, viewport: Viewport, isZoomingOu
     if (cell.isSymbol) addFigure(cell, fromZoom > camera.zoom - 1 ? fromZoom : 0);
     else specks.push({ record: cell.pin.record!, x, y });
     if (fanned.length > 0) for (const figure of fanned) addFigure(figure, 0, { x, y });
-    if (count) counts.push(textOf(count, { x, y }, fromZoom));
+    if (count) counts.push(textOf(count, { x, y }));
   }
 
   const box = { width: viewport.width / symbolScale, height: viewport.height / symbolScale };
-  plan.groupsIn(middle, box).forEach(addGroup);
+  for (const groups of plan.groupsIn(middle, box)) {
+    groups.forEach(addGroup);
+    yield;
+  }
   return { symbolScale, symbols, specks, counts, names, draft };
 }
 
 function pinsTapped(plan: Plan, point: Point, slackDp: number): Pin[] {
   let nearest: { distance: number; group?: Group; figure?: Figure } = { distance: slackDp };
-  for (const group of plan.groupsIn(point, TAP_SEARCH)) {
+  for (const group of [...plan.groupsIn(point, TAP_SEARCH)].flat()) {
     const aim = (part: Footprint | null, figure: Figure) => {
       const distance = part ? distanceOutside(part, point) : Infinity;
       if (distance < nearest.distance) nearest = { distance, group, figure };
@@ -126,8 +131,8 @@ export function createSymbolLayout() {
     const index = indexOf(contents);
     const options = {
       scale: worldSizeDp(camera.zoom) / SYMBOL_SCALES[contents.symbolSize],
-      hasFans: !isZoomingOut,
-      hasNames: !isZoomingOut && contents.showsNames,
+      isBare: isZoomingOut,
+      showsNames: contents.showsNames,
     };
     const pin = contents.focus && pinOfFocus(index, contents.focus);
     const optionsKey = JSON.stringify(options);
@@ -152,16 +157,19 @@ export function createSymbolLayout() {
     return plan;
   }
 
+  /** While the map zooms out, fans, counts and names wait, and each symbol says how far out it holds. */
+  function placeInSteps(
+    contents: MapContents,
+    camera: Camera,
+    viewport: Viewport,
+    isZoomingOut = false,
+  ): Steps<Placement> {
+    return placementOf(planOf(contents, camera, isZoomingOut), camera, viewport, isZoomingOut);
+  }
+
   return {
-    /** While the map zooms out, fans and names wait, and each symbol says how far out it holds. */
-    place(
-      contents: MapContents,
-      camera: Camera,
-      viewport: Viewport,
-      isZoomingOut = false,
-    ): Placement {
-      return placementOf(planOf(contents, camera, isZoomingOut), camera, viewport, isZoomingOut);
-    },
+    placeInSteps,
+    place: (...request: Parameters<typeof placeInSteps>) => runSteps(placeInSteps(...request)),
 
     /**
      * What was last placed at a point of the world. For a crowd, that is the record drawn and then

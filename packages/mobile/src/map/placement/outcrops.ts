@@ -1,5 +1,5 @@
 /* Which hidden records fan out, and from which symbol. */
-import { metresPerDp, worldSizeDp } from "../camera";
+import { metresPerDp, worldSizeDp, type Point } from "../camera";
 import { countCaption } from "./caption-sizes";
 import type { Cell } from "./cell";
 import {
@@ -43,7 +43,11 @@ const OPEN_SIDE_STEPS = 9;
 /** Records this close to a symbol seem to lie at its place. */
 const SAME_SPOT_DP = 8;
 
-const fanReachOf = (memberCount: number) => longestLeaderOf(memberCount) + SYMBOL_REACH_DP;
+const FAN_REACHES_DP = Array.from(
+  { length: MOST_FANNED + 1 },
+  (_, count) => (count && longestLeaderOf(count)) + SYMBOL_REACH_DP,
+);
+const fanReachOf = (memberCount: number) => FAN_REACHES_DP[memberCount]!;
 
 export const FAN_REACH_DP = fanReachOf(MOST_FANNED);
 
@@ -69,11 +73,11 @@ function requestOf(
   members: readonly Pin[],
   reachDp: number,
 ): Omit<FanRequest, "isFree"> {
-  const cells = ground.near(hub, reachDp + SPECK_REACH_DP, (block) => block.cells, true);
+  const cells = ground.cellsNear(hub, reachDp + SPECK_REACH_DP);
   return {
     hub,
     members: members.map((pin) => ({ pin, ...ground.index.lookOf(pin) })),
-    countOutline: countCaption(cells.reduce((sum, { square }) => sum + square!.count, 0)).outline,
+    countOutline: countCaption(cells.reduce((sum, { count }) => sum + count, 0)).outline,
   };
 }
 
@@ -106,7 +110,7 @@ function staysOnOwnSide(hub: Cell, rival: Cell, share: number): (part: Footprint
 }
 
 export function createFans(ground: Ground) {
-  const { index, scale, symbolsNear, pointOf } = ground;
+  const { index, scale, symbolsNear, hubsNear, pointOf } = ground;
 
   /** A hidden record belongs to the nearest symbol. */
   function isMember(pin: Pin, hub: Cell, others: readonly Cell[]): boolean {
@@ -118,7 +122,10 @@ export function createFans(ground: Ground) {
   }
 
   function isCrowded(hub: Cell, memberCount: number): boolean {
-    const neighbours = symbolsNear(hub, fanRadiusOf(memberCount)).filter((other) => other !== hub);
+    const radius = fanRadiusOf(memberCount);
+    const neighbours = symbolsNear(hub, radius).filter(
+      (other) => other !== hub && isWithinDp(other, hub, radius),
+    );
     if (neighbours.length <= MOST_NEIGHBOURS) return false;
     const steps = neighbours
       .map(({ x, y }) => directionOf(x - hub.x, y - hub.y))
@@ -129,7 +136,7 @@ export function createFans(ground: Ground) {
   }
 
   const membersOf = remembered((hub: Cell): readonly Pin[] => {
-    if (ground.blocksNear(hub, 0)[0]?.isDense || isCrowded(hub, 1)) return [];
+    if (hub.block!.isDense || isCrowded(hub, 1)) return [];
     const others = symbolsNear(hub, 2 * OUTCROP_DP + 1).filter((other) => other !== hub);
     const outcropDp = outcropDpAt(hub.pin, scale);
     const searchDp = Math.max(outcropDp, SAME_SPOT_DP);
@@ -153,16 +160,20 @@ export function createFans(ground: Ground) {
     const sizeOf = (cell: Cell) => leaderLengthOf(membersOf(cell).length);
     const distanceTo = ({ x, y }: Cell) => Math.hypot(x - hub.x, y - hub.y);
     const reach = reachOf(hub);
-    const others = symbolsNear(hub, reach + FAN_REACH_DP).filter((other) => other !== hub);
-    const borders = others
+    const borders = hubsNear(hub, reach + FAN_REACH_DP)
       .filter(
-        (other) => membersOf(other).length > 0 && isWithinDp(other, hub, reach + reachOf(other)),
+        (other) =>
+          other !== hub &&
+          membersOf(other).length > 0 &&
+          isWithinDp(other, hub, reach + reachOf(other)),
       )
       .sort((a, b) => distanceTo(a) - distanceTo(b))
       .map((rival) => staysOnOwnSide(hub, rival, sizeOf(hub) / (sizeOf(hub) + sizeOf(rival))));
     const obstacles = [
       ...(focused ? [focused.clearing, ...(focused.fan?.footprints ?? [])] : []),
-      ...others.filter((other) => isWithinDp(other, hub, reach + other.outline.radius)),
+      ...symbolsNear(hub, reach + SYMBOL_REACH_DP).filter(
+        (other) => other !== hub && isWithinDp(other, hub, reach + other.outline.radius),
+      ),
       ...ground
         .blocksNear(hub, reach)
         .filter(({ isDense }) => isDense)
@@ -193,7 +204,33 @@ export function createFans(ground: Ground) {
     }
   }
 
-  return { fanOf, revise };
+  return { fanOf, reachOf, revise };
+}
+
+export type Hubs = ReturnType<typeof hubsOf>;
+
+/** The symbols at their own places, that of the outcrop in focus among them, and their fans. */
+export function hubsOf(ground: Ground, fans: ReturnType<typeof createFans> | undefined) {
+  return {
+    fanOf(hub: Cell): Fan | null {
+      if (!hub.block) return ground.focused?.fan ?? null;
+      return fans && !hub.block.isDense ? fans.fanOf(hub) : null;
+    },
+
+    /** Those whose ink, or whose fan's, may come within a distance to any side of a point. */
+    reaching(point: Point, distance: number): Cell[] {
+      const found = ground.symbolsNear(point, distance + SYMBOL_REACH_DP);
+      if (fans) {
+        ground.hubsNear(point, distance + FAN_REACH_DP).forEach((hub) => {
+          const gap = Math.max(Math.abs(hub.x - point.x), Math.abs(hub.y - point.y)) - distance;
+          if (gap <= fans.reachOf(hub) && !found.includes(hub)) found.push(hub);
+        });
+      }
+      const hub = ground.focused?.hub;
+      if (hub && isInFocus(ground, hub.pin, point)) found.push(hub);
+      return found;
+    },
+  };
 }
 
 /**

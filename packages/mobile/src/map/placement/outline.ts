@@ -16,6 +16,7 @@ import {
   type TurnedGlyph,
 } from "@outcrop/geology";
 import type { Point } from "../camera";
+import { remembered } from "./remembered";
 
 export interface Outline {
   readonly reach: readonly number[];
@@ -32,6 +33,7 @@ export const DIRECTIONS = 24;
 const HALF_TURN = DIRECTIONS / 2;
 export const [NORTH, EAST, SOUTH, WEST] = [0, 0.5 * HALF_TURN, HALF_TURN, 1.5 * HALF_TURN];
 const STEP_DEG = 360 / DIRECTIONS;
+const STEPS_PER_RADIAN = DIRECTIONS / (2 * Math.PI);
 const ANGLES = Array.from(
   { length: DIRECTIONS },
   (_, step) => step * STEP_DEG * RADIANS_PER_DEGREE,
@@ -59,7 +61,7 @@ export function directionOf(right: number, down: number): number {
 }
 
 function outlineFrom(reach: readonly number[]): Outline {
-  return { reach, radius: Math.max(...reach) * CORNER_RATIO };
+  return { reach, radius: Math.ceil(Math.max(...reach) * CORNER_RATIO) };
 }
 
 export function discOutline(radius: number): Outline {
@@ -118,8 +120,7 @@ function takeInLabel(reach: number[], { xDp, yDp, widthDp, heightDp }: SymbolLab
   }
 }
 
-/** Round a symbol's ink, casing, number and mark. */
-export function symbolOutline(symbol: SymbolGeometry): Outline {
+function outlineRound(symbol: SymbolGeometry): Outline {
   const reach = LEAST_REACH.slice();
   takeInGlyph(reach, symbol);
   if (symbol.slipLine) takeInGlyph(reach, symbol.slipLine);
@@ -128,22 +129,54 @@ export function symbolOutline(symbol: SymbolGeometry): Outline {
   return outlineFrom(reach);
 }
 
+/** Of a glyph with no slip line or mark, by its whole degrees and how many digits its number has. */
+const plainOutlines = remembered((_: Glyph) => new Array<Outline | undefined>(3 * 360));
+
+/** Round a symbol's ink, casing, number and mark. */
+export function symbolOutline(symbol: SymbolGeometry): Outline {
+  const { glyph, rotationDeg, dipLabel } = symbol;
+  if (symbol.slipLine || symbol.typeLabel || rotationDeg % 1 !== 0) return outlineRound(symbol);
+  const key = 3 * rotationDeg + (dipLabel?.text.length ?? 0);
+  return (plainOutlines(glyph)[key] ??= outlineRound(symbol));
+}
+
+/**
+ * How far B lies from A, as a multiple of the distance that way at which they are `gap` apart. The
+ * best ruler decides. Going round the directions there is just one peak, so it is found by climbing.
+ */
+function separation(
+  a: Outline,
+  b: Outline,
+  right: number,
+  down: number,
+  gap: number,
+  enough: number,
+): number {
+  const ofA = a.reach;
+  const ofB = b.reach;
+  const first = (Math.atan2(right, -down) * STEPS_PER_RADIAN + 2 * DIRECTIONS + 0.5) | 0;
+  let most = 0;
+  for (let turn = 0, way = 1; ; turn += way) {
+    const step = (first + turn) % DIRECTIONS;
+    const needed = ofA[step]! + ofB[(step + HALF_TURN) % DIRECTIONS]! + gap;
+    const here = (right * RIGHT[step]! + down * DOWN[step]!) / needed;
+    if (here >= enough) return here;
+    if (here > most) most = here;
+    else if (turn !== 1) return most;
+    else {
+      turn = 0;
+      way = -1;
+    }
+  }
+}
+
 /** Whether two footprints come within `gap` of each other. */
 export function touches(a: Footprint, b: Footprint, gap = 0): boolean {
   const right = b.x - a.x;
   const down = b.y - a.y;
   const furthest = a.outline.radius + b.outline.radius + gap;
   if (right * right + down * down >= furthest * furthest) return false;
-  const ofA = a.outline.reach;
-  const ofB = b.outline.reach;
-  for (let step = 0, back = HALF_TURN; step < HALF_TURN; step++, back++) {
-    const along = right * RIGHT[step]! + down * DOWN[step]!;
-    if (
-      along > 0 ? along - gap >= ofA[step]! + ofB[back]! : -along - gap >= ofA[back]! + ofB[step]!
-    )
-      return false;
-  }
-  return true;
+  return separation(a.outline, b.outline, right, down, gap, 1) < 1;
 }
 
 export function firstTouching<Other extends Footprint>(
@@ -151,15 +184,19 @@ export function firstTouching<Other extends Footprint>(
   others: readonly Other[],
   gap = 0,
 ): Other | undefined {
-  const { x, y } = footprint;
-  const radius = footprint.outline.radius + gap;
-  for (let index = 0; index < others.length; index++) {
+  const { x, y, outline } = footprint;
+  const radius = outline.radius + gap;
+  for (let index = 0, { length } = others; index < length; index++) {
     const other = others[index]!;
-    // Most are far away, and with no JIT a call costs more than this test.
+    // Most are far away, and with no JIT a call costs more than these tests.
     const furthest = radius + other.outline.radius;
     const right = other.x - x;
+    if (right >= furthest || right <= -furthest) continue;
     const down = other.y - y;
-    if (right * right + down * down < furthest * furthest && touches(footprint, other, gap))
+    if (
+      right * right + down * down < furthest * furthest &&
+      separation(outline, other.outline, right, down, gap, 1) < 1
+    )
       return other;
   }
   return undefined;
@@ -170,16 +207,7 @@ export function firstTouching<Other extends Footprint>(
  * from A in the world. Each holds its own anchor, so they stay apart at every greater scale.
  */
 export function partingScale(a: Outline, b: Outline, east: number, south: number): number {
-  const ofA = a.reach;
-  const ofB = b.reach;
-  let most = 0;
-  for (let step = 0, back = HALF_TURN; step < HALF_TURN; step++, back++) {
-    const along = east * RIGHT[step]! + south * DOWN[step]!;
-    const perDp =
-      along > 0 ? along / (ofA[step]! + ofB[back]!) : -along / (ofA[back]! + ofB[step]!);
-    if (perDp > most) most = perDp;
-  }
-  return 1 / most;
+  return 1 / separation(a, b, east, south, 0, Infinity);
 }
 
 /** How far outside a footprint a point lies. Negative inside it. */

@@ -14,7 +14,7 @@
 import { eastOf } from "../camera";
 import { EAST, NORTH, partingScale, SOUTH, WEST, type Outline } from "./outline";
 import { rivalReachOf, type Pin, type PinIndex, type Standing } from "./pins";
-import { partsOf, squareAt, WORLD_BITS, WORLD_UNITS, type Square } from "./quadtree";
+import { bitsAround, hasFewAbove, partsOf, WORLD_BITS, WORLD_UNITS, type Square } from "./quadtree";
 
 /**
  * The map is cut into cells from this wide to twice as wide, and only the highest record of a cell
@@ -98,17 +98,23 @@ function hideBelow(contest: Contest, scale: number, within: number): void {
 }
 
 function meet(contest: Contest, rival: Pin): void {
-  const { index, pin, outline, slack, hiddenBelow } = contest;
-  const east = eastOf(rival.x, pin.x);
+  const { index, pin, outline, slack } = contest;
+  let east = rival.x - pin.x;
+  if (east > 0.5 || east < -0.5) east = eastOf(rival.x, pin.x);
   const south = rival.y - pin.y;
   const distance = Math.sqrt(east * east + south * south);
-  if (distance * hiddenBelow >= contest.reachDp) return;
-  const rivals = index.lookOf(rival).outline;
-  if (distance * hiddenBelow >= (outline.radius + rivals.radius) * slack) return;
+  const apartDp = distance * contest.hiddenBelow;
+  if (apartDp >= contest.reachDp) return;
+  if (apartDp < CELL_DIAGONAL_DP) {
+    hideBelow(contest, CUT_FROM[bitsAround(pin, rival)]!, 2 * distance);
+    if (contest.hiddenBelow > contest.enough || distance === 0) return;
+  }
+  const rivals = (rival.look ?? index.lookOf(rival)).outline;
+  if (apartDp >= (outline.radius + rivals.radius) * slack) return;
   const parting = partingScale(outline, rivals, east, south) * slack;
-  if (parting <= hiddenBelow) return;
-  const isHidden = parting === Infinity || isAtOwnPlace(index, rival, parting);
-  const within = parting === Infinity ? 0 : distance + dependsWithin(rival, parting);
+  if (parting <= contest.hiddenBelow) return;
+  const isHidden = isAtOwnPlace(index, rival, parting);
+  const within = distance + dependsWithin(rival, parting);
   if (isHidden) hideBelow(contest, parting, within);
   else if (within > contest.shownDependsWithin) contest.shownDependsWithin = within;
 }
@@ -138,7 +144,17 @@ function holdsAllInReach(contest: Contest, { x, y, half }: Square<Pin>): boolean
 function searchIn(contest: Contest, square: Square<Pin>, searched?: Square<Pin>): void {
   const { enough } = contest;
   const { priority } = contest.pin;
-  const parts = partsOf(square);
+  const { items } = square;
+  if (items && square.bits > 0 && hasFewAbove(items, priority)) {
+    for (let at = items.length - 2; at >= 0 && contest.hiddenBelow <= enough; at--) {
+      const rival = items[at]!;
+      if (rival.priority <= priority) break;
+      rival.square = square;
+      meet(contest, rival);
+    }
+    return;
+  }
+  const parts = items ? partsOf(square) : square.parts;
   for (let at = 0; at < parts.length && contest.hiddenBelow <= enough; at++) {
     const part = parts[at]!;
     if (part.top.priority <= priority || part === searched) continue;
@@ -146,12 +162,7 @@ function searchIn(contest: Contest, square: Square<Pin>, searched?: Square<Pin>)
     if (contest.hiddenBelow >= outOfReach) continue;
     if (part.top !== square.top) meet(contest, part.top);
     // Nothing but its top is drawn until it is cut, and by then it may be out of reach.
-    if (
-      part.runnerUp > priority &&
-      CUT_FROM[part.bits]! < outOfReach &&
-      contest.hiddenBelow <= enough
-    )
-      searchIn(contest, part);
+    if (CUT_FROM[part.bits]! < outOfReach && contest.hiddenBelow <= enough) searchIn(contest, part);
   }
 }
 
@@ -159,11 +170,10 @@ function searchIn(contest: Contest, square: Square<Pin>, searched?: Square<Pin>)
 function searchRound(contest: Contest): void {
   const { index, pin, enough } = contest;
   let searched: Square<Pin> | undefined;
-  let square = pin.square?.top === pin ? pin.square : squareAt(index.root, pin, 0);
+  let square = pin.square ?? index.root;
   for (; square && contest.hiddenBelow <= enough; searched = square, square = square.outer) {
     if (square.top !== pin) {
-      hideBelow(contest, CUT_FROM[square.bits]!, 2 * Math.SQRT2 * square.half);
-      if (contest.hiddenBelow <= enough && square.top !== searched?.top) meet(contest, square.top);
+      if (square.top !== searched?.top) meet(contest, square.top);
       if (contest.hiddenBelow <= enough) searchIn(contest, square, searched);
     }
     if (holdsAllInReach(contest, square)) return;

@@ -12,7 +12,7 @@ import {
 } from "@outcrop/geology";
 import { worldPointOf, type Point } from "../camera";
 import { BED_REACH_DP, SYMBOL_REACH_DP, symbolOutline, type Outline } from "./outline";
-import { columnOf, insert, remove, rowOf, squareOf, type Ranked, type Square } from "./quadtree";
+import { insert, remove, squareOf, WORLD_UNITS, type Ranked, type Square } from "./quadtree";
 
 /** What is drawn for a record, and the room that it takes. A draft has only the room. */
 export interface Look {
@@ -40,13 +40,13 @@ export interface Pin extends Ranked {
 }
 
 export function pinAt({ x, y }: Point, priority: number, record?: OutcropRecord): Pin {
-  const column = columnOf(x);
   return {
     record,
     x,
     y,
-    column,
-    row: rowOf(y),
+    column: (x * WORLD_UNITS) | 0,
+    // Adding 1 keeps the polar rows beyond the world's square positive.
+    row: ((y + 1) * WORLD_UNITS) | 0,
     priority,
     square: undefined,
     look: undefined,
@@ -76,7 +76,15 @@ export function createPinIndex(initial: Timeline, types: readonly RecordType[]) 
     pinAt(worldPointOf(record), (ranks.get(record.typeId) ?? 0) + order, record);
 
   let records = initial;
-  const pins = records.map((record, at) => pinOf(record, at + 1));
+  const byRank = new Map<number, Pin[]>(
+    [0, ...ranks.values()].sort((a, b) => a - b).map((rank) => [rank, []]),
+  );
+  const pins = records.map((record, at) => {
+    const rank = ranks.get(record.typeId) ?? 0;
+    const pin = pinAt(worldPointOf(record), rank + at + 1, record);
+    byRank.get(rank)!.push(pin);
+    return pin;
+  });
 
   function add(pin: Pin): void {
     index.root = insert(index.root, pin);
@@ -89,7 +97,8 @@ export function createPinIndex(initial: Timeline, types: readonly RecordType[]) 
   }
 
   const index = {
-    root: (pins.length > 0 ? squareOf(pins.slice()) : undefined) as Square<Pin> | undefined,
+    root: (pins.length > 0 ? squareOf(new Array<Pin>().concat(...byRank.values())) : undefined) as
+      Square<Pin> | undefined,
     /** The pins that came or went, oldest first. */
     changes: [] as Pin[],
     leftOut: undefined as Pin | undefined,

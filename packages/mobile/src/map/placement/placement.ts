@@ -1,14 +1,11 @@
 import type { OutcropRecord, SymbolGeometry } from "@outcrop/geology";
 import type { Point } from "../camera";
 
-interface Placed extends Point {
-  /** While the map is zooming out, this is drawn only down to that zoom. Otherwise it is 0. */
-  readonly fromZoom: number;
-}
-
-export interface PlacedSymbol extends Placed {
+export interface PlacedSymbol extends Point {
   readonly record: OutcropRecord;
   readonly geometry: SymbolGeometry;
+  /** While the map is zooming out, it is drawn only down to this zoom. Otherwise this is 0. */
+  readonly fromZoom: number;
   /** Set for a symbol in a fan. */
   readonly leaderFrom?: Point;
 }
@@ -18,7 +15,7 @@ export interface PlacedSpeck extends Point {
 }
 
 /** Its point is its middle. */
-export interface PlacedText extends Placed {
+export interface PlacedText extends Point {
   /** The place that it keeps its distance from as the map zooms. */
   readonly anchor: Point;
   readonly text: string;

@@ -1,10 +1,10 @@
 import type { Point, Viewport } from "../camera";
 import { createCaptions, type SetCaption } from "./captions";
-import type { Cell } from "./cell";
+import type { Block, Cell } from "./cell";
 import type { Fan, Figure } from "./fan";
 import { createGround, type FocusedOutcrop, type Ground } from "./ground";
-import { createFans, FAN_REACH_DP, groundOfFan } from "./outcrops";
-import { SYMBOL_REACH_DP } from "./outline";
+import { createFans, FAN_REACH_DP, groundOfFan, hubsOf } from "./outcrops";
+import { SPECK_REACH_DP, SYMBOL_REACH_DP } from "./outline";
 import type { PinIndex } from "./pins";
 import { createRevision } from "./revision";
 import { createSpecks } from "./specks";
@@ -12,9 +12,9 @@ import { createSpecks } from "./specks";
 export interface PlanOptions {
   /** In dp to the world's width. */
   readonly scale: number;
-  /** Without them, only the outcrop in focus fans out. */
-  readonly hasFans: boolean;
-  readonly hasNames: boolean;
+  /** It has no counts and no names, and only the outcrop in focus fans out. */
+  readonly isBare: boolean;
+  readonly showsNames: boolean;
 }
 
 /** A symbol or a speck at its own place, with all that belongs to it. */
@@ -38,30 +38,63 @@ const NONE: readonly Figure[] = [];
  * Everything that is drawn at one scale, over the whole world. Each stage asks the one before for
  * just the ground that it needs: symbols, then fans, specks, counts and names.
  */
-export function createPlan(index: PinIndex, options: PlanOptions) {
-  const ground = createGround(index, options.scale);
-  const fans = options.hasFans ? createFans(ground) : undefined;
-  const fanOf = (hub: Cell): Fan | null =>
-    (hub === ground.focused?.hub ? ground.focused.fan : fans?.fanOf(hub)) ?? null;
-  const specks = createSpecks(ground, fanOf);
-  const captions = createCaptions(ground, fanOf, specks);
-  const { countOf, nameOf } = captions;
+export function createPlan(index: PinIndex, { scale, isBare, showsNames }: PlanOptions) {
+  const ground = createGround(index, scale);
+  const fans = isBare ? undefined : createFans(ground);
+  const hubs = hubsOf(ground, fans);
+  const specks = createSpecks(ground, hubs);
+  const captions = isBare ? undefined : createCaptions(ground, hubs, specks);
+  const countOf = captions?.countOf ?? (() => null);
 
   function withoutFocus(): UnfocusedPlan {
-    const unfocused: Ground = {
-      ...ground,
-      focused: undefined,
-      symbolsNear: (point, distance) =>
-        ground.near(point, distance, (block) => block.unfocusedSymbols),
-    };
+    const unfocused: Ground = { ...ground, ...ground.unfocusedSearches, focused: undefined };
     return { ground: unfocused, fanOf: fans ? createFans(unfocused).fanOf : () => null };
+  }
+
+  /** The groups that lie in a box or may reach into it, a block at a time. */
+  function* groupsIn(middle: Point, { width, height }: Viewport): Generator<Group[]> {
+    const [across, down] = [width / 2, height / 2];
+    function outsideBy({ x, y }: Point): number {
+      const right = (x > middle.x ? x - middle.x : middle.x - x) - across;
+      const below = (y > middle.y ? y - middle.y : middle.y - y) - down;
+      return right > below ? right : below;
+    }
+    const reachesIn = (figure: Figure) => outsideBy(figure) <= SYMBOL_REACH_DP;
+
+    function addSymbol(groups: Group[], cell: Cell): Group[] {
+      const fanned = hubs.fanOf(cell)?.figures ?? NONE;
+      if (reachesIn(cell) || fanned.some(reachesIn))
+        groups.push({ cell, fanned, count: countOf(cell) });
+      return groups;
+    }
+
+    function groupsOf(block: Block, furthest: number): Group[] {
+      const groups: Group[] = [];
+      ground.cellsOf(block).forEach((cell) => {
+        const outside = outsideBy(cell);
+        if (outside > furthest) return;
+        if (ground.isSymbol(cell)) {
+          if (outside <= SYMBOL_REACH_DP || outside <= fans!.reachOf(cell)) addSymbol(groups, cell);
+        } else if (outside <= SPECK_REACH_DP ? specks.isSpeck(cell) : countOf(cell))
+          groups.push({ cell, fanned: NONE, count: countOf(cell) });
+      });
+      return groups;
+    }
+
+    const most = fans ? FAN_REACH_DP : SYMBOL_REACH_DP;
+    for (const block of ground.blocksNear(middle, across + most, down + most)) {
+      const furthest = block.isDense ? SYMBOL_REACH_DP : most;
+      if (outsideBy(block) <= ground.blockDp / 2 + furthest) yield groupsOf(block, furthest);
+    }
+    if (ground.focused) yield addSymbol([], ground.focused.hub);
   }
 
   return {
     ground,
-    fanOf,
+    groupsIn,
+    fanOf: hubs.fanOf,
     pinsUnder: specks.pinsUnder,
-    nameOf: (figure: Figure) => (options.hasNames ? nameOf(figure) : null),
+    nameOf: (figure: Figure) => (captions && showsNames ? captions.nameOf(figure) : null),
 
     /** Catches up with the index and takes a new focus. Only the ground round those is redone. */
     revise(outcropOn: (unfocused: UnfocusedPlan) => FocusedOutcrop | undefined): void {
@@ -72,26 +105,6 @@ export function createPlan(index: PinIndex, options: PlanOptions) {
         if (each) [each.clearing, ...groundOfFan(each.hub, each.fan)].forEach(revision.add);
       ground.focusOn(outcrop, revision);
       for (const stage of [fans, specks, captions]) stage?.revise(revision);
-    },
-
-    /** The groups that have a symbol or a speck in a box, or close enough to reach into it. */
-    groupsIn(middle: Point, { width, height }: Viewport): Group[] {
-      const [across, down] = [width / 2 + SYMBOL_REACH_DP, height / 2 + SYMBOL_REACH_DP];
-      const isInside = ({ x, y }: Point) =>
-        Math.abs(x - middle.x) <= across && Math.abs(y - middle.y) <= down;
-      const groups: Group[] = [];
-      function add(cell: Cell): void {
-        const fanned = (cell.isSymbol && fanOf(cell)?.figures) || NONE;
-        if (isInside(cell) || fanned.some(isInside))
-          groups.push({ cell, fanned, count: countOf(cell) });
-      }
-      const further = options.hasFans ? FAN_REACH_DP - SYMBOL_REACH_DP : 0;
-      for (const block of ground.blocksNear(middle, across + further, down + further))
-        block.symbols.forEach(add);
-      for (const block of ground.blocksNear(middle, across, down))
-        specks.specksIn(block).forEach(add);
-      if (ground.focused) add(ground.focused.hub);
-      return groups;
     },
   };
 }

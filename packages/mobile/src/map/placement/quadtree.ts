@@ -18,15 +18,6 @@ export interface Ranked extends Point {
   square: Square<this> | undefined;
 }
 
-export function columnOf(worldX: number): number {
-  return (worldX * WORLD_UNITS) | 0;
-}
-
-/** Adding 1 keeps the polar rows beyond the world's square positive. */
-export function rowOf(worldY: number): number {
-  return ((worldY + 1) * WORLD_UNITS) | 0;
-}
-
 export interface Square<Item extends Ranked> {
   /** Its side is 2^bits units. */
   readonly bits: number;
@@ -38,10 +29,8 @@ export interface Square<Item extends Ranked> {
   readonly y: number;
   readonly half: number;
   top: Item;
-  /** No item but the top has a priority above this. */
-  runnerUp: number;
   count: number;
-  /** Until it is split. A single unit never is. */
+  /** From the lowest up, until it is split. A single unit never is. */
   items: Item[] | undefined;
   parts: Square<Item>[];
   outer: Square<Item> | undefined;
@@ -49,7 +38,6 @@ export interface Square<Item extends Ranked> {
 
 function squareAround<Item extends Ranked>(
   top: Item,
-  runnerUp: number,
   differingBits: number,
   count: number,
 ): Square<Item> {
@@ -66,7 +54,6 @@ function squareAround<Item extends Ranked>(
     y,
     half: side / 2,
     top,
-    runnerUp,
     count,
     items: undefined,
     parts: [],
@@ -74,28 +61,30 @@ function squareAround<Item extends Ranked>(
   };
 }
 
-/** Keeps `items`, of which there must be some. */
-export function squareOf<Item extends Ranked>(items: Item[]): Square<Item> {
-  let top = items[0]!;
+/**
+ * Keeps `items`, which run from the lowest up, and of which there must be some. They are known to
+ * lie in one square of 2^mostBits.
+ */
+export function squareOf<Item extends Ranked>(items: Item[], mostBits = 31): Square<Item> {
+  const top = items[items.length - 1]!;
   const { column, row } = top;
+  const most = 1 << (mostBits - 1);
   let differingBits = 0;
-  let highest = -Infinity;
-  let runnerUp = -Infinity;
-  for (let index = items.length - 1; index >= 0; index--) {
+  for (let index = items.length - 2; index >= 0 && differingBits < most; index--) {
     const item = items[index]!;
     differingBits |= (item.column ^ column) | (item.row ^ row);
-    const { priority } = item;
-    if (priority < runnerUp) continue;
-    runnerUp = priority < highest ? priority : highest;
-    if (priority > highest) highest = (top = item).priority;
   }
-  const square = squareAround(top, runnerUp, differingBits, items.length);
+  const square = squareAround(top, differingBits, items.length);
   square.items = items;
-  top.square = square;
-  return square;
+  return (top.square = square);
 }
 
 export type Unit = Pick<Ranked, "column" | "row">;
+
+/** The smallest square that holds two units is of 2^bits. */
+export function bitsAround(a: Unit, b: Unit): number {
+  return 32 - Math.clz32((a.column ^ b.column) | (a.row ^ b.row));
+}
 
 /** Whether two units lie in one square of 2^bits. */
 export function share(a: Unit, b: Unit, bits: number): boolean {
@@ -111,13 +100,10 @@ function join<Item extends Ranked>(
 ): Square<Item> {
   if (!square) return added;
   const top = higher(square.top, added.top);
-  const beaten = top === square.top ? added.top : square.top;
-  const runnerUp = Math.max(square.runnerUp, added.runnerUp, beaten.priority);
   const count = square.count + added.count;
   if (!share(square, added, square.bits)) {
     const outer = squareAround(
       top,
-      runnerUp,
       (square.column ^ added.column) | (square.row ^ added.row),
       count,
     );
@@ -125,11 +111,12 @@ function join<Item extends Ranked>(
     return (square.outer = added.outer = outer);
   }
   square.top = top;
-  square.runnerUp = runnerUp;
   square.count = count;
-  if (!square.items) joinToQuarter(square, added);
+  const { items } = square;
+  if (!items) joinToQuarter(square, added);
   else {
-    square.items.push(...added.items!);
+    const { priority } = added.top;
+    items.splice(items.findLastIndex((item) => item.priority < priority) + 1, 0, added.top);
     added.top.square = square;
   }
   return square;
@@ -163,7 +150,7 @@ export function partsOf<Item extends Ranked>(square: Square<Item>): Square<Item>
     (groups[group] ??= []).push(item);
   }
   square.items = undefined;
-  groups.forEach((group) => joinToQuarter(square, squareOf(group!)));
+  groups.forEach((group) => joinToQuarter(square, squareOf(group!, finer)));
   return square.parts;
 }
 
@@ -188,7 +175,7 @@ export function remove<Item extends Ranked>(
       share(part, item, part.bits) ? (remove(part, item) ?? []) : part,
     );
   if (square.top === item)
-    square.top = (items ?? square.parts.map(({ top }) => top)).reduce(higher);
+    square.top = items?.at(-1) ?? square.parts.map(({ top }) => top).reduce(higher);
   return square;
 }
 
@@ -207,15 +194,42 @@ export function squareAt<Item extends Ranked>(
   return square && share(square, unit, bits) ? square : undefined;
 }
 
-/** A square cut into those of 2^bits that hold anything. */
-export function cutInto<Item extends Ranked>(square: Square<Item>, bits: number): Square<Item>[] {
-  const cut: Square<Item>[] = [];
-  function take(part: Square<Item>): void {
-    if (part.bits <= bits) cut.push(part);
-    else partsOf(part).forEach(take);
+/** With more items than this to each part wanted, it is quicker to split a square than to read it. */
+const MOST_READ_PER_PART = 4;
+
+/**
+ * Goes through a square's items. Those that share a square of 2^bits may come as one: the highest,
+ * with their number.
+ */
+export function forEachCrowd<Item extends Ranked>(
+  square: Square<Item>,
+  bits: number,
+  take: (top: Item, count: number) => void,
+): void {
+  const { items, count } = square;
+  if (square.bits <= bits) return take(square.top, count);
+  if (!items || count > MOST_READ_PER_PART << (2 * (square.bits - bits)))
+    return partsOf(square).forEach((part) => forEachCrowd(part, bits, take));
+  for (let index = count - 1; index >= 0; index--) {
+    const item = items[index]!;
+    item.square = square;
+    take(item, 1);
   }
-  take(square);
-  return cut;
+}
+
+/** Whether its items lie in so many squares of 2^bits. It is not split to find that out. */
+export function fillsAtLeast<Item extends Ranked>(
+  square: Square<Item>,
+  bits: number,
+  least: number,
+): boolean {
+  const filled = new Set<number>();
+  const last = (1 << (square.bits - bits)) - 1;
+  const fills = ({ column, row }: Unit) =>
+    filled.add(((column >>> bits) & last) + (last + 1) * ((row >>> bits) & last)).size >= least;
+  const search = (part: Square<Item>): boolean =>
+    part.bits <= bits ? fills(part) : (part.items?.some(fills) ?? part.parts.some(search));
+  return square.count >= least && square.bits > bits && search(square);
 }
 
 export function itemsIn<Item extends Ranked>(square: Square<Item>): readonly Item[] {
@@ -228,6 +242,13 @@ export function gapTo({ x, y, half }: Point & { readonly half: number }, point: 
   if (across > 0.5) across = 1 - across;
   const down = y > point.y ? y - point.y : point.y - y;
   return (across > down ? across : down) - half;
+}
+
+const FEW = 12;
+
+/** Whether it is quicker to read a square's items above a priority than to split it. */
+export function hasFewAbove(items: readonly Ranked[], priority: number): boolean {
+  return items.length <= FEW || items[items.length - 1 - FEW]!.priority <= priority;
 }
 
 /** Of the items near a point that `accepts` takes, the highest few, from the top down. */
@@ -250,11 +271,11 @@ export function highestNear<Item extends Ranked>(
 
   function search(square: Square<Item>): void {
     if (square.top.priority <= lowest || gapTo(square, point) > radius) return;
-    if (square.bits > 0) return partsOf(square).forEach(search);
-    const items = square.items!;
-    for (let index = items.length - 1; index >= 0; index--) {
-      if (items[index]!.priority > lowest) consider(items[index]!);
-    }
+    const { items } = square;
+    if (!items || (square.bits > 0 && !hasFewAbove(items, lowest)))
+      return partsOf(square).forEach(search);
+    for (let index = items.length - 1; index >= 0 && items[index]!.priority > lowest; index--)
+      consider(items[index]!);
   }
 
   if (root) search(root);

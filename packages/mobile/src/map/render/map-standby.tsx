@@ -31,6 +31,7 @@ function warmUpPictureOf(atlas: SpriteAtlas): SkPicture {
     scene: {
       camera,
       size: ONE_DP,
+      viewport: ONE_DP,
       isZoomingOut: false,
       pixelsPerDp: atlas.screenPixelsPerDp,
       specks: sprites,

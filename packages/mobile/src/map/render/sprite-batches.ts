@@ -26,8 +26,9 @@ const STRIDE = 9;
 
 /** Where a sprite's origin goes. */
 export interface SpriteSpot extends Point {
-  readonly anchor: Point;
-  readonly fromZoom: number;
+  /** The point of the ground that it keeps its distance from. Absent: its own. */
+  readonly anchor?: Point;
+  readonly fromZoom?: number;
 }
 
 export function createBatcher(atlas: Pick<SpriteAtlas, "pixelsPerDp" | "imageOf">) {
@@ -42,7 +43,7 @@ export function createBatcher(atlas: Pick<SpriteAtlas, "pixelsPerDp" | "imageOf"
       if (index === undefined) batch.rects.set(rect, (index = batch.rects.size));
       const cos = radians ? Math.cos(radians) * scale : scale;
       const sin = radians ? Math.sin(radians) * scale : 0;
-      const { x, y } = spot.anchor;
+      const { x, y } = spot.anchor ?? spot;
       const right = spot.x - x - cos * originX + sin * originY;
       const down = spot.y - y - sin * originX - cos * originY;
       batch.rows.push(
@@ -53,7 +54,7 @@ export function createBatcher(atlas: Pick<SpriteAtlas, "pixelsPerDp" | "imageOf"
         down,
         cos,
         sin,
-        spot.fromZoom,
+        spot.fromZoom ?? 0,
         radians === undefined ? 1 : 0,
       );
     },

@@ -11,7 +11,13 @@ import {
   type SymbolLabel,
 } from "@outcrop/geology";
 import { eastOf, worldSizeDp, type Camera, type Point, type Viewport } from "../camera";
-import { DRAFT_RADIUS_DP, type MapContents, type Placement, type SymbolLayout } from "../placement";
+import {
+  DRAFT_RADIUS_DP,
+  type MapContents,
+  type Placement,
+  type Steps,
+  type SymbolLayout,
+} from "../placement";
 import type { SpriteAtlas } from "./sprite-atlas";
 import {
   createBatcher,
@@ -38,11 +44,18 @@ export interface Ring extends Point {
 export interface SymbolScene {
   readonly camera: Camera;
   readonly size: Viewport;
+  readonly viewport: Viewport;
   readonly isZoomingOut: boolean;
   readonly pixelsPerDp: number;
   readonly specks: readonly SpriteBatch[];
   readonly symbols: readonly SpriteBatch[];
   readonly ring?: Ring;
+}
+
+export interface SceneOptions {
+  readonly isZoomingOut?: boolean;
+  /** A scene with none is quicker to make, and is out of date at once. */
+  readonly hasMargin?: boolean;
 }
 
 const MARGIN_DP = 100;
@@ -60,7 +73,10 @@ function createSymbolBatcher(atlas: SpriteAtlas) {
   const { symbolScale } = atlas;
   const [under, over] = [createBatcher(atlas), createBatcher(atlas)];
 
-  function addLabel(label: SymbolLabel | undefined, { x, y, anchor, fromZoom }: SpriteSpot): void {
+  function addLabel(
+    label: SymbolLabel | undefined,
+    { x, y, anchor = { x, y }, fromZoom }: SpriteSpot,
+  ): void {
     if (!label) return;
     const spot = {
       x: x + label.xDp * symbolScale,
@@ -87,8 +103,7 @@ function createSymbolBatcher(atlas: SpriteAtlas) {
     },
     addLeader(from: Point, to: Point, shortByDp = 0): void {
       const lengthDp = Math.hypot(to.x - from.x, to.y - from.y) / symbolScale - shortByDp;
-      const spot = { ...from, anchor: from, fromZoom: 0 };
-      under.add(atlas.leader(lengthDp), spot, Math.atan2(to.x - from.x, from.y - to.y));
+      under.add(atlas.leader(lengthDp), from, Math.atan2(to.x - from.x, from.y - to.y));
     },
     finish: () => [...under.finish(), ...over.finish()],
   };
@@ -97,7 +112,7 @@ function createSymbolBatcher(atlas: SpriteAtlas) {
 /** One symbol about the origin, for the draft. */
 export function spritesOfSymbol(atlas: SpriteAtlas, symbol: SymbolGeometry, color: string) {
   const batcher = createSymbolBatcher(atlas);
-  batcher.addSymbol(symbol, color, { ...ORIGIN, anchor: ORIGIN, fromZoom: 0 });
+  batcher.addSymbol(symbol, color, ORIGIN);
   return batcher.finish();
 }
 
@@ -118,21 +133,22 @@ function ringOf({ symbols, draft, symbolScale }: Placement, recordId?: string): 
   };
 }
 
-export function sceneOf(
+export function* sceneOf(
   layout: SymbolLayout,
   contents: SceneContents,
   camera: Camera,
-  isZoomingOut: boolean,
-): SymbolScene {
+  { isZoomingOut = false, hasMargin = true }: SceneOptions = {},
+): Steps<SymbolScene> {
   const { atlas, formations, viewport } = contents;
-  const size = { width: viewport.width + 2 * MARGIN_DP, height: viewport.height + 2 * MARGIN_DP };
-  const placement = layout.place(contents, camera, size, isZoomingOut);
+  const marginDp = hasMargin ? MARGIN_DP : 0;
+  const size = { width: viewport.width + 2 * marginDp, height: viewport.height + 2 * marginDp };
+  const placement = yield* layout.placeInSteps(contents, camera, size, isZoomingOut);
   const [specks, symbols] = [createBatcher(atlas), createSymbolBatcher(atlas)];
 
-  placement.specks.forEach((speck) => {
-    const spot = { x: speck.x, y: speck.y, anchor: speck, fromZoom: 0 };
-    specks.add(atlas.speck(symbolColorOf(speck.record, formations)), spot, 0);
-  });
+  placement.specks.forEach((speck) =>
+    specks.add(atlas.speck(symbolColorOf(speck.record, formations)), speck, 0),
+  );
+  yield;
   placement.symbols.forEach((symbol) => {
     const { x, y, leaderFrom, fromZoom } = symbol;
     if (leaderFrom) symbols.addLeader(leaderFrom, symbol);
@@ -147,6 +163,7 @@ export function sceneOf(
   return {
     camera,
     size,
+    viewport,
     isZoomingOut,
     pixelsPerDp: atlas.screenPixelsPerDp,
     specks: specks.finish(),
@@ -178,13 +195,10 @@ export function zoomsOutFrom(scene: SymbolScene, camera: Camera, isZooming: bool
   return isZooming && (scene.isZoomingOut || camera.zoom < scene.camera.zoom - UNNOTICED_LEVELS);
 }
 
-/** Never true of the camera that a scene was made for, or new scenes would have no end. */
+/** Never true of the camera that a scene with a margin was made for, or new scenes would have no end. */
 export function isOutOfDate(scene: SymbolScene, camera: Camera, isZooming: boolean): boolean {
   "worklet";
-  const viewport = {
-    width: scene.size.width - 2 * MARGIN_DP,
-    height: scene.size.height - 2 * MARGIN_DP,
-  };
+  const { viewport } = scene;
   const levelsIn = camera.zoom - scene.camera.zoom;
   if (zoomsOutFrom(scene, camera, isZooming) !== scene.isZoomingOut) return true;
   if (isZooming ? levelsIn > MOST_LEVELS_IN : Math.abs(levelsIn) > 0) return true;

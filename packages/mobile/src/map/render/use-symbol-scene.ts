@@ -9,23 +9,14 @@ import {
   type Measurement,
   type OutcropRecord,
 } from "@outcrop/geology";
-import type { SkImage } from "@shopify/react-native-skia";
-import { useLayoutEffect, useMemo, useState } from "react";
-import { useAnimatedReaction, useSharedValue, type SharedValue } from "react-native-reanimated";
-import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
+import { useEffect, useLayoutEffect, useMemo, useState } from "react";
+import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 import type { Viewport } from "../camera";
 import type { MapCamera } from "../camera/use-live-camera";
-import { createSymbolLayout, type MapContents } from "../placement";
-import type { SpriteAtlas } from "./sprite-atlas";
-import type { SpriteBatch } from "./sprite-batches";
-import {
-  isOutOfDate,
-  sceneOf,
-  spritesOfSymbol,
-  zoomsOutFrom,
-  type SceneContents,
-  type SymbolScene,
-} from "./symbol-scene";
+import type { MapContents } from "../placement";
+import { createSceneMaker, type Draft } from "./scene-maker";
+import { isOutOfDate, spritesOfSymbol, type SymbolScene } from "./symbol-scene";
 import { useSpriteAtlas } from "./use-sprite-atlas";
 
 export interface MapSymbols extends Omit<MapContents, "focus"> {
@@ -41,57 +32,6 @@ export interface MapSymbols extends Omit<MapContents, "focus"> {
   readonly justSaved?: OutcropRecord;
 }
 
-type Draft = readonly SpriteBatch[] | undefined;
-
-/** Queued behind whatever replaced them, so the UI thread never draws an image that is gone. */
-function disposeOf(images: readonly SkImage[]): void {
-  if (images.length === 0) return;
-  scheduleOnUI(() => {
-    "worklet";
-    images.forEach((image) => image.dispose());
-  });
-}
-
-/** The JS thread's side: it makes scenes, and hands them to the UI thread. */
-function createSceneMaker(
-  { live, restingZoom }: MapCamera,
-  sharedScene: SharedValue<SymbolScene | undefined>,
-  sharedDraft: SharedValue<Draft>,
-) {
-  const layout = createSymbolLayout();
-  let contents: SceneContents | undefined;
-  let scene: SymbolScene | undefined;
-  let draft: Draft;
-
-  function freeImages(atlas: SpriteAtlas): void {
-    const batches = [scene?.specks, scene?.symbols, draft].flatMap((each) => each ?? []);
-    disposeOf(atlas.takeUnused(batches.map(({ image }) => image)));
-  }
-
-  function refresh(): void {
-    if (!contents) return;
-    const camera = live.get();
-    const isZoomingOut = !!scene && zoomsOutFrom(scene, camera, camera.zoom !== restingZoom.get());
-    contents.atlas.clearIfFull();
-    scene = sceneOf(layout, contents, camera, isZoomingOut);
-    sharedScene.set(scene);
-    freeImages(contents.atlas);
-  }
-
-  return {
-    refresh,
-    recordsAt: layout.recordsAt,
-    show(next: SceneContents): void {
-      contents = next;
-      refresh();
-    },
-    showDraft(next: Draft, atlas: SpriteAtlas): void {
-      sharedDraft.set((draft = next));
-      freeImages(atlas);
-    },
-  };
-}
-
 /** Keeps the UI thread supplied with a scene for wherever the camera is. No gesture renders React. */
 export function useSymbolScene(symbols: MapSymbols, camera: MapCamera, viewport: Viewport) {
   const { records, types, symbolSize, showsNames, highlighted, justSaved } = symbols;
@@ -103,6 +43,8 @@ export function useSymbolScene(symbols: MapSymbols, camera: MapCamera, viewport:
   const scene = useSharedValue<SymbolScene | undefined>(undefined);
   const draft = useSharedValue<Draft>(undefined);
   const [maker] = useState(() => createSceneMaker(camera, scene, draft));
+
+  useEffect(() => maker.stop, [maker]);
 
   const { width, height } = viewport;
   const { lat, lon } = highlighted?.plotted ?? justSaved ?? {};

@@ -1,7 +1,7 @@
 import { SYMBOL_SCALES } from "@outcrop/geology";
 import { AlphaType, ColorType, Skia } from "@shopify/react-native-skia";
 import { readFileSync } from "node:fs";
-import { createSymbolLayout } from "../../placement";
+import { createSymbolLayout, runSteps } from "../../placement";
 import { drawMap } from "../../render/draw-map";
 import { createMapPaints } from "../../render/paints";
 import { createSpriteAtlas } from "../../render/sprite-atlas";
@@ -52,7 +52,11 @@ export function mapOf(
   let scene;
   return (camera, { isZooming = false, tiles = [] } = {}) => {
     if (!scene || isOutOfDate(scene, camera, isZooming))
-      scene = sceneOf(layout, contents, camera, !!scene && zoomsOutFrom(scene, camera, isZooming));
+      scene = runSteps(
+        sceneOf(layout, contents, camera, {
+          isZoomingOut: !!scene && zoomsOutFrom(scene, camera, isZooming),
+        }),
+      );
     const size = { width: width * DENSITY, height: height * DENSITY };
     const surface = Skia.Surface.Make(size.width, size.height);
     const canvas = surface.getCanvas();

@@ -1,0 +1,88 @@
+/* The JS thread's side of the map: it makes scenes, and hands them to the UI thread. */
+import type { SkImage } from "@shopify/react-native-skia";
+import { Platform } from "react-native";
+import type { SharedValue } from "react-native-reanimated";
+import { scheduleOnUI } from "react-native-worklets";
+import type { MapCamera } from "../camera/use-live-camera";
+import { createSymbolLayout, runSteps, type Steps } from "../placement";
+import type { SpriteAtlas } from "./sprite-atlas";
+import type { SpriteBatch } from "./sprite-batches";
+import { sceneOf, zoomsOutFrom, type SceneContents, type SymbolScene } from "./symbol-scene";
+
+export type Draft = readonly SpriteBatch[] | undefined;
+
+/**
+ * A scene for a moved camera is worked on for this long in each frame. In a browser the gesture is
+ * drawn on the same thread; on a tablet only taps wait for it.
+ */
+const SLICE_MS = Platform.OS === "web" ? 5 : 50;
+
+/** Queued behind whatever replaced them, so the UI thread never draws an image that is gone. */
+function disposeOf(images: readonly SkImage[]): void {
+  if (images.length === 0) return;
+  scheduleOnUI(() => {
+    "worklet";
+    images.forEach((image) => image.dispose());
+  });
+}
+
+export function createSceneMaker(
+  { live, restingZoom }: Pick<MapCamera, "live" | "restingZoom">,
+  sharedScene: SharedValue<SymbolScene | undefined>,
+  sharedDraft: SharedValue<Draft>,
+) {
+  const layout = createSymbolLayout();
+  let shown: { readonly contents: SceneContents; readonly scene: SymbolScene } | undefined;
+  let draft: Draft;
+  let nextSlice: number | undefined;
+
+  function freeImages(atlas: SpriteAtlas): void {
+    const batches = [shown?.scene.specks, shown?.scene.symbols, draft].flatMap(
+      (each) => each ?? [],
+    );
+    disposeOf(atlas.takeUnused(batches.map(({ image }) => image)));
+  }
+
+  function* replaceScene(contents: SceneContents): Steps<void> {
+    const camera = live.get();
+    const isZooming = camera.zoom !== restingZoom.get();
+    contents.atlas.clearIfFull();
+    const scene = yield* sceneOf(layout, contents, camera, {
+      isZoomingOut: !!shown && zoomsOutFrom(shown.scene, camera, isZooming),
+      hasMargin: !!shown,
+    });
+    shown = { contents, scene };
+    sharedScene.set(scene);
+    freeImages(contents.atlas);
+  }
+
+  function runInSlices(steps: Steps<void>): void {
+    const deadline = performance.now() + SLICE_MS;
+    do if (steps.next().done) return;
+    while (performance.now() < deadline);
+    nextSlice = requestAnimationFrame(() => runInSlices(steps));
+  }
+
+  function stop(): void {
+    if (nextSlice !== undefined) cancelAnimationFrame(nextSlice);
+  }
+
+  return {
+    stop,
+    recordsAt: layout.recordsAt,
+    /** For wherever the camera is now. */
+    refresh(): void {
+      stop();
+      if (shown) runInSlices(replaceScene(shown.contents));
+    },
+    /** At once, so that the map never lags behind the list. */
+    show(contents: SceneContents): void {
+      stop();
+      runSteps(replaceScene(contents));
+    },
+    showDraft(next: Draft, atlas: SpriteAtlas): void {
+      sharedDraft.set((draft = next));
+      freeImages(atlas);
+    },
+  };
+}
