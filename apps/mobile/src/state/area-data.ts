@@ -1,10 +1,8 @@
 import {
-  countVariants,
   filterRecords,
   filterWithin,
   indexRecords,
   isFiltering,
-  legendIdsOf,
   nameKey,
   NO_FILTER,
   NO_FORMATION,
@@ -18,10 +16,10 @@ import {
   type RecordFilter,
   type RecordIndex,
   type Stations,
-  type SymbolVariants,
   type Timeline,
 } from "@outcrop/geology";
 import { gridCellOf } from "@outcrop/geology/nearby";
+import { legendTallyOf, type LegendTally } from "./legend-tally";
 
 /** Past this many changes at once, starting afresh is quicker than making them one by one. */
 const MOST_SINGLE_CHANGES = 100;
@@ -38,10 +36,9 @@ export interface AreaData {
   /** By `gridCellOf`. */
   readonly recordsByCell: RecordIndex<number>;
   readonly filter: RecordFilter;
-  /** The records that pass the filter, how many of them each formation has, and their symbols. */
+  /** The records that pass the filter. */
   readonly shown: Timeline;
-  readonly shownCounts: ReadonlyMap<string, number>;
-  readonly shownVariants: SymbolVariants;
+  readonly legend: LegendTally;
   /** The last record entered on this device, which the next one starts from. */
   readonly lastEntered?: OutcropRecord;
   /** What the last import brought, for the map to show. */
@@ -55,19 +52,13 @@ export function recordById(
   return id === undefined ? undefined : recordsById.get(id)[0];
 }
 
-function addToCounts(counts: Map<string, number>, record: OutcropRecord, step: 1 | -1): void {
-  for (const id of legendIdsOf(record)) counts.set(id, (counts.get(id) ?? 0) + step);
-}
-
 function laterEntered(last: OutcropRecord | undefined, record: OutcropRecord | undefined) {
   return record && !record.origin && record.createdAt >= (last?.createdAt ?? "") ? record : last;
 }
 
 function narrowed(records: Timeline, filter: RecordFilter) {
   const shown = filterRecords(records, filter);
-  const shownCounts = new Map<string, number>();
-  for (const record of shown) addToCounts(shownCounts, record, 1);
-  return { filter, shown, shownCounts, shownVariants: countVariants(shown) };
+  return { filter, shown, legend: legendTallyOf(shown) };
 }
 
 function indexedFormations(formations: readonly Formation[]) {
@@ -116,11 +107,8 @@ function withRecordChange(
 ): AreaData {
   const records = timelineReplacing(data.records, before, after);
   const ifShown = (record?: OutcropRecord) =>
-    record && passesFilter(record, data.filter) ? [record] : [];
+    record && passesFilter(record, data.filter) ? record : undefined;
   const [leaving, arriving] = [ifShown(before), ifShown(after)];
-  const shownCounts = new Map(data.shownCounts);
-  for (const record of leaving) addToCounts(shownCounts, record, -1);
-  for (const record of arriving) addToCounts(shownCounts, record, 1);
 
   return {
     ...data,
@@ -129,11 +117,8 @@ function withRecordChange(
     recordsById: data.recordsById.replacing(before, after),
     recordsByName: data.recordsByName.replacing(before, after),
     recordsByCell: data.recordsByCell.replacing(before, after),
-    shown: isFiltering(data.filter)
-      ? timelineReplacing(data.shown, leaving[0], arriving[0])
-      : records,
-    shownCounts,
-    shownVariants: countVariants(arriving, 1, countVariants(leaving, -1, data.shownVariants)),
+    shown: isFiltering(data.filter) ? timelineReplacing(data.shown, leaving, arriving) : records,
+    legend: data.legend.replacing(leaving, arriving),
     lastEntered:
       before && before === data.lastEntered && laterEntered(before, after) !== after
         ? records.reduce(laterEntered, undefined)

@@ -31,6 +31,17 @@ export function lineageOf({ z, x, y }: Tile): Tile[] {
   return Array.from({ length: z + 1 }, (_, up) => ({ z: z - up, x: x >> up, y: y >> up }));
 }
 
+/** What `find` gives for the first of a tile's lineage for which it gives anything. */
+export function firstInLineage<Found>(
+  { z, x, y }: Tile,
+  find: (tile: Tile) => Found | undefined,
+): Found | undefined {
+  let found: Found | undefined;
+  for (let up = 0; up <= z && found === undefined; up++)
+    found = find({ z: z - up, x: x >> up, y: y >> up });
+  return found;
+}
+
 export function childrenOf({ z, x, y }: Tile): Tile[] {
   return [0, 1, 2, 3].map((quarter) => ({
     z: z + 1,

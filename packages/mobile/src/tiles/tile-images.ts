@@ -1,5 +1,5 @@
 import type { CachedTile } from "./base-map";
-import { childrenOf, FINER_ZOOMS, keyOf, lineageOf, type Tile } from "./tile-grid";
+import { childrenOf, FINER_ZOOMS, firstInLineage, keyOf, type Tile } from "./tile-grid";
 
 /** Decoded tiles kept beyond those on screen. */
 const SPARE_IMAGES = 48;
@@ -32,8 +32,7 @@ export function createTileImages<Image>({ decode, dispose, onTiles }: TileImageO
   }
 
   function standInsFor(tile: Tile): LoadedTile<Image>[] {
-    const coarser = lineageOf(tile).flatMap((each) => get(each) ?? []);
-    return [...coarser.slice(0, 1), ...finerThan(tile, FINER_ZOOMS)];
+    return finerThan(tile, FINER_ZOOMS).concat(firstInLineage(tile, get) ?? []);
   }
 
   function redraw(): void {

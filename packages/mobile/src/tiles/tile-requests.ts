@@ -1,5 +1,5 @@
 import { BlankTileError, NoSuchTileError } from "./base-map";
-import { keyOf, lineageOf, type Tile } from "./tile-grid";
+import { firstInLineage, keyOf, lineageOf, type Tile } from "./tile-grid";
 
 const MOST_AT_ONCE = 4;
 const FIRST_RETRY_MS = 2000;
@@ -37,7 +37,7 @@ export function createTileRequests({ load, onAnswer, onTrouble }: TileRequestOpt
 
   /** The tile, or else the nearest coarser one, that the source is not known to lack. */
   function standInFor(tile: Tile): Tile | undefined {
-    return lineageOf(tile).find((each) => !missing.has(keyOf(each)));
+    return firstInLineage(tile, (each) => (missing.has(keyOf(each)) ? undefined : each));
   }
 
   function probesAt(middle: Tile): Tile[] {

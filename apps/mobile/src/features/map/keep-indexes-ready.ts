@@ -1,7 +1,7 @@
 import type { StoreApi } from "zustand/vanilla";
 import type { AreaData } from "../../state/area-data";
 
-const INDEXES = ["stations", "recordsByName", "recordsById", "recordsByCell"] as const;
+const INDEXES = ["stations", "recordsByName", "recordsById", "recordsByCell", "legend"] as const;
 const PAUSE_MS = 400;
 
 /**

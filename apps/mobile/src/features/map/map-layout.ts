@@ -3,7 +3,7 @@ import type { EdgeInsets } from "react-native-safe-area-context";
 import type { Panel } from "./map-state";
 
 const SPLIT_FROM_DP = 940;
-const LIST_WIDTH_DP = 360;
+export const LIST_WIDTH_DP = 360;
 /** A panel grows from its least width to its greatest only while the map keeps `mapDp`. */
 const WIDE_PANELS: { readonly [Each in Panel]?: Record<"leastDp" | "mostDp" | "mapDp", number> } = {
   form: { leastDp: 520, mostDp: 600, mapDp: 480 },
@@ -73,7 +73,11 @@ export function mapLayoutOf(window: Viewport, insets: EdgeInsets, open: Panel = 
     right: (sideDp || insets.right) + MARGIN_DP,
     bottom: Math.max(insets.bottom, bottomDp + MARGIN_DP / 4),
   };
-  const hasRoomForToolbar = width - controls.left - controls.right >= TOOLBAR_FROM_DP;
+  // The form only hides the toolbar, so that Save does not have to build it again.
+  const hasRoomForToolbar =
+    open === "form"
+      ? mapLayoutOf(window, insets).hasRoomForToolbar
+      : width - controls.left - controls.right >= TOOLBAR_FROM_DP;
   const isTall = height - controls.top - controls.bottom >= TALL_FROM_DP;
   return {
     isSplit,

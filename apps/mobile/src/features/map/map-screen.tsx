@@ -1,6 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
+import { MAP_DRAWN_FRAMES, useAfterFrames } from "../../lib/use-after-frames";
 import { useOpenArea } from "../../state/open-area-context";
 import { currentRecordTypes, useRecordTypes } from "../../state/record-types";
 import { newId, positions } from "../../state/services";
@@ -39,14 +40,26 @@ function MapAndPanels() {
   const isPage = layout.panel.place === "page";
   const isCovered = isPage && panel !== "list" && !isPlacing;
   const controller = useCameraController(layout.viewport, useIsFocused() && !isCovered);
+  // The symbols come first, unless the map has yet to be framed between its controls.
+  const isWhole = useAfterFrames(useOpenArea().savedView ? MAP_DRAWN_FRAMES : 0);
   useEffect(() => setSplit(layout.isSplit), [setSplit, layout.isSplit]);
   useWhileMapping();
   useBackGuard();
 
   return (
     <View className="flex-1 overflow-hidden bg-map-ground">
-      <MapView layout={layout} controller={controller} isCovered={isCovered} />
-      <MapPanel layout={layout} view={controller.resting} isShown={!isPage || isCovered} />
+      <MapView
+        layout={layout}
+        controller={controller}
+        isCovered={isCovered}
+        hasControls={isWhole}
+      />
+      <MapPanel
+        layout={layout}
+        view={controller.resting}
+        isShown={!isPage || isCovered}
+        isFilled={isWhole}
+      />
       <BottomSheets layout={layout} />
       <OpenCorrection />
       <DiscardDialog />

@@ -5,15 +5,12 @@ import { Icon } from "@outcrop/ui/icon";
 import { Text } from "@outcrop/ui/text";
 import { TextInput, View } from "react-native";
 import { PanelHeader } from "../../components/panel-header";
-import { useAfterFrames } from "../../lib/use-after-frames";
+import { MAP_DRAWN_FRAMES, useAfterFrames } from "../../lib/use-after-frames";
 import { useAreaData } from "../../state/open-area-context";
 import type { ScrollMemory } from "./list-rows";
 import { RecordRows } from "./record-rows";
 import { toggled } from "./toggled";
 import type { Search } from "./use-search";
-
-/** The rows come a moment after the rest, so that the map shows its symbols first. */
-const MAP_FIRST_FRAMES = 3;
 
 interface SearchProps {
   readonly query: string;
@@ -85,6 +82,7 @@ interface RecordListProps extends SearchProps, TickingProps {
   readonly search: Search;
   readonly scrollMemory: ScrollMemory;
   readonly selected?: OutcropRecord;
+  readonly justSavedId?: string;
   readonly onOpen: (record: OutcropRecord) => void;
   /** For the list as a sheet. */
   readonly onClose?: () => void;
@@ -94,7 +92,7 @@ export function RecordList(props: RecordListProps) {
   const { query, onQueryChange, search, tickedIds, onTickedChange, selected, onOpen, onClose } =
     props;
   const isAreaEmpty = useAreaData("records").length === 0;
-  const areRowsDue = useAfterFrames(MAP_FIRST_FRAMES);
+  const areRowsDue = useAfterFrames(MAP_DRAWN_FRAMES);
   const { found } = search;
 
   return (
@@ -122,6 +120,7 @@ export function RecordList(props: RecordListProps) {
           isListed={search.matches}
           scrollMemory={props.scrollMemory}
           selected={selected}
+          justSavedId={props.justSavedId}
           tickedIds={tickedIds}
           onPress={tickedIds ? ({ id }) => onTickedChange(toggled(tickedIds, id)) : onOpen}
         />

@@ -1,4 +1,4 @@
-import { LegendList } from "@legendapp/list/react-native";
+import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import {
   countOf,
   dayOf,
@@ -14,7 +14,7 @@ import { Icon } from "@outcrop/ui/icon";
 import { SectionTitle } from "@outcrop/ui/rows";
 import { Text } from "@outcrop/ui/text";
 import { useIsFocused } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { useAreaData } from "../../state/open-area-context";
 import { listRowsOf, looksSame, startIndexOf, type ListRow, type ScrollMemory } from "./list-rows";
@@ -60,12 +60,15 @@ interface RecordRowsProps {
   readonly isListed?: (record: OutcropRecord) => boolean;
   readonly scrollMemory?: ScrollMemory;
   readonly selected?: OutcropRecord;
+  /** Each new one takes the list back to its top. */
+  readonly justSavedId?: string;
   /** With these, each row is a tick box. */
   readonly tickedIds?: ReadonlySet<string>;
   readonly onPress: (record: OutcropRecord) => void;
 }
 
-function Rows({ records, isListed, scrollMemory, selected, tickedIds, onPress }: RecordRowsProps) {
+function Rows(props: RecordRowsProps) {
+  const { records, isListed, scrollMemory, selected, justSavedId, tickedIds, onPress } = props;
   const stations = useAreaData("stations");
   const filter = useAreaData("filter");
   const today = useToday();
@@ -81,9 +84,16 @@ function Rows({ records, isListed, scrollMemory, selected, tickedIds, onPress }:
     return startIndexOf(Math.min(left?.topIndex ?? 0, records.length - 1), selectedIndex);
   });
   const [count, setCount] = useState(startIndex + PAGE);
+  const list = useRef<LegendListRef>(null);
+  const [firstSavedId] = useState(justSavedId);
+  useEffect(() => {
+    if (justSavedId && justSavedId !== firstSavedId)
+      void list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [justSavedId, firstSavedId]);
 
   return (
     <LegendList
+      ref={list}
       data={listRowsOf(records, stationOf, isIn, (_, index) => index === count)}
       extraData={[tickedIds ?? selected, today]}
       keyExtractor={({ record }) => record.id}

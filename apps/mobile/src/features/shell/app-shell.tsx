@@ -14,9 +14,19 @@ import { ScreenStack } from "./screen-stack";
 
 void SplashScreen.preventAutoHideAsync();
 
+/** The router would load this only once an area has been read, with the user waiting. */
+function loadMapScreen(): void {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- `import()` would split the bundle
+  require("../map/map-screen");
+}
+
 function Standby() {
   return (
-    <MapStandby canvasSize={useMapLayout().canvasSize} symbolSize={useSettings().symbolSize} />
+    <MapStandby
+      canvasSize={useMapLayout().canvasSize}
+      symbolSize={useSettings().symbolSize}
+      onWarmUp={loadMapScreen}
+    />
   );
 }
 

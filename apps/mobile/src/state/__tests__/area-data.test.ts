@@ -33,10 +33,10 @@ test("after any saves, edits and deletes under a filter, the list, legend and st
       const times = data.records.map(({ observedAt }) => observedAt ?? "");
       expect(times).toEqual(all.map(({ observedAt }) => observedAt ?? "").sort());
       expect(new Set(data.shown)).toEqual(new Set(shown));
-      expect(data.shownCounts.get("b") ?? 0).toBe(
+      expect(data.legend.get().counts.get("b") ?? 0).toBe(
         shown.filter((record) => names(record, "b")).length,
       );
-      expect(symbolKeyOf(data.shownVariants, BUILT_IN_TYPES)).toHaveLength(
+      expect(symbolKeyOf(data.legend.get().variants, BUILT_IN_TYPES)).toHaveLength(
         new Set(shown.map(({ typeId }) => typeId)).size,
       );
       expect(new Set(stationAt(data.stations, { lat: 0, lon: 1 }))).toEqual(

@@ -52,10 +52,12 @@ interface MapStandbyProps {
   readonly symbolSize: SymbolSize;
   /** The `canvasSize` that a map would have now. */
   readonly canvasSize: Viewport;
+  /** For whatever else is best done before the first map. */
+  readonly onWarmUp: () => void;
 }
 
 /** Lies under the screens from launch, so that no map waits for the GPU to compile its shaders. */
-export function MapStandby({ symbolSize, canvasSize }: MapStandbyProps) {
+export function MapStandby({ symbolSize, canvasSize, onWarmUp }: MapStandbyProps) {
   const atlas = useSpriteAtlas(symbolSize);
   const picture = useSharedPicture();
   const [hasBegun, setHasBegun] = useState(false);
@@ -64,8 +66,9 @@ export function MapStandby({ symbolSize, canvasSize }: MapStandbyProps) {
     const timer = setTimeout(() => {
       picture.set(warmUpPictureOf(atlas));
       setHasBegun(true);
+      onWarmUp();
     }, WARM_UP_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [picture, atlas]);
+  }, [picture, atlas, onWarmUp]);
   return <StandbySurface picture={hasBegun ? picture : undefined} {...canvasSize} />;
 }

@@ -29,6 +29,8 @@ export interface Sprite {
   /** The drawing's origin, in pixels from the sprite's top left corner. */
   readonly originX: number;
   readonly originY: number;
+  /** In pixels. */
+  readonly diagonal: number;
 }
 
 /** Small, since a page goes to the GPU again whenever a sprite is added to it. */
@@ -89,7 +91,7 @@ export function createSpriteAtlas(
     canvas.restore();
     row.right += widthPx;
     page.image = undefined;
-    return { page, rect, originX, originY };
+    return { page, rect, originX, originY, diagonal: Math.hypot(widthPx, heightPx) };
   }
 
   function spriteOf<Key extends string | number>(

@@ -22,7 +22,9 @@ const COS = 5;
 const SIN = 6;
 const FROM_ZOOM = 7;
 const IS_TEXT = 8;
-const STRIDE = 9;
+/** No part of the sprite lies further than this from its corner. */
+const REACH = 9;
+const STRIDE = 10;
 
 /** Where a sprite's origin goes. */
 export interface SpriteSpot extends Point {
@@ -36,7 +38,11 @@ export function createBatcher(atlas: Pick<SpriteAtlas, "pixelsPerDp" | "imageOf"
   const byPage = new Map<AtlasPage, { rects: Map<SkRect, number>; rows: number[] }>();
   return {
     /** Text has no `radians`: it is upright, and falls on whole pixels. */
-    add({ page, rect, originX, originY }: Sprite, spot: SpriteSpot, radians?: number): void {
+    add(
+      { page, rect, originX, originY, diagonal }: Sprite,
+      spot: SpriteSpot,
+      radians?: number,
+    ): void {
       let batch = byPage.get(page);
       if (!batch) byPage.set(page, (batch = { rects: new Map(), rows: [] }));
       let index = batch.rects.get(rect);
@@ -56,6 +62,7 @@ export function createBatcher(atlas: Pick<SpriteAtlas, "pixelsPerDp" | "imageOf"
         sin,
         spot.fromZoom ?? 0,
         radians === undefined ? 1 : 0,
+        diagonal * scale,
       );
     },
 
@@ -73,7 +80,7 @@ export interface Projection extends Point {
   readonly ratio: number;
   readonly zoom: number;
   readonly pixelsPerDp: number;
-  /** A sprite whose corner falls outside this is left out. */
+  /** A sprite that cannot reach into this is left out. */
   readonly within: Rect;
 }
 
@@ -89,9 +96,10 @@ export function projectSprites(
   const lowest = topmost + within.height;
   for (let at = 0; at < rows.length; at += STRIDE) {
     let left = rows[at + ANCHOR_X]! * ratio + x + rows[at + OFFSET_X]!;
-    if (left < leftmost || left > rightmost) continue;
+    const reach = rows[at + REACH]!;
+    if (left + reach < leftmost || left - reach > rightmost) continue;
     let top = rows[at + ANCHOR_Y]! * ratio + y + rows[at + OFFSET_Y]!;
-    if (top < topmost || top > lowest || rows[at + FROM_ZOOM]! > zoom) continue;
+    if (top + reach < topmost || top - reach > lowest || rows[at + FROM_ZOOM]! > zoom) continue;
     if (rows[at + IS_TEXT]) {
       left = onWholePixel(left, pixelsPerDp);
       top = onWholePixel(top, pixelsPerDp);

@@ -64,8 +64,6 @@ const LEAST_MARGIN_DP = 10;
 /** Two fingers that only mean to pan still zoom a little, and the outlines have that to spare. */
 const UNNOTICED_LEVELS = 0.02;
 const MOST_LEVELS_IN = 0.75;
-/** The longest sprite is a leader. */
-const LONGEST_SPRITE_DP = 260;
 const ORIGIN = { x: 0, y: 0 };
 
 /** Collects whole symbols. Leaders and slip lines go beneath the rest. */
@@ -178,14 +176,13 @@ export function projectionOf(scene: SymbolScene, camera: Camera, viewport: Viewp
   const { width, height } = viewport;
   const worldDp = worldSizeDp(camera.zoom);
   const ratio = worldDp / worldSizeDp(scene.camera.zoom);
-  const reach = LONGEST_SPRITE_DP;
   return {
     x: eastOf(scene.camera.x, camera.x) * worldDp + (width - scene.size.width * ratio) / 2,
     y: (scene.camera.y - camera.y) * worldDp + (height - scene.size.height * ratio) / 2,
     ratio,
     zoom: camera.zoom,
     pixelsPerDp: scene.pixelsPerDp,
-    within: { x: -reach, y: -reach, width: width + 2 * reach, height: height + 2 * reach },
+    within: { x: 0, y: 0, width, height },
   };
 }
 

@@ -48,6 +48,7 @@ export function AreaRecords({ onClose }: { readonly onClose?: () => void }) {
         search={search}
         scrollMemory={scrollMemory}
         selected={useShownRecord("selectedId")}
+        justSavedId={useMapState("justSavedId")}
         onOpen={(record) => openDetail(record, "approach")}
         tickedIds={tickedIds}
         tickedCount={ticked?.length ?? 0}

@@ -38,7 +38,7 @@ const FormationRow = memo(function FormationRow({
 });
 
 function Formations({ tallestDp }: { readonly tallestDp: number }) {
-  const counts = useAreaData("shownCounts");
+  const { counts } = useAreaData("legend").get();
   const isFiltered = isFiltering(useAreaData("filter"));
   const countOn = (id: string) => counts.get(id) ?? 0;
   const listed = listedFormations(useAreaData("formations"), (id) => countOn(id) > 0);
@@ -63,7 +63,7 @@ function SymbolKey() {
   // Most saves bring no new variant, and then the key is not drawn again.
   const examples = useStore(
     useOpenArea().data,
-    useShallow(({ shownVariants }) => [...shownVariants.values()].map(({ example }) => example)),
+    useShallow(({ legend }) => [...legend.get().variants.values()].map(({ example }) => example)),
   );
   const rows = symbolKeyOf(countVariants(examples), useRecordTypes().types);
   return (

@@ -3,14 +3,16 @@ import { isInBounds, visibleBounds, type Camera } from "@outcrop/mobile/map";
 import { IconButton } from "@outcrop/ui/button";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
 import { PanelHeader } from "../../../components/panel-header";
 import { deletion } from "../../corrections/corrections";
 import { RecordDetail } from "../../record-detail/record-detail";
 import { RecordForm } from "../../record-form/record-form";
+import { useIsFormOpen } from "../../record-form/use-form";
 import { RecordRows } from "../../record-list/record-rows";
 import { StereonetPanel } from "../../stereonet/stereonet-panel";
-import type { MapLayout } from "../map-layout";
-import type { Crowd } from "../map-state";
+import { LIST_WIDTH_DP, type MapLayout } from "../map-layout";
+import { topPanelOf, type Crowd } from "../map-state";
 import {
   useMapSession,
   useMapState,
@@ -21,6 +23,7 @@ import {
 import { AreaRecords } from "./area-records";
 import { MapCover } from "./map-cover";
 
+const EDGE_DP = 1;
 const EDGES = { side: "border-l border-line", bottom: "border-t border-line", page: "" };
 
 function CrowdList({ ids }: Pick<Crowd, "ids">) {
@@ -84,16 +87,34 @@ function PanelContent({ layout, view }: PanelContentProps) {
     );
   }
   if (crowd) return <CrowdList ids={crowd.ids} />;
-  if (panel === "stereonet") return <AreaStereonet layout={layout} view={view} />;
-  return layout.isSplit ? <AreaRecords /> : null;
+  return panel === "stereonet" ? <AreaStereonet layout={layout} view={view} /> : null;
+}
+
+/** It waits unseen under the form, so that Save has one row to add and not the whole list. */
+function SideList() {
+  const isDue = useStore(useMapSession().store, (state) => topPanelOf(state, false) === "list");
+  const isHidden = useIsFormOpen();
+  const { top, right, bottom } = useSafeAreaInsets();
+  if (!isDue) return null;
+  return (
+    <View
+      aria-hidden={isHidden}
+      pointerEvents={isHidden ? "none" : "auto"}
+      className={isHidden ? "absolute opacity-0 web:invisible" : "absolute"}
+      style={{ top, right, bottom, width: LIST_WIDTH_DP - EDGE_DP }}
+    >
+      <AreaRecords />
+    </View>
+  );
 }
 
 /** One view is the side panel in landscape and the page in portrait, so turning remounts nothing. */
 export function MapPanel({
   isShown,
+  isFilled,
   layout,
   view,
-}: PanelContentProps & { readonly isShown: boolean }) {
+}: PanelContentProps & { readonly isShown: boolean; readonly isFilled: boolean }) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { place, width, height } = layout.panel;
   return (
@@ -112,7 +133,8 @@ export function MapPanel({
       }}
     >
       {place !== "page" && <MapCover className="absolute inset-0" />}
-      <PanelContent layout={layout} view={view} />
+      {isFilled && <PanelContent layout={layout} view={view} />}
+      {isFilled && layout.isSplit && <SideList />}
     </View>
   );
 }

@@ -75,9 +75,10 @@ interface MapViewProps {
   readonly controller: CameraController;
   /** A page lies over the whole map. */
   readonly isCovered: boolean;
+  readonly hasControls: boolean;
 }
 
-export function MapView({ layout, controller, isCovered }: MapViewProps) {
+export function MapView({ layout, controller, isCovered, hasControls }: MapViewProps) {
   const { area } = useOpenArea();
   const { tiles, credit, banner } = useAreaTiles(area.id, controller.camera, layout.viewport);
   const colors = {
@@ -94,13 +95,15 @@ export function MapView({ layout, controller, isCovered }: MapViewProps) {
         className={isCovered ? "hidden" : "absolute"}
         style={layout.controls}
       >
-        <MapControls
-          layout={layout}
-          controller={controller}
-          credit={credit}
-          banner={banner}
-          isCovered={isCovered}
-        />
+        {hasControls && (
+          <MapControls
+            layout={layout}
+            controller={controller}
+            credit={credit}
+            banner={banner}
+            isCovered={isCovered}
+          />
+        )}
       </View>
     </View>
   );

@@ -10,6 +10,7 @@ import {
   type SetStateAction,
 } from "react";
 import { Platform, View, type TextInput } from "react-native";
+import { useSteadyCallback } from "../../../lib/use-steady-callback";
 import { useSettings } from "../../../state/settings";
 import type { Draft } from "../draft";
 import { draftAttitude } from "../reading";
@@ -115,6 +116,17 @@ export function AngleInputs() {
     else save();
   }
 
+  // With these, a key press does not render the keypad again.
+  const onKey = useSteadyCallback((key: string) => {
+    if (cursor.isFirstKey) setCursor({ ...cursor, isFirstKey: false });
+    pressKey(cursor.angle, key, cursor.isFirstKey);
+  });
+  const onNext = useSteadyCallback(() => moveTo(angleAfter(cursor.angle) ?? first));
+  const onHorizontal = useSteadyCallback(() => {
+    setHorizontal(pair);
+    moveTo(pair === PLANE_ANGLES ? first : pair[1]);
+  });
+
   return (
     <View className="grow gap-1">
       <View className="flex-row flex-wrap gap-1">
@@ -132,15 +144,9 @@ export function AngleInputs() {
       </View>
       <Keypad
         horizontalSymbol={pair === PLANE_ANGLES ? HORIZONTAL_PLANE : HORIZONTAL_LINE}
-        onKey={(key) => {
-          if (cursor.isFirstKey) setCursor({ ...cursor, isFirstKey: false });
-          pressKey(cursor.angle, key, cursor.isFirstKey);
-        }}
-        onNext={() => moveTo(angleAfter(cursor.angle) ?? first)}
-        onHorizontal={() => {
-          setHorizontal(pair);
-          moveTo(pair === PLANE_ANGLES ? first : pair[1]);
-        }}
+        onKey={onKey}
+        onNext={onNext}
+        onHorizontal={onHorizontal}
       />
     </View>
   );
