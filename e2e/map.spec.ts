@@ -205,7 +205,7 @@ test("a tapped symbol is found in a list of thousands", async ({ user, page }) =
   await expect(user.row("Oldest")).toHaveAttribute("aria-current", "true");
 });
 
-test("after the launch, neither a save nor a pinch stops to compile a shader", async ({
+test("after the launch, no save, pinch or distant view stops to compile a shader", async ({
   user,
   page,
 }) => {
@@ -228,5 +228,8 @@ test("after the launch, neither a save nor a pinch stops to compile a shader", a
   const { x, y } = await user.findOnMap(RED);
   await user.pinch({ x: x - 30, y: y - 30 }, 3);
   expect((await user.findOnMap(RED)).x).toBeGreaterThan(x + 20);
+  await user.pinch({ x, y }, 1 / 3);
+  for (let level = 0; level < 4; level++) await user.press("Zoom out");
+  await user.findOnMap(RED);
   expect(await page.evaluate(() => window.shaderCount)).toBe(atLaunch);
 });

@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useState } from "react";
 
 /** A change has reached the map's canvas after this many frames. */
-export const MAP_DRAWN_FRAMES = 3;
+export const MAP_DRAWN_FRAMES = 4;
 
 /** False until this many frames have passed since the component mounted. */
 export function useAfterFrames(count: number): boolean {

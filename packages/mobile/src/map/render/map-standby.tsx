@@ -45,6 +45,8 @@ function warmUpPictureOf(atlas: SpriteAtlas): SkPicture {
     drawMap(canvas, frame, memory);
     // A recording that is moved or stretched needs another shader.
     drawMap(canvas, { ...frame, camera: { ...camera, zoom: 0.1 } }, memory);
+    // So do discs with no ring among them.
+    drawMap(canvas, { ...frame, scene: undefined }, memory);
   });
 }
 

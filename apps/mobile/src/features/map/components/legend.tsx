@@ -6,10 +6,11 @@ import { Swatch } from "@outcrop/ui/swatch";
 import { SymbolIcon } from "@outcrop/ui/symbol";
 import { Text } from "@outcrop/ui/text";
 import { useThemeColor } from "@outcrop/ui/theme";
-import { memo, useState } from "react";
+import { useState } from "react";
 import { FlatList, ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
+import type { AreaData } from "../../../state/area-data";
 import { useAreaData, useOpenArea } from "../../../state/open-area-context";
 import { useRecordTypes } from "../../../state/record-types";
 import { listedFormations, type ListedFormation } from "../listed-formations";
@@ -17,13 +18,10 @@ import { listedFormations, type ListedFormation } from "../listed-formations";
 /** The two lists scroll apart, so that hundreds of formations cannot bury the key. */
 const FORMATIONS_SHARE = 0.6;
 
-const FormationRow = memo(function FormationRow({
-  formation,
-  count,
-}: {
-  readonly formation: ListedFormation;
-  readonly count: number;
-}) {
+const countOn = ({ legend }: AreaData, id: string) => legend.get().counts.get(id) ?? 0;
+
+function FormationRow({ formation }: { readonly formation: ListedFormation }) {
+  const count = useStore(useOpenArea().data, (data) => countOn(data, formation.id));
   return (
     <View className="flex-row items-center gap-2 px-4 py-1">
       <Swatch color={formation.colorHex} />
@@ -35,20 +33,25 @@ const FormationRow = memo(function FormationRow({
       </Text>
     </View>
   );
-});
+}
+
+function formationsInLegend(data: AreaData): ListedFormation[] {
+  const isInUse = (id: string) => countOn(data, id) > 0;
+  return listedFormations(data.formations, isInUse).filter(
+    ({ id }) => !isFiltering(data.filter) || isInUse(id),
+  );
+}
 
 function Formations({ tallestDp }: { readonly tallestDp: number }) {
-  const { counts } = useAreaData("legend").get();
   const isFiltered = isFiltering(useAreaData("filter"));
-  const countOn = (id: string) => counts.get(id) ?? 0;
-  const listed = listedFormations(useAreaData("formations"), (id) => countOn(id) > 0);
+  const listed = useStore(useOpenArea().data, useShallow(formationsInLegend));
   return (
     <FlatList
       tabIndex={0}
       persistentScrollbar
-      data={isFiltered ? listed.filter(({ id }) => countOn(id) > 0) : listed}
+      data={listed}
       style={{ maxHeight: tallestDp, flexShrink: 0 }}
-      renderItem={({ item }) => <FormationRow formation={item} count={countOn(item.id)} />}
+      renderItem={({ item }) => <FormationRow formation={item} />}
       ListEmptyComponent={
         <Text variant="small" tone="muted" className="px-4">
           {isFiltered ? "Nothing matches" : "No formations yet"}

@@ -81,7 +81,7 @@ interface MapControlsProps extends MapMessagesProps {
 /** All that floats over the map. While the form is open, only what helps to place a record. */
 export function MapControls({ layout, controller, credit, ...messages }: MapControlsProps) {
   const { form, openSheet } = useMapSession();
-  const unlessForm = useIsFormOpen() ? "hidden" : "";
+  const isFormOpen = useIsFormOpen();
   const unlessCramped = layout.isCramped ? "hidden" : "";
   const isRow = layout.isCramped || !layout.isTall;
 
@@ -91,7 +91,7 @@ export function MapControls({ layout, controller, credit, ...messages }: MapCont
         <MapCover className="shrink flex-row">
           <AreaTitle />
         </MapCover>
-        <MapCover className={unlessForm}>
+        <MapCover isHidden={isFormOpen} className={isFormOpen ? "absolute right-0" : ""}>
           <FrostedPanel className="min-h-14 flex-row items-center px-1">
             {layout.hasRoomForToolbar ? (
               <Toolbar />
@@ -108,7 +108,7 @@ export function MapControls({ layout, controller, credit, ...messages }: MapCont
       </View>
       <View pointerEvents="box-none" className="flex-row items-end gap-2">
         <View pointerEvents="box-none" className={`shrink items-start gap-2 ${unlessCramped}`}>
-          <MapCover className={`max-w-full items-start gap-2 ${unlessForm}`}>
+          <MapCover isHidden={isFormOpen} className="max-w-full items-start gap-2">
             <Legend {...layout.legend} />
             {!layout.isSplit && <ListButton />}
           </MapCover>
@@ -123,7 +123,7 @@ export function MapControls({ layout, controller, credit, ...messages }: MapCont
               aria-label="New record"
               onPress={() => form.openNew()}
               style={FLOATING_SHADOW}
-              className={`flex-1 items-center justify-center rounded-full bg-accent ${unlessForm}`}
+              className={`flex-1 items-center justify-center rounded-full bg-accent ${isFormOpen ? "hidden" : ""}`}
             >
               <Icon name="plus" tone="white" size={34} />
             </Pressable>

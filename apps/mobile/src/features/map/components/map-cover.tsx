@@ -1,6 +1,7 @@
 import type { Rect } from "@outcrop/mobile/map";
 import { createContext, use, useLayoutEffect, useRef } from "react";
 import { View, type ViewProps } from "react-native";
+import { outOfSightIf } from "../../../components/out-of-sight";
 
 /** Knows the views that lie over the map, and measures them when the camera has to avoid them. */
 export function createMapCovers() {
@@ -20,10 +21,25 @@ export function createMapCovers() {
 
 export const MapCoversContext = createContext(createMapCovers());
 
-/** A view that hides part of the map. */
-export function MapCover(props: ViewProps) {
+/** A view that hides part of the map, unless it is hidden itself. */
+export function MapCover({
+  isHidden,
+  className,
+  ...props
+}: ViewProps & { readonly isHidden?: boolean }) {
   const covers = use(MapCoversContext);
   const view = useRef<View>(null);
-  useLayoutEffect(() => (view.current ? covers.add(view.current) : undefined), [covers]);
-  return <View ref={view} collapsable={false} pointerEvents="box-none" {...props} />;
+  useLayoutEffect(
+    () => (view.current && !isHidden ? covers.add(view.current) : undefined),
+    [covers, isHidden],
+  );
+  return (
+    <View
+      ref={view}
+      collapsable={false}
+      pointerEvents="box-none"
+      {...props}
+      {...outOfSightIf(isHidden, className)}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import { IconButton } from "@outcrop/ui/button";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
+import { outOfSightIf } from "../../../components/out-of-sight";
 import { PanelHeader } from "../../../components/panel-header";
 import { deletion } from "../../corrections/corrections";
 import { RecordDetail } from "../../record-detail/record-detail";
@@ -98,9 +99,7 @@ function SideList() {
   if (!isDue) return null;
   return (
     <View
-      aria-hidden={isHidden}
-      pointerEvents={isHidden ? "none" : "auto"}
-      className={isHidden ? "absolute opacity-0 web:invisible" : "absolute"}
+      {...outOfSightIf(isHidden, "absolute")}
       style={{ top, right, bottom, width: LIST_WIDTH_DP - EDGE_DP }}
     >
       <AreaRecords />
