@@ -6,6 +6,8 @@ import { areaFolders } from "./format/paths";
 import type { StoredFiles } from "./stored-files";
 
 const RECORDS_PER_PART = 2000;
+/** The device reads and checks some parts while others are being parsed. */
+const READ_AT_ONCE = 5;
 
 /** Changes that do the same, one after another. */
 function split(change: StoredChange): StoredChange[] {
@@ -46,9 +48,10 @@ export function openPartFiles(stored: StoredFiles, areaId: string) {
     remove,
 
     async read({ batch, count }: Parts, onPart: (change: StoredChange) => void): Promise<void> {
-      for (let part = 0; part < count; part++) {
-        const { content } = await stored.read(pathOf(batch, part), kind);
-        if (content) onPart(content);
+      const paths = Array.from({ length: count }, (_, part) => pathOf(batch, part));
+      while (paths.length > 0) {
+        const readings = paths.splice(0, READ_AT_ONCE).map((path) => stored.read(path, kind));
+        for (const { content } of await Promise.all(readings)) if (content) onPart(content);
       }
     },
 
