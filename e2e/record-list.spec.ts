@@ -116,6 +116,36 @@ test("the tools spare ticked records that the search hides, and outlast a turn o
   expect((await user.exportRows()).map((row) => row.dip_direction)).toEqual(["355", "290", "190"]);
 });
 
+test("the list is out of reach under the form, keeps its place on Cancel, and shows what is saved", async ({
+  user,
+  page,
+}) => {
+  await user.createArea();
+  await user.importCsv(bedsCsv(300));
+  await user.row("B299").hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(user.row("B267")).toBeInViewport();
+
+  await user.press("New record");
+  for (const covered of [
+    page.getByText("B267"),
+    page.getByLabel("Search records"),
+    page.getByLabel("Legend"),
+    page.getByText("Export"),
+  ])
+    await expect(covered).toBeHidden();
+  await user.press("Cancel");
+  await expect(user.row("B267")).toBeInViewport();
+
+  for (const name of ["First", "Second"]) {
+    await user.record({ Name: name, Dip: 10, "Dip direction": 20 });
+    await expect(user.row(name)).toBeInViewport();
+    await user.row(name).hover();
+    await page.mouse.wheel(0, 2000);
+    await expect(user.row("B269")).toBeInViewport();
+  }
+});
+
 test("the list keeps its place under another screen, a panel and a deletion", async ({
   user,
   page,

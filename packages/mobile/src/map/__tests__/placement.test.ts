@@ -174,6 +174,15 @@ test("opening and saving work out no symbol far from the view", () => {
   expect([idsOf(saved.symbols).includes("new"), read.size]).toEqual([true, 0]);
 });
 
+test("on crowded ground, symbols are worked out for less than three times the view's area", () => {
+  // At this zoom 15 m is 18 dp, so the view holds 44 by 44 of the records.
+  const { read, records } = watched(
+    numbered(grid(150, 15)).sort((a, b) => ((a.id * 7919) % 997) - ((b.id * 7919) % 997)),
+  );
+  place(records, 17);
+  expect(read.size).toBeLessThan(3 * 44 * 44);
+});
+
 test("no symbol reaches further than the search for its neighbours does", () => {
   const radii = TYPES.flatMap((type) => {
     const details = describeType(type).details.flatMap((key) =>

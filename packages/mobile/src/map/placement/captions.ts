@@ -3,7 +3,7 @@ import { countCaption, nameCaption, type Caption } from "./caption-sizes";
 import type { Cell } from "./cell";
 import { backOf, type Figure } from "./fan";
 import { isWithinDp, type Ground } from "./ground";
-import type { Hubs } from "./outcrops";
+import type { Hubs } from "./hubs";
 import {
   beside,
   discOutline,

@@ -67,7 +67,7 @@ export interface Block extends Point {
   cells: Cell[] | undefined;
   /** The same, row by row, with gaps. Only a dense block has one. */
   grid: (Cell | undefined)[] | undefined;
-  /** The cells not yet known to be symbols or not, if any are known. */
+  /** The cells that no search for symbols has reached. Absent before the first. */
   undecided: Cell[] | undefined;
   /** Those known so far, from the highest down. */
   symbols: Cell[];

@@ -1,5 +1,5 @@
 /* Which hidden records fan out, and from which symbol. */
-import { metresPerDp, worldSizeDp, type Point } from "../camera";
+import { metresPerDp, worldSizeDp } from "../camera";
 import { countCaption } from "./caption-sizes";
 import type { Cell } from "./cell";
 import {
@@ -43,6 +43,7 @@ const OPEN_SIDE_STEPS = 9;
 /** Records this close to a symbol seem to lie at its place. */
 const SAME_SPOT_DP = 8;
 
+/** By the number of members. With none, there is just the hub. */
 const FAN_REACHES_DP = Array.from(
   { length: MOST_FANNED + 1 },
   (_, count) => (count && longestLeaderOf(count)) + SYMBOL_REACH_DP,
@@ -108,6 +109,8 @@ function staysOnOwnSide(hub: Cell, rival: Cell, share: number): (part: Footprint
   return ({ x, y, outline }) =>
     (x - hub.x) * towardX + (y - hub.y) * towardY + outline.reach[step]! <= limit;
 }
+
+export type Fans = ReturnType<typeof createFans>;
 
 export function createFans(ground: Ground) {
   const { index, scale, symbolsNear, hubsNear, pointOf } = ground;
@@ -205,32 +208,6 @@ export function createFans(ground: Ground) {
   }
 
   return { fanOf, reachOf, revise };
-}
-
-export type Hubs = ReturnType<typeof hubsOf>;
-
-/** The symbols at their own places, that of the outcrop in focus among them, and their fans. */
-export function hubsOf(ground: Ground, fans: ReturnType<typeof createFans> | undefined) {
-  return {
-    fanOf(hub: Cell): Fan | null {
-      if (!hub.block) return ground.focused?.fan ?? null;
-      return fans && !hub.block.isDense ? fans.fanOf(hub) : null;
-    },
-
-    /** Those whose ink, or whose fan's, may come within a distance to any side of a point. */
-    reaching(point: Point, distance: number): Cell[] {
-      const found = ground.symbolsNear(point, distance + SYMBOL_REACH_DP);
-      if (fans) {
-        ground.hubsNear(point, distance + FAN_REACH_DP).forEach((hub) => {
-          const gap = Math.max(Math.abs(hub.x - point.x), Math.abs(hub.y - point.y)) - distance;
-          if (gap <= fans.reachOf(hub) && !found.includes(hub)) found.push(hub);
-        });
-      }
-      const hub = ground.focused?.hub;
-      if (hub && isInFocus(ground, hub.pin, point)) found.push(hub);
-      return found;
-    },
-  };
 }
 
 /**

@@ -3,13 +3,27 @@ import type { SkImage } from "@shopify/react-native-skia";
 import { Platform } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
 import { scheduleOnUI } from "react-native-worklets";
+import type { Camera } from "../camera";
 import type { MapCamera } from "../camera/use-live-camera";
 import { createSymbolLayout, runSteps, type Steps } from "../placement";
 import type { SpriteAtlas } from "./sprite-atlas";
 import type { SpriteBatch } from "./sprite-batches";
-import { sceneOf, zoomsOutFrom, type SceneContents, type SymbolScene } from "./symbol-scene";
+import {
+  isLeftBehind,
+  sceneOf,
+  zoomsOutFrom,
+  type SceneContents,
+  type SymbolScene,
+} from "./symbol-scene";
 
 export type Draft = readonly SpriteBatch[] | undefined;
+
+/** The scene on the screen, and what it was made for. */
+interface Shown {
+  readonly scene: SymbolScene;
+  readonly contents: SceneContents;
+  readonly camera: Camera;
+}
 
 /**
  * A scene for a moved camera is worked on for this long in each frame. In a browser the gesture is
@@ -32,7 +46,7 @@ export function createSceneMaker(
   sharedDraft: SharedValue<Draft>,
 ) {
   const layout = createSymbolLayout();
-  let shown: { readonly contents: SceneContents; readonly scene: SymbolScene } | undefined;
+  let shown: Shown | undefined;
   let draft: Draft;
   let nextSlice: number | undefined;
 
@@ -43,24 +57,31 @@ export function createSceneMaker(
     disposeOf(atlas.takeUnused(batches.map(({ image }) => image)));
   }
 
+  /** With nothing fit to look at meanwhile, the view comes at once and its margin afterwards. */
+  const isUrgent = () => !shown || isLeftBehind(shown.scene, live.get());
+
   function* replaceScene(contents: SceneContents): Steps<void> {
     const camera = live.get();
     const isZooming = camera.zoom !== restingZoom.get();
     contents.atlas.clearIfFull();
     const scene = yield* sceneOf(layout, contents, camera, {
       isZoomingOut: !!shown && zoomsOutFrom(shown.scene, camera, isZooming),
-      hasMargin: !!shown,
+      hasMargin: !isUrgent(),
+      pannedFrom: shown?.camera.zoom === camera.zoom ? shown.camera : undefined,
     });
-    shown = { contents, scene };
+    shown = { contents, camera, scene };
     sharedScene.set(scene);
     freeImages(contents.atlas);
   }
 
-  function runInSlices(steps: Steps<void>): void {
+  function workOn(contents: SceneContents, steps: Steps<void>): void {
+    if (isUrgent()) return runSteps(replaceScene(contents));
     const deadline = performance.now() + SLICE_MS;
-    do if (steps.next().done) return;
-    while (performance.now() < deadline);
-    nextSlice = requestAnimationFrame(() => runInSlices(steps));
+    while (!steps.next().done) {
+      if (performance.now() < deadline) continue;
+      nextSlice = requestAnimationFrame(() => workOn(contents, steps));
+      return;
+    }
   }
 
   function stop(): void {
@@ -73,7 +94,7 @@ export function createSceneMaker(
     /** For wherever the camera is now. */
     refresh(): void {
       stop();
-      if (shown) runInSlices(replaceScene(shown.contents));
+      if (shown) workOn(shown.contents, replaceScene(shown.contents));
     },
     /** At once, so that the map never lags behind the list. */
     show(contents: SceneContents): void {

@@ -10,7 +10,7 @@ import {
   type SymbolGeometry,
   type SymbolLabel,
 } from "@outcrop/geology";
-import { eastOf, worldSizeDp, type Camera, type Point, type Viewport } from "../camera";
+import { eastOf, toScreen, worldSizeDp, type Camera, type Point, type Viewport } from "../camera";
 import {
   DRAFT_RADIUS_DP,
   type MapContents,
@@ -56,11 +56,14 @@ export interface SceneOptions {
   readonly isZoomingOut?: boolean;
   /** A scene with none is quicker to make, and is out of date at once. */
   readonly hasMargin?: boolean;
+  /** Where the map has been panned from. Most of the margin then lies ahead. */
+  readonly pannedFrom?: Camera;
 }
 
 const MARGIN_DP = 100;
 /** With this much margin left, the next scene is asked for. */
-const LEAST_MARGIN_DP = 10;
+const LEAST_MARGIN_DP = 25;
+const MOST_AHEAD_DP = 65;
 /** Two fingers that only mean to pan still zoom a little, and the outlines have that to spare. */
 const UNNOTICED_LEVELS = 0.02;
 const MOST_LEVELS_IN = 0.75;
@@ -131,13 +134,21 @@ function ringOf({ symbols, draft, symbolScale }: Placement, recordId?: string): 
   };
 }
 
+function aheadOf(camera: Camera, from: Camera): Camera {
+  const most = MOST_AHEAD_DP / worldSizeDp(camera.zoom);
+  const limited = (moved: number) => Math.max(-most, Math.min(most, moved));
+  const { x, y, zoom } = camera;
+  return { x: x + limited(eastOf(x, from.x)), y: y + limited(y - from.y), zoom };
+}
+
 export function* sceneOf(
   layout: SymbolLayout,
   contents: SceneContents,
-  camera: Camera,
-  { isZoomingOut = false, hasMargin = true }: SceneOptions = {},
+  view: Camera,
+  { isZoomingOut = false, hasMargin = true, pannedFrom }: SceneOptions = {},
 ): Steps<SymbolScene> {
   const { atlas, formations, viewport } = contents;
+  const camera = hasMargin && pannedFrom ? aheadOf(view, pannedFrom) : view;
   const marginDp = hasMargin ? MARGIN_DP : 0;
   const size = { width: viewport.width + 2 * marginDp, height: viewport.height + 2 * marginDp };
   const placement = yield* layout.placeInSteps(contents, camera, size, isZoomingOut);
@@ -190,6 +201,13 @@ export function projectionOf(scene: SymbolScene, camera: Camera, viewport: Viewp
 export function zoomsOutFrom(scene: SymbolScene, camera: Camera, isZooming: boolean): boolean {
   "worklet";
   return isZooming && (scene.isZoomingOut || camera.zoom < scene.camera.zoom - UNNOTICED_LEVELS);
+}
+
+/** Whether so little of a scene still fits the camera that it cannot stand in for the next. */
+export function isLeftBehind({ camera: made, viewport }: SymbolScene, camera: Camera): boolean {
+  const { x, y } = toScreen(made, camera, viewport);
+  const isInView = x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height;
+  return !isInView || Math.abs(camera.zoom - made.zoom) > 1;
 }
 
 /** Never true of the camera that a scene with a margin was made for, or new scenes would have no end. */
