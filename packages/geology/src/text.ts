@@ -44,6 +44,19 @@ export function countOf(count: number, noun: string): string {
   return `${formatCount(count)} ${noun}${count === 1 ? "" : "s"}`;
 }
 
+/** `a, b, c`, or with more than `most`, `a, b, c and 20 more`. */
+export function shortListOf(
+  names: readonly string[],
+  most: number,
+  write = (name: string) => name,
+): string {
+  const listed = names
+    .slice(0, most)
+    .map((name) => write(name))
+    .join(", ");
+  return names.length > most ? `${listed} and ${formatCount(names.length - most)} more` : listed;
+}
+
 export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

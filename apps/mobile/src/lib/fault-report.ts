@@ -1,13 +1,7 @@
-import { countOf } from "@outcrop/geology";
+import { countOf, shortListOf } from "@outcrop/geology";
 import type { FileFault } from "@outcrop/mobile/storage";
 
 const MOST_NAMES = 3;
-
-function listOf(names: readonly string[]): string {
-  const shown = names.slice(0, MOST_NAMES).join(", ");
-  const moreCount = names.length - MOST_NAMES;
-  return moreCount > 0 ? `${shown} and ${countOf(moreCount, "other")}` : shown;
-}
 
 /** What to tell the user about the files that could not be used. The gravest kind speaks. */
 export function faultReportOf(faults: readonly FileFault[]): string | undefined {
@@ -20,6 +14,6 @@ export function faultReportOf(faults: readonly FileFault[]): string | undefined 
     return "The device would not read part of the notebook, so some of it is not shown. Nothing was changed. Close the app and open it again.";
   }
   const names = [...new Set(faults.flatMap((fault) => fault.names ?? []))];
-  const touched = names.length > 0 ? listOf(names) : "something";
+  const touched = names.length > 0 ? shortListOf(names, MOST_NAMES) : "something";
   return `${countOf(faults.length, "file")} could not be read whole, so ${touched} may be wrong or missing. The rest is open, and nothing was overwritten. See ${first.path}`;
 }

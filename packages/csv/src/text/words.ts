@@ -1,4 +1,4 @@
-import { formatCount } from "@outcrop/geology";
+import { shortListOf } from "@outcrop/geology";
 import { CSV_LIMITS } from "../limits";
 
 const LONGEST_QUOTED = 40;
@@ -22,11 +22,9 @@ export function withFound(problem: string, cell: string): string {
   return `${problem}, found ${quoted(cell) || "nothing"}`;
 }
 
-/** `a, b, c`, or for a long list `a, b, c and 20 more`. */
+/** For a message, with each name cut short. */
 export function listOf(names: readonly string[]): string {
-  const listed = names.slice(0, MOST_LISTED).map(quoted).join(", ");
-  const rest = names.length - MOST_LISTED;
-  return rest > 0 ? `${listed} and ${formatCount(rest)} more` : listed;
+  return shortListOf(names, MOST_LISTED, quoted);
 }
 
 /** Adds those lines of `more` that the text does not have yet. */
