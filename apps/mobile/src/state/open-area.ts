@@ -1,15 +1,8 @@
-import {
-  formationIdsOf,
-  NO_FILTER,
-  type OutcropRecord,
-  type Photo,
-  type RecordFilter,
-} from "@outcrop/geology";
+import { NO_FILTER, type OutcropRecord, type Photo, type RecordFilter } from "@outcrop/geology";
 import { FailedRead, logging } from "@outcrop/mobile/errors";
 import {
   areaIdOf,
   isSame,
-  refuseIfInUse,
   type AppliedChange,
   type AreaChange,
   type ChangeOptions,
@@ -149,15 +142,6 @@ export async function openArea(
     ): Promise<void> {
       const applied = await store({ records: [...alongWith, record] });
       onSaved(show(applied).at(-1) ?? record, undoOf(applied));
-    },
-
-    /** Throws if records use it. */
-    async deleteFormation(id: string): Promise<Undoable> {
-      const { formationsById, records } = data.getState();
-      const recordCount = records.filter((record) => formationIdsOf(record).includes(id)).length;
-      if (recordCount > 0)
-        refuseIfInUse(formationsById.get(id)?.name ?? "It", { status: "in-use", recordCount });
-      return applyChange({ deletedFormationIds: [id] });
     },
 
     reload,

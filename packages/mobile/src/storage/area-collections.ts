@@ -1,13 +1,8 @@
-import {
-  BUILT_IN,
-  formationIdsOf,
-  withItem,
-  type Instant,
-  type OutcropRecord,
-} from "@outcrop/geology";
+import { BUILT_IN, withItem, type Instant, type OutcropRecord } from "@outcrop/geology";
 import type { AreaChanges } from "./area-changes";
 import { liveRecord, liveRecords, orderedFormations } from "./area-contents";
 import { areaCreation } from "./area-creation";
+import { formationDeletion } from "./in-use";
 import { removeUnnamedPhotos } from "./photo-files";
 import type { AreaSnapshot, Repository } from "./repository";
 import type { SharedTypes } from "./shared-types";
@@ -81,10 +76,10 @@ export function areaCollections(
       },
       async delete(areaId, id) {
         const { contents } = await areas.openWhole(areaId);
-        const users = liveRecords(contents).filter((record) => formationIdsOf(record).includes(id));
-        if (users.length > 0) return { status: "in-use", recordCount: users.length };
-        await changes.apply(areaId, { deletedFormationIds: [id] });
-        return { status: "deleted" };
+        const outcome = formationDeletion(id, liveRecords(contents));
+        if (outcome.status === "deleted")
+          await changes.apply(areaId, { deletedFormationIds: [id] });
+        return outcome;
       },
     },
     records: {

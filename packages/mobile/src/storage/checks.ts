@@ -18,6 +18,7 @@ import {
   type RecordType,
 } from "@outcrop/geology";
 import { liveRecord, liveRecords, type AreaContents } from "./area-contents";
+import { formationDeletion, refuseIfInUse } from "./in-use";
 import type { AreaChange } from "./repository";
 
 const RECORDS_PER_STEP = 1000;
@@ -147,15 +148,11 @@ export async function checkedChange(
     throw new Error("A change cannot both save and delete a record");
 
   const { deletedFormationIds } = change;
-  if (deletedFormationIds?.length) {
-    const gone = new Set(deletedFormationIds);
-    const user = liveRecords(contents).find(
-      (record) =>
-        formationIdsOf(record).some((id) => gone.has(id)) &&
-        !records.has(record.id) &&
-        !deletedIds.has(record.id),
+  for (const id of deletedFormationIds ?? []) {
+    const untouched = liveRecords(contents).filter(
+      (record) => !records.has(record.id) && !deletedIds.has(record.id),
     );
-    if (user) throw new Error(`A formation cannot be deleted while ${user.name} uses it`);
+    refuseIfInUse(contents.formations.get(id)?.name ?? "It", formationDeletion(id, untouched));
   }
   return {
     formations,

@@ -1,4 +1,4 @@
-import { countOf, formatCount } from "@outcrop/geology";
+import { countOf, formatCount, formationIdsOf, type OutcropRecord } from "@outcrop/geology";
 import type { DeleteOutcome } from "./repository";
 
 const MOST_AREAS_NAMED = 5;
@@ -16,6 +16,12 @@ export function formatUse({
   if (areas.length > shares.length)
     shares.push(`the rest in ${countOf(areas.length - shares.length, "other area")}`);
   return `${records} (${shares.join(", ")})`;
+}
+
+/** What comes of deleting a formation from among these records. */
+export function formationDeletion(id: string, records: readonly OutcropRecord[]): DeleteOutcome {
+  const recordCount = records.filter((record) => formationIdsOf(record).includes(id)).length;
+  return recordCount > 0 ? { status: "in-use", recordCount } : { status: "deleted" };
 }
 
 export function refuseIfInUse(name: string, outcome: DeleteOutcome): void {

@@ -14,7 +14,7 @@ function afterMove(formations: readonly Formation[], from: number, to: number): 
 }
 
 export function useFormationsController() {
-  const { applyChange, deleteFormation } = useOpenArea();
+  const { applyChange } = useOpenArea();
   const formations = useAreaData("formations");
   const { run, runUndoable, ...editing } = useListEditing<Formation>();
   const { followAdded, followMoved, stopFollowing, ...scrolling } = useRowFollowing();
@@ -44,7 +44,7 @@ export function useFormationsController() {
     },
     remove({ id, name }: Formation): Promise<void> {
       stopFollowing();
-      return runUndoable(`Deleted ${name}`, () => deleteFormation(id));
+      return runUndoable(`Deleted ${name}`, () => applyChange({ deletedFormationIds: [id] }));
     },
   };
 }

@@ -126,7 +126,7 @@ test("an old deletion's undo brings back the record's latest version", async () 
 });
 
 test.each([
-  [{ deletedFormationIds: ["Amsden"], deletedRecordIds: ["a"] }, "while c uses it"],
+  [{ deletedFormationIds: ["Amsden"], deletedRecordIds: ["a"] }, "Amsden is used by 1 record"],
   [
     { deletedFormationIds: ["Madison"], records: [record("d", { formationId: "Madison" })] },
     "no longer exists",
