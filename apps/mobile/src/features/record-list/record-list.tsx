@@ -3,6 +3,7 @@ import { Button, IconButton } from "@outcrop/ui/button";
 import { EmptyState } from "@outcrop/ui/empty-state";
 import { Icon } from "@outcrop/ui/icon";
 import { Text } from "@outcrop/ui/text";
+import { useEffect, useRef } from "react";
 import { TextInput, View } from "react-native";
 import { PanelHeader } from "../../components/panel-header";
 import { MAP_DRAWN_FRAMES, useAfterFrames } from "../../lib/use-after-frames";
@@ -15,17 +16,25 @@ import type { Search } from "./use-search";
 interface SearchProps {
   readonly query: string;
   readonly onQueryChange: (query: string) => void;
+  /** Under the form, the search box must not keep the keyboard. */
+  readonly isCovered?: boolean;
 }
 
 function SearchBox({
   query,
   onQueryChange,
+  isCovered,
   onFocus,
 }: SearchProps & { readonly onFocus: () => void }) {
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (isCovered) input.current?.blur();
+  }, [isCovered]);
   return (
     <View className="mx-4 mb-1 flex-row items-center rounded-large bg-surface pl-3.5">
       <Icon name="search" tone="muted" size={18} />
       <TextInput
+        ref={input}
         aria-label="Search records"
         placeholder="Name, note, type or formation"
         placeholderTextColorClassName="accent-muted-ink"
@@ -112,7 +121,12 @@ export function RecordList(props: RecordListProps) {
           {onClose && <IconButton label="Close" icon="x" onPress={onClose} />}
         </PanelHeader>
       )}
-      <SearchBox query={query} onQueryChange={onQueryChange} onFocus={search.prepare} />
+      <SearchBox
+        query={query}
+        onQueryChange={onQueryChange}
+        isCovered={props.isCovered}
+        onFocus={search.prepare}
+      />
       {areRowsDue && found.length > 0 && (
         <RecordRows
           key={search.query}

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { View } from "react-native";
 import { useAreaData, useOpenArea } from "../../../state/open-area-context";
 import { CorrectionBar } from "../../corrections/correction-bar";
+import { useIsFormOpen } from "../../record-form/use-form";
 import { RecordList } from "../../record-list/record-list";
 import { useSearch } from "../../record-list/use-search";
 import { useMapSession, useMapState, useShownRecord } from "../use-map-session";
@@ -45,6 +46,7 @@ export function AreaRecords({ onClose }: { readonly onClose?: () => void }) {
       <RecordList
         query={query}
         onQueryChange={setQuery}
+        isCovered={useIsFormOpen()}
         search={search}
         scrollMemory={scrollMemory}
         selected={useShownRecord("selectedId")}
