@@ -3,7 +3,7 @@ import { expect, jest, test } from "@jest/globals";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { getDocumentAsync } from "expo-document-picker";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { BackHandler, Platform } from "react-native";
+import { BackHandler, Platform, TextInput } from "react-native";
 import { File, Paths } from "../../../../jest/fakes/file-system";
 import { camera } from "../../../../jest/fakes/image-picker";
 import { gps } from "../../../../jest/fakes/location";
@@ -103,6 +103,35 @@ test("the detail shows a photo, and the library still works with the camera refu
   expect(screen.getByRole("button", { name: "Open settings" })).toBeEnabled();
   await press("Choose from Library", "Save", "Export", "Export CSV");
   expect(Object.values(shareSheet.shared)[0]).toMatch(/\.jpg;.*\.jpg/);
+});
+
+test("the form takes the keyboard from the search box, and hides the list from a screen reader", async () => {
+  await startInNewArea();
+  await settle();
+  const { blur } = screen.UNSAFE_getByType(TextInput).instance;
+  blur.mockClear();
+  await openForm();
+  expect(blur.mock.contexts.map(({ props }) => props["aria-label"])).toEqual(["Search records"]);
+  for (const label of ["Search records", "Legend"])
+    expect(screen.queryByLabelText(label)).toBeNull();
+  await press("Cancel");
+  for (const label of ["Search records", "Legend"])
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+});
+
+test("a deleted record is restored, and plotted on the stereonet", async () => {
+  await startInNewArea();
+  await openForm();
+  await press("3", "Next", "9", "5", "Save");
+  await layOutRecordList();
+  await press(/^NR-001/, "Delete");
+  await press("Recently deleted", "Restore NR-001");
+  sees("No deleted records");
+  await press("Back", "Stereonet");
+  fireEvent(screen.getByText("Bedding, 1 reading"), "layout", {
+    nativeEvent: { layout: { width: 440, height: 700 } },
+  });
+  expect(screen.getByLabelText(/^Equal-area net/)).toBeOnTheScreen();
 });
 
 test("a picked file is imported into a custom type, and filtered", async () => {

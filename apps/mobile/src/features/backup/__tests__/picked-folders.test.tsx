@@ -9,6 +9,7 @@ import { repository } from "../../../state/services";
 import { AreaLayout } from "../../areas/area-layout";
 import { AreasScreen } from "../../areas/areas-screen";
 import { BackupSection } from "../backup-section";
+import { MergeScreen } from "../merge-screen";
 import { RestoreScreen } from "../restore-screen";
 import { area, shot } from "./support/areas";
 
@@ -42,6 +43,7 @@ beforeEach(async () => {
     restore: RestoreScreen,
     "areas/[areaId]/_layout": AreaLayout,
     "areas/[areaId]/index": BackupSection,
+    "areas/[areaId]/merge": MergeScreen,
   });
   await settle();
   await press("Ridge");
@@ -70,6 +72,20 @@ describe.each(DRIVES)("on %s", (kind) => {
     expect(screen).toHavePathname("/areas/ridge");
     expect(await repository.records.list("ridge")).toEqual([shot("1"), shot("2"), shot("3")]);
     expect(await repository.photoFiles.sizeOf("ridge", "file-of-of-3.jpg")).toBe(100_000);
+  });
+
+  test("Merge brings back a record that only the backup still has, with its photo", async () => {
+    disk.plugIn(kind);
+    await press("Back up");
+    await repository.applyChange("ridge", { deletedRecordIds: ["2"] });
+    await repository.recentlyDeleted.erase("ridge", ["2"]);
+    await goHome();
+    await press("Restore", "Merge into Ridge");
+    sees(/^1 new, 1 the same/);
+    fireEvent.press(screen.getByRole("button", { name: "Merge" }));
+    await settle();
+    const { photos } = await repository.records.get("ridge", "2");
+    expect(await repository.photoFiles.sizeOf("ridge", photos[0].localUri)).toBe(100_000);
   });
 
   test("a full drive is named, and the photo that it cut short is mended", async () => {
