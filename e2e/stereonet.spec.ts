@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures";
+import { PORTRAIT } from "./support/places";
 
 const RADIANS = Math.PI / 180;
 
@@ -68,4 +69,22 @@ test("the net shows the record tapped on the map, and can follow the map's view"
   await user.press("Zoom in", "Zoom in", "Zoom in", "Zoom in");
   await user.sees("Bedding, 1 reading");
   await user.sees("Too few readings for a mean or a fold axis.");
+});
+
+test("in portrait, a survey that was all in view still is once the net has taken its room", async ({
+  user,
+  page,
+}) => {
+  await page.setViewportSize(PORTRAIT);
+  await user.createArea();
+  await user.importCsv(
+    [
+      "lat,lon,dip,dipdir,type,formation",
+      ...[0, 1, 2, 3, 4].map((step) => `38.70${step},-109.5,30,120,bedding,Dakota`),
+    ].join("\n"),
+  );
+  await user.openTool("Stereonet");
+  await user.findOnMap("#E4502A");
+  await user.radio("Readings to plot", "Map view").click();
+  await user.sees("Bedding, 5 readings");
 });

@@ -1,15 +1,19 @@
 /* Where the camera goes. A move gives nothing if it should stay. */
 import { distanceM, type LatLon } from "@outcrop/geology";
 import {
+  boundsOf,
   frameAll,
   framePlace,
+  isInBounds,
   isUncovered,
   metresPerDp,
   toScreen,
+  visibleBounds,
   worldPointOf,
   zoomedAbout,
   type Camera,
   type MapWindow,
+  type Viewport,
 } from "@outcrop/mobile/map/camera";
 import type { Focus } from "./map-state";
 
@@ -29,8 +33,29 @@ function framedAtSameZoom(place: LatLon, current: Camera, screen: MapWindow): Ca
   return { ...zoomedAt(place, target, current.zoom - target.zoom, screen), zoom: current.zoom };
 }
 
-export function moveToFocus(focus: Focus, current: Camera, screen: MapWindow): Camera | undefined {
-  if (focus.kind === "all") return frameAll(focus.places(), screen);
+interface PanelledWindow extends MapWindow {
+  /** The viewport with no panel open. */
+  readonly canvasSize: Viewport;
+}
+
+function keepingAll(places: readonly LatLon[], current: Camera, screen: PanelledWindow) {
+  const before = visibleBounds(current, screen.canvasSize);
+  if (!places.every((place) => isInBounds(place, before))) return undefined;
+  const { south, west, north, east } = boundsOf(places);
+  const corners = [south, north].flatMap((lat) => [west, east].map((lon) => ({ lat, lon })));
+  const areInSight = corners.every((corner) => isUncovered(corner, current, screen));
+  return areInSight ? undefined : frameAll(places, screen, current.zoom);
+}
+
+export function moveToFocus(
+  focus: Focus,
+  current: Camera,
+  screen: PanelledWindow,
+): Camera | undefined {
+  if ("places" in focus) {
+    const places = focus.places();
+    return focus.kind === "all" ? frameAll(places, screen) : keepingAll(places, current, screen);
+  }
   const isInSight = isUncovered(focus.place, current, screen);
   if (focus.kind === "reveal")
     return isInSight ? undefined : framedAtSameZoom(focus.place, current, screen);
@@ -40,7 +65,7 @@ export function moveToFocus(focus: Focus, current: Camera, screen: MapWindow): C
 }
 
 export function isAtUser(focus: Focus, fix: LatLon | undefined): boolean {
-  return focus.kind !== "all" && !!fix && distanceM(focus.place, fix) <= AT_USER_WITHIN_M;
+  return "place" in focus && !!fix && distanceM(focus.place, fix) <= AT_USER_WITHIN_M;
 }
 
 export function moveToFollow(fix: LatLon, current: Camera, screen: MapWindow): Camera | undefined {

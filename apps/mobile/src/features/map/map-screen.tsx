@@ -39,7 +39,7 @@ function MapAndPanels() {
   const layout = useMapLayout(panel);
   const isPage = layout.panel.place === "page";
   const isCovered = isPage && panel !== "list" && !isPlacing;
-  const controller = useCameraController(layout.viewport, useIsFocused() && !isCovered);
+  const controller = useCameraController(layout, useIsFocused() && !isCovered);
   // The symbols come first, unless the map has yet to be framed between its controls.
   const isWhole = useAfterFrames(useOpenArea().savedView ? MAP_DRAWN_FRAMES : 0);
   useEffect(() => setSplit(layout.isSplit), [setSplit, layout.isSplit]);

@@ -126,7 +126,9 @@ export function createMapSession(opened: OpenArea, services: Omit<FormServices, 
         isDetailOpen: false,
         crowd: undefined,
         sheet: undefined,
-        ...(place && { focus: { kind: "reveal", place } }),
+        focus: place
+          ? { kind: "reveal", place }
+          : { kind: "keep-all", places: () => opened.data.getState().shown },
       });
     },
 

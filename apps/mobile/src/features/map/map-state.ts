@@ -17,10 +17,11 @@ import type { ListScroll } from "../record-list/list-rows";
  * - `approach` does that unless it can be read where it is.
  * - `reveal` moves only if the place is hidden, and never zooms.
  * - `all` fits the places in. They are read only then, as an import may have been undone meanwhile.
+ * - `keep-all` does that only if they were all in view before a panel took part of the map.
  */
 export type Focus =
   | { readonly kind: "centre" | "approach" | "reveal"; readonly place: LatLon }
-  | { readonly kind: "all"; readonly places: () => readonly LatLon[] };
+  | { readonly kind: "all" | "keep-all"; readonly places: () => readonly LatLon[] };
 
 /** The records under a tap, as the filter of that moment had them. */
 export interface Crowd {

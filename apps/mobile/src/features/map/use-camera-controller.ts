@@ -6,7 +6,6 @@ import {
   useLiveCamera,
   WHOLE_WORLD,
   type MapWindow,
-  type Viewport,
 } from "@outcrop/mobile/map";
 import { showToast } from "@outcrop/ui/toast";
 import { use, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
@@ -19,6 +18,7 @@ import { NO_FIX_CAUSES } from "../record-form/location-advice";
 import { useFormPlace } from "../record-form/use-form";
 import { isAtUser, moveToFocus, moveToFollow, moveToPlace } from "./camera-moves";
 import { MapCoversContext } from "./components/map-cover";
+import type { MapLayout } from "./map-layout";
 import type { Focus } from "./map-state";
 import { useMapSession, useMapState } from "./use-map-session";
 
@@ -26,7 +26,7 @@ import { useMapSession, useMapState } from "./use-map-session";
 const TYPING_PAUSE_MS = 600;
 
 /** Decides where the map looks. What covers the map can be measured only while it is in sight. */
-export function useCameraController(viewport: Viewport, isInSight: boolean) {
+export function useCameraController({ viewport, canvasSize }: MapLayout, isInSight: boolean) {
   const { area, data, savedView } = useOpenArea();
   const { form, showPlaces } = useMapSession();
   const covers = use(MapCoversContext);
@@ -44,9 +44,9 @@ export function useCameraController(viewport: Viewport, isInSight: boolean) {
   const awaitsFix = useRef(opening.view === undefined);
 
   function goTo(focus: Focus): void {
-    const fanned = focus.kind === "all" ? [] : stationAt(data.getState().stations, focus.place);
+    const fanned = "places" in focus ? [] : stationAt(data.getState().stations, focus.place);
     const leaderDp = stationLeaderDp(fanned.length, settingsStore.getState().symbolSize);
-    const target = moveToFocus(focus, camera.live.get(), { ...screen(), leaderDp });
+    const target = moveToFocus(focus, camera.live.get(), { ...screen(), canvasSize, leaderDp });
     if (!target) return;
     // If the user has asked to look elsewhere, the next fix must not pull the map back.
     if (!isAtUser(focus, positions.tracking.getState().fix)) setIsFollowing(false);

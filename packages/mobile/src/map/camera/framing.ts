@@ -96,14 +96,18 @@ export function framePlace(place: LatLon, current: Camera, screen: MapWindow): C
 }
 
 /** The closest view in which none of the places is covered. */
-export function frameAll(places: readonly LatLon[], screen: MapWindow): Camera | undefined {
+export function frameAll(
+  places: readonly LatLon[],
+  screen: MapWindow,
+  closestZoom = OUTCROP_ZOOM + 1,
+): Camera | undefined {
   if (places.length === 0) return undefined;
   const { south, west, north, east } = boundsOf(places);
   const widthDeg = east - west + (east < west ? 360 : 0);
   const top = worldPointOf({ lat: north, lon: west + widthDeg / 2 });
   const height = worldPointOf({ lat: south, lon: west }).y - top.y;
   const middle = { x: top.x, y: top.y + height / 2 };
-  return framed(middle, { width: widthDeg / 360, height }, OUTCROP_ZOOM + 1, screen);
+  return framed(middle, { width: widthDeg / 360, height }, closestZoom, screen);
 }
 
 /** Whether a symbol at this place would show whole. */
