@@ -25,7 +25,7 @@ import { useMapSession, useMapState } from "./use-map-session";
 /** Typed coordinates pass through other places on the way, and the map does not visit them. */
 const TYPING_PAUSE_MS = 600;
 
-/** Decides where the map looks. What covers the map can be measured only while it is in sight. */
+/** Decides where the map looks. A move waits until the map is in sight, with its controls over it. */
 export function useCameraController({ viewport, canvasSize }: MapLayout, isInSight: boolean) {
   const { area, data, savedView } = useOpenArea();
   const { form, showPlaces } = useMapSession();

@@ -30,6 +30,8 @@ interface Shown {
  * drawn on the same thread; on a tablet only taps wait for it.
  */
 const SLICE_MS = Platform.OS === "web" ? 5 : 50;
+/** A scene with no margin is on the screen by then. */
+const MARGIN_AFTER_MS = 150;
 
 /** Queued behind whatever replaced them, so the UI thread never draws an image that is gone. */
 function disposeOf(images: readonly SkImage[]): void {
@@ -49,6 +51,7 @@ export function createSceneMaker(
   let shown: Shown | undefined;
   let draft: Draft;
   let nextSlice: number | undefined;
+  let marginTimer: ReturnType<typeof setTimeout> | undefined;
 
   function freeImages(atlas: SpriteAtlas): void {
     const batches = [shown?.scene.specks, shown?.scene.symbols, draft].flatMap(
@@ -63,15 +66,17 @@ export function createSceneMaker(
   function* replaceScene(contents: SceneContents): Steps<void> {
     const camera = live.get();
     const isZooming = camera.zoom !== restingZoom.get();
+    const hasMargin = !isUrgent();
     contents.atlas.clearIfFull();
     const scene = yield* sceneOf(layout, contents, camera, {
       isZoomingOut: !!shown && zoomsOutFrom(shown.scene, camera, isZooming),
-      hasMargin: !isUrgent(),
+      hasMargin,
       pannedFrom: shown?.camera.zoom === camera.zoom ? shown.camera : undefined,
     });
     shown = { contents, camera, scene };
     sharedScene.set(scene);
     freeImages(contents.atlas);
+    if (!hasMargin) marginTimer = setTimeout(refresh, MARGIN_AFTER_MS);
   }
 
   function workOn(contents: SceneContents, steps: Steps<void>): void {
@@ -86,16 +91,19 @@ export function createSceneMaker(
 
   function stop(): void {
     if (nextSlice !== undefined) cancelAnimationFrame(nextSlice);
+    clearTimeout(marginTimer);
+  }
+
+  /** For wherever the camera is now. */
+  function refresh(): void {
+    stop();
+    if (shown) workOn(shown.contents, replaceScene(shown.contents));
   }
 
   return {
     stop,
     recordsAt: layout.recordsAt,
-    /** For wherever the camera is now. */
-    refresh(): void {
-      stop();
-      if (shown) workOn(shown.contents, replaceScene(shown.contents));
-    },
+    refresh,
     /** At once, so that the map never lags behind the list. */
     show(contents: SceneContents): void {
       stop();

@@ -54,7 +54,7 @@ export interface SymbolScene {
 
 export interface SceneOptions {
   readonly isZoomingOut?: boolean;
-  /** A scene with none is quicker to make, and is out of date at once. */
+  /** A scene with none is quicker to make, and is out of date at the least move. */
   readonly hasMargin?: boolean;
   /** Where the map has been panned from. Most of the margin then lies ahead. */
   readonly pannedFrom?: Camera;
@@ -64,6 +64,8 @@ const MARGIN_DP = 100;
 /** With this much margin left, the next scene is asked for. */
 const LEAST_MARGIN_DP = 25;
 const MOST_AHEAD_DP = 65;
+/** A scene has the symbols this far beyond its edges, though not the specks. */
+const UNNOTICED_EDGE_DP = 60;
 /** Two fingers that only mean to pan still zoom a little, and the outlines have that to spare. */
 const UNNOTICED_LEVELS = 0.02;
 const MOST_LEVELS_IN = 0.75;
@@ -203,22 +205,30 @@ export function zoomsOutFrom(scene: SymbolScene, camera: Camera, isZooming: bool
   return isZooming && (scene.isZoomingOut || camera.zoom < scene.camera.zoom - UNNOTICED_LEVELS);
 }
 
-/** Whether so little of a scene still fits the camera that it cannot stand in for the next. */
-export function isLeftBehind({ camera: made, viewport }: SymbolScene, camera: Camera): boolean {
-  const { x, y } = toScreen(made, camera, viewport);
-  const isInView = x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height;
-  return !isInView || Math.abs(camera.zoom - made.zoom) > 1;
+/** On the side that has least. It is negative once the view runs past the scene. */
+function marginLeftDp(scene: SymbolScene, camera: Camera): number {
+  "worklet";
+  const { size, viewport } = scene;
+  const { x, y, ratio } = projectionOf(scene, camera, viewport);
+  const right = x + size.width * ratio - viewport.width;
+  const bottom = y + size.height * ratio - viewport.height;
+  return Math.min(-x, -y, right, bottom);
 }
 
-/** Never true of the camera that a scene with a margin was made for, or new scenes would have no end. */
+/** Whether a scene fits the camera too badly to stand in while the next is made. */
+export function isLeftBehind(scene: SymbolScene, camera: Camera): boolean {
+  return (
+    camera.zoom > scene.camera.zoom + 2 * MOST_LEVELS_IN ||
+    marginLeftDp(scene, camera) < -UNNOTICED_EDGE_DP
+  );
+}
+
+/** Never true of the camera that a scene was made for, or new scenes would have no end. */
 export function isOutOfDate(scene: SymbolScene, camera: Camera, isZooming: boolean): boolean {
   "worklet";
-  const { viewport } = scene;
   const levelsIn = camera.zoom - scene.camera.zoom;
   if (zoomsOutFrom(scene, camera, isZooming) !== scene.isZoomingOut) return true;
   if (isZooming ? levelsIn > MOST_LEVELS_IN : Math.abs(levelsIn) > 0) return true;
-  const { x, y, ratio } = projectionOf(scene, camera, viewport);
-  const right = x + scene.size.width * ratio - viewport.width;
-  const bottom = y + scene.size.height * ratio - viewport.height;
-  return Math.min(-x, -y, right, bottom) < LEAST_MARGIN_DP;
+  if (levelsIn === 0 && camera.x === scene.camera.x && camera.y === scene.camera.y) return false;
+  return marginLeftDp(scene, camera) < LEAST_MARGIN_DP;
 }

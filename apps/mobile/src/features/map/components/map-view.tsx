@@ -6,6 +6,7 @@ import { dismissToasts, showToast } from "@outcrop/ui/toast";
 import { impactAsync } from "expo-haptics";
 import { View } from "react-native";
 import { useStore } from "zustand";
+import { outOfSightIf } from "../../../components/out-of-sight";
 import { useAreaTiles } from "../../../state/base-maps";
 import { useAreaData, useOpenArea } from "../../../state/open-area-context";
 import { useRecordTypes } from "../../../state/record-types";
@@ -92,7 +93,7 @@ export function MapView({ layout, controller, isCovered, hasControls }: MapViewP
       <AreaCanvas layout={layout} controller={controller} tiles={tiles} colors={colors} />
       <View
         pointerEvents="box-none"
-        className={isCovered ? "hidden" : "absolute"}
+        {...outOfSightIf(isCovered, "absolute")}
         style={layout.controls}
       >
         {hasControls && (
