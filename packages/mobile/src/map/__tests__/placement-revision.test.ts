@@ -1,5 +1,6 @@
 import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
+import { panned } from "../camera";
 import { createSymbolLayout, placeRecords } from "../placement";
 import { cameraAt, HERE, metresFrom, numbered, TYPES } from "./support/ground";
 
@@ -30,15 +31,15 @@ const clump = fc
     readings.map((each) => near(metresFrom(HERE, east, north), spreadM, each)),
   );
 
-test("a map revised round each draft, save and delete equals one made afresh", () => {
+test("a map revised round each draft, save and delete, with pans between, equals one made afresh", () => {
   const property = fc.property(
     some(clump, 25),
     between(150, 185),
     fc.boolean(),
-    some(fc.tuple(fc.nat(), spread, reading), 3),
+    some(fc.tuple(fc.nat(), spread, reading, between(-500, 500)), 3),
     (clumps, zoomTenths, showsNames, saves) => {
       const layout = createSymbolLayout();
-      const camera = cameraAt(HERE, zoomTenths / 10);
+      let camera = cameraAt(HERE, zoomTenths / 10);
       let records = numbered(clumps.flat());
       function expectAsAfresh(focus) {
         const contents = { records, types: TYPES, symbolSize: "medium", showsNames, focus };
@@ -51,12 +52,13 @@ test("a map revised round each draft, save and delete equals one made afresh", (
         expect(revised).toEqual(afresh);
       }
 
-      saves.forEach(([at, spreadM, values], step) => {
+      saves.forEach(([at, spreadM, values, rightDp], step) => {
         const neighbour = records[at % records.length];
         const saved = { ...near(neighbour, spreadM, values), id: `new ${step}`, name: "New" };
         const { lat, lon, id: recordId } = saved;
         expectAsAfresh({ lat, lon, isDraft: true });
         records = [...records, saved];
+        camera = panned(camera, rightDp, 0);
         expectAsAfresh({ lat, lon, recordId });
         records = records.filter((record) => record !== neighbour);
         expectAsAfresh();

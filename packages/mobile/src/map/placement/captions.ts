@@ -124,7 +124,10 @@ export function createCaptions(ground: Ground, { fanOf, reaching }: Hubs, specks
       ...ground.symbolsNear(figure, distance + SYMBOL_REACH_DP + COUNT_REACH_DP),
       ...(ground.focused ? [ground.focused.hub] : []),
       ...specksNear(figure, distance + 4 + COUNT_REACH_DP),
-    ].filter(hasCount);
+    ].filter(
+      (cell) =>
+        isWithinDp(cell, figure, distance + cell.outline.radius + COUNT_REACH_DP) && hasCount(cell),
+    );
   const countOf = chooser(countChoicesOf, (cell, caption) =>
     countedNear(cell, reachOf(cell, caption)),
   );

@@ -42,13 +42,9 @@ const MOST_NEIGHBOURS = 3;
 const OPEN_SIDE_STEPS = 9;
 /** Records this close to a symbol seem to lie at its place. */
 const SAME_SPOT_DP = 8;
+const NO_PINS: readonly Pin[] = [];
 
-/** By the number of members. With none, there is just the hub. */
-const FAN_REACHES_DP = Array.from(
-  { length: MOST_FANNED + 1 },
-  (_, count) => (count && longestLeaderOf(count)) + SYMBOL_REACH_DP,
-);
-const fanReachOf = (memberCount: number) => FAN_REACHES_DP[memberCount]!;
+const fanReachOf = (memberCount: number) => longestLeaderOf(memberCount) + SYMBOL_REACH_DP;
 
 export const FAN_REACH_DP = fanReachOf(MOST_FANNED);
 
@@ -124,6 +120,13 @@ export function createFans(ground: Ground) {
     return !others.some((other) => isWithinDp(other, point, distance + 0.01));
   }
 
+  /** Most symbols are, and this is far cheaper to find out than what is drawn round them. */
+  function isAlone(hub: Cell, withinDp: number): boolean {
+    const isElsewhere = (other: Cell) =>
+      other.count === 1 && (other.pin === hub.pin || !isWithinDp(other, hub, withinDp + 0.01));
+    return hub.count === 1 && ground.cellsNear(hub, withinDp + ground.cellDp).every(isElsewhere);
+  }
+
   function isCrowded(hub: Cell, memberCount: number): boolean {
     const radius = fanRadiusOf(memberCount);
     const neighbours = symbolsNear(hub, radius).filter(
@@ -139,10 +142,11 @@ export function createFans(ground: Ground) {
   }
 
   const membersOf = remembered((hub: Cell): readonly Pin[] => {
-    if (hub.block!.isDense || isCrowded(hub, 1)) return [];
-    const others = symbolsNear(hub, 2 * OUTCROP_DP + 1).filter((other) => other !== hub);
+    if (hub.block!.isDense) return NO_PINS;
     const outcropDp = outcropDpAt(hub.pin, scale);
+    if (isAlone(hub, outcropDp) || isCrowded(hub, 1)) return NO_PINS;
     const searchDp = Math.max(outcropDp, SAME_SPOT_DP);
+    const others = symbolsNear(hub, 2 * searchDp + 1).filter((other) => other !== hub);
     const found = highestRound(ground, hub, searchDp, MOST_FANNED + 1, (pin) =>
       isMember(pin, hub, others),
     );
@@ -151,27 +155,34 @@ export function createFans(ground: Ground) {
       outcropDp === searchDp ||
       (found.length <= MOST_FANNED &&
         found.every((pin) => isWithinDp(pointOf(pin, hub), hub, outcropDp)));
-    return isOneOutcrop && !isCrowded(hub, found.length) ? found.slice(0, MOST_FANNED) : [];
+    return isOneOutcrop && !isCrowded(hub, found.length) ? found.slice(0, MOST_FANNED) : NO_PINS;
   });
 
-  const reachOf = (hub: Cell) => fanReachOf(membersOf(hub).length);
+  /** How far from a hub its fan, or its own ink, may reach. */
+  const reachOf = remembered((hub: Cell): number => {
+    const members = membersOf(hub);
+    if (members.length === 0) return hub.outline.radius;
+    const radii = members.map((pin) => index.lookOf(pin).outline.radius);
+    return longestLeaderOf(members.length) + Math.max(hub.outline.radius, ...radii);
+  });
+
+  function bordersOf(hub: Cell): ((part: Footprint) => boolean)[] {
+    const sizeOf = (cell: Cell) => leaderLengthOf(membersOf(cell).length);
+    const reach = reachOf(hub);
+    return hubsNear(hub, reach + FAN_REACH_DP)
+      .filter((other) => other !== hub && isWithinDp(other, hub, reach + FAN_REACH_DP))
+      .filter(
+        (other) => membersOf(other).length > 0 && isWithinDp(other, hub, reach + reachOf(other)),
+      )
+      .map((rival) => staysOnOwnSide(hub, rival, sizeOf(hub) / (sizeOf(hub) + sizeOf(rival))));
+  }
 
   const fanOf = remembered((hub: Cell): Fan | null => {
     const members = membersOf(hub);
     if (members.length === 0) return null;
     const { focused } = ground;
-    const sizeOf = (cell: Cell) => leaderLengthOf(membersOf(cell).length);
-    const distanceTo = ({ x, y }: Cell) => Math.hypot(x - hub.x, y - hub.y);
     const reach = reachOf(hub);
-    const borders = hubsNear(hub, reach + FAN_REACH_DP)
-      .filter(
-        (other) =>
-          other !== hub &&
-          membersOf(other).length > 0 &&
-          isWithinDp(other, hub, reach + reachOf(other)),
-      )
-      .sort((a, b) => distanceTo(a) - distanceTo(b))
-      .map((rival) => staysOnOwnSide(hub, rival, sizeOf(hub) / (sizeOf(hub) + sizeOf(rival))));
+    let borders: ReturnType<typeof bordersOf> | undefined;
     const obstacles = [
       ...(focused ? [focused.clearing, ...(focused.fan?.footprints ?? [])] : []),
       ...symbolsNear(hub, reach + SYMBOL_REACH_DP).filter(
@@ -183,13 +194,15 @@ export function createFans(ground: Ground) {
         .map(ground.footprintOf),
     ];
     const isFree = (part: Footprint) =>
-      borders.every((allows) => allows(part)) && !firstTouching(part, obstacles, FROM_OBSTACLES_DP);
+      !firstTouching(part, obstacles, FROM_OBSTACLES_DP) &&
+      (borders ??= bordersOf(hub)).every((allows) => allows(part));
     return layOutFan({ ...requestOf(ground, hub, members, reach), isFree }) ?? null;
   });
 
   function revise({ newCells, isNear, add }: Revision): void {
     const newSymbols = newCells.filter(({ isSymbol }) => isSymbol);
     const hadMembers = membersOf.forget((hub) => isNear(hub, fanRadiusOf(MOST_FANNED)));
+    reachOf.forget((hub) => hadMembers.has(hub));
     const regrouped = [...hadMembers.keys(), ...newSymbols].filter(
       (hub) => !isSameList(hadMembers.get(hub) ?? [], hub.isGone ? [] : membersOf(hub)),
     );
