@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   name: "Outcrop Notebook",
   slug: "outcrop-notebook",
   scheme: "outcrop-notebook",
-  version: "0.2.0",
+  version: "0.2.1",
   orientation: "default",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
