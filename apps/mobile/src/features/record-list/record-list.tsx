@@ -101,7 +101,8 @@ export function RecordList(props: RecordListProps) {
   const { query, onQueryChange, search, tickedIds, onTickedChange, selected, onOpen, onClose } =
     props;
   const isAreaEmpty = useAreaData("records").length === 0;
-  const areRowsDue = useAfterFrames(MAP_DRAWN_FRAMES);
+  // The map shows a change first. Until then, rows from before the form opened wait unseen.
+  const areRowsDue = useAfterFrames(MAP_DRAWN_FRAMES, !props.isCovered);
   const { found } = search;
 
   return (
@@ -127,9 +128,10 @@ export function RecordList(props: RecordListProps) {
         isCovered={props.isCovered}
         onFocus={search.prepare}
       />
-      {areRowsDue && found.length > 0 && (
+      {found.length > 0 && (
         <RecordRows
           key={search.query}
+          isPaused={!areRowsDue}
           records={found}
           isListed={search.matches}
           scrollMemory={props.scrollMemory}

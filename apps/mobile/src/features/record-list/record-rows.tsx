@@ -14,8 +14,10 @@ import { Icon } from "@outcrop/ui/icon";
 import { SectionTitle } from "@outcrop/ui/rows";
 import { Text } from "@outcrop/ui/text";
 import { useIsFocused } from "expo-router";
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { memo, useEffect, useRef, useState, type ReactNode } from "react";
 import { Platform, View } from "react-native";
+import { outOfSightIf } from "../../components/out-of-sight";
+import type { AreaData } from "../../state/area-data";
 import { useAreaData } from "../../state/open-area-context";
 import { listRowsOf, looksSame, startIndexOf, type ListRow, type ScrollMemory } from "./list-rows";
 import { RecordRow, ROW_HEIGHT_DP } from "./record-row";
@@ -62,15 +64,17 @@ interface RecordRowsProps {
   readonly selected?: OutcropRecord;
   /** Each new one takes the list back to its top. */
   readonly justSavedId?: string;
+  /** The rows are unseen, and stay as they were. */
+  readonly isPaused?: boolean;
   /** With these, each row is a tick box. */
   readonly tickedIds?: ReadonlySet<string>;
   readonly onPress: (record: OutcropRecord) => void;
 }
 
-function Rows(props: RecordRowsProps) {
+type RowsProps = RecordRowsProps & Pick<AreaData, "stations" | "filter">;
+
+function Rows({ stations, filter, ...props }: RowsProps) {
   const { records, isListed, scrollMemory, selected, justSavedId, tickedIds, onPress } = props;
-  const stations = useAreaData("stations");
-  const filter = useAreaData("filter");
   const today = useToday();
   const isIn = (record: OutcropRecord) =>
     passesFilter(record, filter) && (isListed?.(record) ?? true);
@@ -132,10 +136,22 @@ function Rows(props: RecordRowsProps) {
   );
 }
 
+const PausableRows = memo(Rows, (_, next) => !!next.isPaused);
+
 /**
  * Newest first, by day. There are none while another screen hides this one: each would measure 0
  * high, and the list would go on adding rows to fill its height.
  */
 export function RecordRows(props: RecordRowsProps) {
-  return useIsFocused() ? <Rows {...props} /> : null;
+  const stations = useAreaData("stations");
+  const filter = useAreaData("filter");
+  const isFocused = useIsFocused();
+  const [hasBegun, setHasBegun] = useState(false);
+  if (!hasBegun && !props.isPaused) setHasBegun(true);
+  if (!isFocused || !hasBegun) return null;
+  return (
+    <View {...outOfSightIf(props.isPaused, "flex-1")}>
+      <PausableRows {...props} stations={stations} filter={filter} />
+    </View>
+  );
 }
