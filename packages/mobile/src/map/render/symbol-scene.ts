@@ -10,7 +10,7 @@ import {
   type SymbolGeometry,
   type SymbolLabel,
 } from "@outcrop/geology";
-import { eastOf, toScreen, worldSizeDp, type Camera, type Point, type Viewport } from "../camera";
+import { eastOf, worldSizeDp, type Camera, type Point, type Viewport } from "../camera";
 import {
   DRAFT_RADIUS_DP,
   type MapContents,
